@@ -1,0 +1,10 @@
+export const MIN_DIMENSION_MM = 1;
+export const MAX_DIMENSION_MM = 10_000;
+export const MAX_QUANTITY = 9999;
+export const MAX_KERF_MM = 20;
+export const MAX_TRIM_MM = 200;
+export const MAX_THICKNESS_MM = 200;
+export const MAX_PRICE = 100_000_000;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_PART_COUNT = 2000;
+export const MAX_PIECE_COUNT = 20_000;

@@ -1,0 +1,63 @@
+import { M_PER_FOOT, M2_PER_SQUARE_FOOT, type Unit } from "./unit";
+
+const numberFormats = [0, 1, 2, 3].map(
+  (digitCount) =>
+    new Intl.NumberFormat("en-US", {
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    }),
+);
+
+type FractionDigitCount = 0 | 1 | 2 | 3;
+
+export function formatNumber(
+  value: number,
+  digitCount: FractionDigitCount = 0,
+): string {
+  return numberFormats[digitCount].format(value);
+}
+
+/** Formats as "1 sheet" or "1,240 sheets". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPercent(
+  percent: number,
+  digitCount: FractionDigitCount = 1,
+): string {
+  return `${formatNumber(percent, digitCount)}%`;
+}
+
+export function formatArea(
+  areaM2: number,
+  unit: Unit,
+  digitCount: FractionDigitCount = 2,
+): string {
+  return unit === "mm"
+    ? `${formatNumber(areaM2, digitCount)} m²`
+    : `${formatNumber(areaM2 / M2_PER_SQUARE_FOOT, digitCount)} ft²`;
+}
+
+/** Formats a running length, such as cut or band length, in m or ft. */
+export function formatDistance(
+  lengthM: number,
+  unit: Unit,
+  digitCount: FractionDigitCount = 2,
+): string {
+  return unit === "mm"
+    ? `${formatNumber(lengthM, digitCount)} m`
+    : `${formatNumber(lengthM / M_PER_FOOT, digitCount)} ft`;
+}
+
+/** A symbol such as "€" precedes the amount; letters such as "zł" follow it. */
+export function formatMoney(amount: number, currencySymbol: string): string {
+  const amountText = formatNumber(amount, 2);
+  return /[\p{L}.₽₴]$/u.test(currencySymbol)
+    ? `${amountText} ${currencySymbol}`
+    : `${currencySymbol}${amountText}`;
+}

@@ -1,0 +1,92 @@
+import { MAX_DIMENSION_MM } from "@/core/model/limits";
+import { type ParseResult, parseNumber } from "./parseNumber";
+import { roundToTick } from "./ticks";
+import { MM_PER_INCH, type Unit } from "./unit";
+
+const MM_PER_UNIT = { mm: 1, cm: 10, m: 1000, in: MM_PER_INCH, ft: 304.8 };
+type InputUnit = keyof typeof MM_PER_UNIT;
+
+const UNIT_SUFFIXES: [InputUnit, RegExp][] = [
+  ["mm", / ?(?:mm|мм)\.?$/],
+  ["cm", / ?(?:cm|см)\.?$/],
+  ["m", / ?[mм]\.?$/],
+  ["in", / ?(?:"|in\.?|inch|inches)$/],
+];
+const FEET_PATTERN = /^([^']+?) ?(?:'|ft\.?|feet|foot)[ -]*(.*)$/;
+const FRACTION_PATTERN = /^(?:(\d+)(?: ?- ?| ))?(\d+) ?\/ ?(0*[1-9]\d*)$/;
+
+/** Maps vulgar fractions, typographic quotes and Unicode spaces to ASCII. */
+function normalizeLengthText(text: string): string {
+  return text
+    .replace(/[¼-¾⅐-⅞]/g, " $&")
+    .normalize("NFKC")
+    .replaceAll("⁄", "/")
+    .replace(/[′‘’]/g, "'")
+    .replace(/''|[“”]/g, '"')
+    .replace(/\s+/g, " ")
+    .replace(/^ ?[≈~]/, "")
+    .trim()
+    .toLowerCase();
+}
+
+function parseAmount(
+  text: string,
+  unit: InputUnit,
+  maxMm: number,
+): ParseResult {
+  const fraction = FRACTION_PATTERN.exec(text);
+  if (!fraction) {
+    return parseNumber(text, {
+      ambiguousMarks: unit === "mm" ? ".," : ",",
+      maxGroupedValue: unit === "m" ? 0 : maxMm,
+    });
+  }
+  if (unit !== "in" && unit !== "ft") {
+    return {
+      success: false,
+      message: `Fractions are for inches. Write ${text}" or a decimal`,
+    };
+  }
+  const [, whole = "0", numerator, denominator] = fraction;
+  return {
+    success: true,
+    value: Number(whole) + Number(numerator) / Number(denominator),
+  };
+}
+
+function parseTerm(
+  text: string,
+  defaultUnit: InputUnit,
+  maxMm: number,
+): ParseResult {
+  const suffix = UNIT_SUFFIXES.find(([, pattern]) => pattern.test(text));
+  const unit = suffix ? suffix[0] : defaultUnit;
+  const amount = parseAmount(
+    suffix ? text.replace(suffix[1], "") : text,
+    unit,
+    maxMm,
+  );
+  return amount.success
+    ? { success: true, value: roundToTick(amount.value * MM_PER_UNIT[unit]) }
+    : amount;
+}
+
+/**
+ * Parses a length to millimetres. A unit in `text` overrides `unit`. `maxMm`
+ * only resolves ambiguity: as a kerf, "3.175" cannot mean 3175.
+ */
+export function parseLength(
+  text: string,
+  unit: Unit,
+  maxMm = MAX_DIMENSION_MM,
+): ParseResult {
+  const normalizedText = normalizeLengthText(text);
+  const feetMatch = FEET_PATTERN.exec(normalizedText);
+  if (!feetMatch) return parseTerm(normalizedText, unit, maxMm);
+
+  const feet = parseTerm(feetMatch[1], "ft", maxMm);
+  if (!feet.success) return feet;
+  const inches = parseTerm(feetMatch[2] || "0", "in", maxMm);
+  if (!inches.success) return inches;
+  return { success: true, value: roundToTick(feet.value + inches.value) };
+}
