@@ -1,0 +1,71 @@
+"worklet";
+
+import { appendNode, createRoot, NO_INDEX, type StripNode } from "./sheet";
+import type { Task } from "./task";
+
+/**
+ * A strip as a tuple, which keeps messages between threads short. Its content
+ * is the index of a part that fills it exactly, or its child strips in order.
+ */
+export type PatternStrip = [width: number, content: number | PatternStrip[]];
+
+/** A finished sheet: the form in which the search returns cut trees. */
+export interface Pattern {
+  typeIndex: number;
+  isRootAlongX: boolean;
+  strips: PatternStrip[];
+}
+
+function appendStrips(
+  nodes: StripNode[],
+  parentIndex: number,
+  strips: PatternStrip[],
+): void {
+  const length = nodes[parentIndex].stripWidth;
+  for (const [width, content] of strips) {
+    if (typeof content === "number") {
+      appendNode(nodes, parentIndex, width, content, length);
+    } else {
+      const index = appendNode(nodes, parentIndex, width, NO_INDEX, 0);
+      appendStrips(nodes, index, content);
+    }
+  }
+}
+
+export function convertPatternToNodes(
+  task: Task,
+  pattern: Pattern,
+): StripNode[] {
+  const sheetType = task.sheetTypes[pattern.typeIndex];
+  const nodes = [createRoot(sheetType, pattern.isRootAlongX)];
+  appendStrips(nodes, 0, pattern.strips);
+  return nodes;
+}
+
+function appendPieceKeys(
+  keys: string[],
+  strips: PatternStrip[],
+  region: { x: number; y: number; stripWidth: number; isAlongX: boolean },
+): void {
+  const { isAlongX } = region;
+  let { x, y } = region;
+  for (const [stripWidth, content] of strips) {
+    if (typeof content === "number")
+      keys.push(
+        `${content},${x},${y},${isAlongX ? stripWidth : region.stripWidth}`,
+      );
+    else
+      appendPieceKeys(keys, content, { x, y, stripWidth, isAlongX: !isAlongX });
+    if (isAlongX) x += stripWidth;
+    else y += stripWidth;
+  }
+}
+
+/** Equal for patterns whose pieces lie alike, whatever the order of the cuts. */
+export function computePatternKey(task: Task, pattern: Pattern): string {
+  const sheetType = task.sheetTypes[pattern.typeIndex];
+  const { stripWidth, isAlongX } = createRoot(sheetType, pattern.isRootAlongX);
+  const keys: string[] = [];
+  appendPieceKeys(keys, pattern.strips, { x: 0, y: 0, stripWidth, isAlongX });
+  return `${pattern.typeIndex}:${keys.sort().join(" ")}`;
+}
