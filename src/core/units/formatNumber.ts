@@ -1,4 +1,4 @@
-import { M_PER_FOOT, M2_PER_SQUARE_FOOT, type Unit } from "./unit";
+import { getRunningUnit, M2_PER_SQUARE_FOOT, type Unit } from "./unit";
 
 const numberFormats = [0, 1, 2, 3].map(
   (digitCount) =>
@@ -49,9 +49,8 @@ export function formatDistance(
   unit: Unit,
   digitCount: FractionDigitCount = 2,
 ): string {
-  return unit === "mm"
-    ? `${formatNumber(lengthM, digitCount)} m`
-    : `${formatNumber(lengthM / M_PER_FOOT, digitCount)} ft`;
+  const runningUnit = getRunningUnit(unit);
+  return `${formatNumber(lengthM / runningUnit.lengthM, digitCount)} ${runningUnit.symbol}`;
 }
 
 /** A symbol such as "€" precedes the amount; letters such as "zł" follow it. */
@@ -60,4 +59,14 @@ export function formatMoney(amount: number, currencySymbol: string): string {
   return /[\p{L}.₽₴]$/u.test(currencySymbol)
     ? `${amountText} ${currencySymbol}`
     : `${currencySymbol}${amountText}`;
+}
+
+/** Formats a price per metre as "€0.50 per m" or "€0.15 per ft". */
+export function formatRunningPrice(
+  pricePerM: number,
+  currencySymbol: string,
+  unit: Unit,
+): string {
+  const { symbol, lengthM } = getRunningUnit(unit);
+  return `${formatMoney(pricePerM * lengthM, currencySymbol)} per ${symbol}`;
 }

@@ -1,0 +1,35 @@
+import { and, eq, gt, ne, sql } from "drizzle-orm";
+import type { AvailableStockItem } from "@/core/model/stock";
+import type { Database } from "@/db/database";
+import { locations, reservations, stockItems } from "@/db/schema";
+
+/**
+ * Lists the stock that `projectId` may use: what is on hand, less the
+ * reservations of other projects and the remnants that it produced itself.
+ */
+export function listAvailableStock(
+  { orm }: Database,
+  projectId: string,
+): AvailableStockItem[] {
+  const reservedByOthers = orm
+    .select({ quantity: sql`total(${reservations.quantity})` })
+    .from(reservations)
+    .where(
+      and(
+        eq(reservations.stockItemId, stockItems.id),
+        eq(reservations.status, "reserved"),
+        ne(reservations.projectId, projectId),
+      ),
+    );
+  const availableCount = sql<number>`${stockItems.count} - ${reservedByOthers}`;
+  const hasOtherSource = sql`${stockItems.sourceProjectId} is not ${projectId}`;
+
+  return orm
+    .select({ item: stockItems, location: locations, availableCount })
+    .from(stockItems)
+    .leftJoin(locations, eq(locations.id, stockItems.locationId))
+    .where(and(gt(availableCount, 0), hasOtherSource))
+    .orderBy(sql`${stockItems.widthMm} * ${stockItems.heightMm}`)
+    .all()
+    .map(({ item, ...availability }) => ({ ...item, ...availability }));
+}

@@ -1,0 +1,140 @@
+import { and, count, eq, inArray, max, sum } from "drizzle-orm";
+import { formatPartName } from "@/core/model/displayNames";
+import { MAX_PART_COUNT, MAX_PIECE_COUNT } from "@/core/model/limits";
+import type { PartInput } from "@/core/model/part";
+import { createPartInputSchema } from "@/core/model/partValidation";
+import { UserError } from "@/core/model/UserError";
+import { formatNumber } from "@/core/units/formatNumber";
+import type { Database } from "@/db/database";
+import { insertRows } from "@/db/insertRows";
+import { parts } from "@/db/schema";
+import { getCatalog } from "./catalog";
+import { discardLayouts } from "./invalidation";
+import { getProject, getProjectDetails } from "./projectDetails";
+import {
+  addAutomaticSheets,
+  deleteUnusedAutomaticSheets,
+  listPartMaterialIds,
+} from "./projectSheets";
+
+function assertWithinLimits({ orm }: Database, projectId: string): void {
+  const [totals] = orm
+    .select({
+      partCount: count(),
+      pieceCount: sum(parts.quantity).mapWith(Number),
+    })
+    .from(parts)
+    .where(eq(parts.projectId, projectId))
+    .all();
+  if (totals.partCount > MAX_PART_COUNT) {
+    throw new UserError(
+      `A project can have up to ${formatNumber(MAX_PART_COUNT)} parts.`,
+    );
+  }
+  if (totals.pieceCount > MAX_PIECE_COUNT) {
+    throw new UserError(
+      `A project can have up to ${formatNumber(MAX_PIECE_COUNT)} pieces.`,
+    );
+  }
+}
+
+/** Throws if a change to the catalog or the settings made a part invalid. */
+export function assertPartsValid(database: Database, projectId: string): void {
+  const details = getProjectDetails(database, projectId);
+  const schema = createPartInputSchema(
+    details.catalog,
+    details.project.deductBandThickness,
+  );
+  for (const part of details.parts) {
+    const { error } = schema.safeParse(part);
+    if (error) {
+      throw new UserError(
+        `${formatPartName(part)} in ${details.project.name}: ${error.issues[0].message}.`,
+      );
+    }
+  }
+}
+
+function parsePartInputs(
+  database: Database,
+  projectId: string,
+  inputs: PartInput[],
+): PartInput[] {
+  const { deductBandThickness } = getProject(database, projectId);
+  return createPartInputSchema(getCatalog(database), deductBandThickness)
+    .array()
+    .parse(inputs);
+}
+
+/** Runs `write` with the rules that apply to every change of a parts list. */
+function changeParts(
+  database: Database,
+  projectId: string,
+  write: () => void,
+): void {
+  database.runTransaction(() => {
+    const previousMaterialIds = listPartMaterialIds(database, projectId);
+    discardLayouts(database, projectId);
+    write();
+    assertWithinLimits(database, projectId);
+
+    const newMaterialIds = listPartMaterialIds(database, projectId).filter(
+      (id) => !previousMaterialIds.includes(id),
+    );
+    addAutomaticSheets(database, projectId, newMaterialIds);
+    deleteUnusedAutomaticSheets(database, projectId);
+  });
+}
+
+export function addParts(
+  database: Database,
+  projectId: string,
+  inputs: PartInput[],
+): void {
+  changeParts(database, projectId, () => {
+    const [{ lastSortOrder }] = database.orm
+      .select({ lastSortOrder: max(parts.sortOrder) })
+      .from(parts)
+      .where(eq(parts.projectId, projectId))
+      .all();
+    const rows = parsePartInputs(database, projectId, inputs).map(
+      (input, index) => ({
+        ...input,
+        id: database.createId(),
+        projectId,
+        sortOrder: (lastSortOrder ?? 0) + index + 1,
+      }),
+    );
+    insertRows(database, parts, rows);
+  });
+}
+
+export function updateParts(
+  database: Database,
+  projectId: string,
+  updatedParts: (PartInput & { id: string })[],
+): void {
+  changeParts(database, projectId, () => {
+    const inputs = parsePartInputs(database, projectId, updatedParts);
+    for (const [index, { id }] of updatedParts.entries()) {
+      database.orm
+        .update(parts)
+        .set(inputs[index])
+        .where(and(eq(parts.id, id), eq(parts.projectId, projectId)))
+        .run();
+    }
+  });
+}
+
+export function deleteParts(
+  database: Database,
+  projectId: string,
+  partIds: string[],
+): void {
+  changeParts(database, projectId, () => {
+    database.orm
+      .delete(parts)
+      .where(and(inArray(parts.id, partIds), eq(parts.projectId, projectId)))
+      .run();
+  });
+}
