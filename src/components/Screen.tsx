@@ -1,0 +1,92 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { goBack } from "@/lib/navigation";
+import { useTheme } from "@/lib/theme";
+import { useScreenInsets } from "@/lib/useScreenInsets";
+import { IconButton } from "./IconButton";
+import { OverlayHost } from "./Overlay";
+import { Text } from "./Text";
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Defaults to a back button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function CloseButton({ onPress = goBack }: { onPress?(): void }) {
+  return <IconButton icon={XIcon} label="Close" onPress={onPress} />;
+}
+
+function ScreenHeader({
+  title,
+  subtitle,
+  leading = <IconButton icon={CaretLeftIcon} label="Back" onPress={goBack} />,
+  trailing,
+}: ScreenHeaderProps) {
+  const { top, horizontal } = useScreenInsets();
+  const backgroundColor = useTheme().colors.gray[1];
+  return (
+    <View className="z-10" style={{ paddingTop: top }}>
+      <View
+        className="min-h-11 flex-row items-center gap-2 pb-0.5"
+        style={{ paddingHorizontal: horizontal }}
+      >
+        <View className="min-w-11 flex-1 flex-row gap-2">{leading}</View>
+        <View className="max-w-[66%] shrink items-center">
+          <Text
+            role="heading"
+            variant="header"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text
+              variant="caption"
+              tone="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <View className="min-w-11 flex-1 flex-row justify-end gap-2">
+          {trailing}
+        </View>
+      </View>
+      <LinearGradient
+        colors={[backgroundColor, `${backgroundColor}00`]}
+        style={{
+          position: "absolute",
+          left: 0,
+          right: 0,
+          bottom: -12,
+          height: 12,
+          pointerEvents: "none",
+        }}
+      />
+    </View>
+  );
+}
+
+/** The shell of every screen: background, floating header and overlay host. */
+export function Screen({
+  children,
+  ...headerProps
+}: ScreenHeaderProps & { children: ReactNode }) {
+  return (
+    <View className="flex-1 bg-gray-1">
+      <OverlayHost>
+        <ScreenHeader {...headerProps} />
+        {children}
+      </OverlayHost>
+    </View>
+  );
+}

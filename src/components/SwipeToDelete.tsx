@@ -1,0 +1,62 @@
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { type ReactNode, useState } from "react";
+import { Pressable, View } from "react-native";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+interface SwipeToDeleteProps {
+  /** Completes the action's label: "Delete Oak kitchen". */
+  itemName: string;
+  onDelete(): void;
+  disabled?: boolean;
+  /** Renders the row, which must be disabled while `isSwiped`. */
+  children(isSwiped: boolean): ReactNode;
+}
+
+/**
+ * Give it a `key` in a recycling list. The same deletion must also be reachable
+ * without a swipe, from a menu or the item's form.
+ */
+export function SwipeToDelete({
+  itemName,
+  onDelete,
+  disabled = false,
+  children,
+}: SwipeToDeleteProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Swipeable
+      enabled={!disabled}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
+      renderRightActions={(_progress, _translation, { close }) => (
+        <View className="w-20">
+          {isOpen && (
+            <Pressable
+              role="button"
+              aria-label={`Delete ${itemName}`}
+              className="flex-1 items-center justify-center gap-0.5 bg-gray-12 active:bg-gray-11"
+              onPress={() => {
+                close();
+                onDelete();
+              }}
+            >
+              <Icon icon={TrashIcon} tone="inverse" size={22} />
+              <Text
+                weight="semibold"
+                tone="inverse"
+                maxFontSizeMultiplier={1.3}
+              >
+                Delete
+              </Text>
+            </Pressable>
+          )}
+        </View>
+      )}
+    >
+      <View className="bg-card">{children(isOpen)}</View>
+    </Swipeable>
+  );
+}

@@ -1,0 +1,45 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from "react-native";
+import { FONT_FAMILIES } from "@/lib/fonts";
+import { type Tone, useTheme } from "@/lib/theme";
+
+const VARIANTS = {
+  progress: { fontSize: 48, lineHeight: 52, weight: "bold" },
+  figure: { fontSize: 22, lineHeight: 28, weight: "bold" },
+  input: { fontSize: 20, lineHeight: 26, weight: "semibold" },
+  header: { fontSize: 17, lineHeight: 22, weight: "semibold" },
+  title: { fontSize: 16, lineHeight: 22, weight: "semibold" },
+  label: { fontSize: 16, lineHeight: 22, weight: "medium" },
+  body: { fontSize: 15, lineHeight: 20, weight: "regular" },
+  caption: { fontSize: 13, lineHeight: 18, weight: "regular" },
+} as const;
+
+export const MAX_FONT_SCALE = 2;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  weight?: keyof typeof FONT_FAMILIES;
+  tone?: Tone;
+}
+
+/** Size, weight and colour come from the props; `className` is for layout. */
+export function Text({
+  variant = "body",
+  weight,
+  tone = "primary",
+  style,
+  ...props
+}: TextProps) {
+  const { tones } = useTheme();
+  const { fontSize, lineHeight, weight: defaultWeight } = VARIANTS[variant];
+  const fontFamily = FONT_FAMILIES[weight ?? defaultWeight];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[{ fontSize, lineHeight, fontFamily, color: tones[tone] }, style]}
+      {...props}
+    />
+  );
+}
