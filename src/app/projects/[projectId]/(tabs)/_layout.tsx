@@ -1,0 +1,1 @@
+export { ProjectEditorScreen as default } from "@/features/projects/components/ProjectEditorScreen";

@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import { DiscIcon } from "phosphor-react-native/src/icons/Disc";
+import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
+import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
+import { StackIcon } from "phosphor-react-native/src/icons/Stack";
+import { ScrollView, View } from "react-native";
+import { Logo } from "@/components/Logo";
+import { Text } from "@/components/Text";
+import { getRecordCounts } from "@/db/repositories/recordCounts";
+import { useDatabaseQuery } from "@/lib/databaseHooks";
+import { useScreenInsets } from "@/lib/useScreenInsets";
+import { DrawerItem } from "./DrawerItem";
+import { RecentProjects } from "./RecentProjects";
+
+interface DrawerContentProps {
+  activeRouteName: string;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function DrawerContent({
+  activeRouteName,
+  isOpen,
+  onClose,
+}: DrawerContentProps) {
+  const { top, bottom } = useScreenInsets();
+  const counts = useDatabaseQuery(["recordCounts"], getRecordCounts).data;
+
+  const getLinkProps = (routeName: string) => ({
+    isActive: routeName === activeRouteName,
+    onPress() {
+      onClose();
+      router.navigate(routeName === "index" ? "/" : `/${routeName}`);
+    },
+  });
+
+  return (
+    <View aria-hidden={!isOpen} className="flex-1">
+      <ScrollView
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingHorizontal: 12,
+          paddingTop: top,
+          paddingBottom: bottom,
+        }}
+      >
+        <View className="flex-row items-center gap-3 px-2.5 pt-1 pb-4">
+          <Logo size={40} />
+          <Text variant="figure">Sawmap</Text>
+        </View>
+        <DrawerItem
+          label="Projects"
+          icon={FolderSimpleIcon}
+          count={counts?.projectCount}
+          {...getLinkProps("index")}
+        />
+        <DrawerItem
+          label="Materials"
+          icon={StackIcon}
+          count={counts?.materialCount}
+          {...getLinkProps("materials")}
+        />
+        <DrawerItem
+          label="Edge bands"
+          icon={DiscIcon}
+          count={counts?.edgeBandTypeCount}
+          {...getLinkProps("edge-bands")}
+        />
+        <View className="grow">
+          <RecentProjects onOpenProject={onClose} />
+        </View>
+        <View className="mx-3 my-2 h-px bg-gray-4" />
+        <DrawerItem
+          label="Settings"
+          icon={GearSixIcon}
+          {...getLinkProps("settings")}
+        />
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import { insertCalculatedProject, openTestDatabase } from "@test/database";
+import { fillField, pressButton, pressControl } from "@test/interactions";
+import { renderApp } from "@test/renderApp";
+import { screen } from "@testing-library/react-native";
+import type { Settings } from "@/core/model/settings";
+import { getProject } from "@/db/repositories/projectDetails";
+
+async function renderSettingsTab(settings?: Partial<Settings>) {
+  const database = await openTestDatabase();
+  const projectId = insertCalculatedProject(database);
+  await renderApp({
+    database,
+    settings,
+    url: `/projects/${projectId}/settings`,
+  });
+  return { readProject: () => getProject(database, projectId) };
+}
+
+describe("Project settings", () => {
+  it("discards the layouts when a cut mode change is confirmed", async () => {
+    const { readProject } = await renderSettingsTab();
+
+    await pressControl("radio", "Lengthwise");
+    await pressButton("Discard layouts");
+
+    expect(readProject()).toMatchObject({ cutMode: "length", status: "draft" });
+  });
+
+  it("changes nothing when the warning is declined", async () => {
+    const { readProject } = await renderSettingsTab();
+
+    await pressButton("Increase kerf");
+    await pressButton("Cancel");
+
+    expect(readProject()).toMatchObject({ kerfMm: 4, status: "calculated" });
+  });
+
+  it("keeps the layouts when the cutting cost changes", async () => {
+    const { readProject } = await renderSettingsTab();
+    await pressButton(/^Cutting cost/);
+
+    await fillField("Cutting cost", "0,75");
+    await pressButton("Save");
+
+    expect(readProject()).toMatchObject({
+      cutCostPerM: 0.75,
+      status: "calculated",
+    });
+  });
+
+  it("shows the allowed range for an invalid kerf", async () => {
+    await renderSettingsTab();
+    await pressButton(/^Edit kerf/);
+
+    await fillField("Kerf", "50");
+    await pressButton("Save");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Kerf must be 0–20 mm");
+  });
+
+  it("stores a fractional inch trim in millimetres", async () => {
+    const { readProject } = await renderSettingsTab({ unit: "in" });
+    await pressButton(/^Trim,/);
+
+    await fillField("Trim", "3/8");
+    await pressButton("Save");
+    await pressButton("Discard layouts");
+
+    expect(readProject().trimMm).toBe(9.525);
+  });
+
+  it("keeps a length that is displayed rounded when it is saved untouched", async () => {
+    const { readProject } = await renderSettingsTab({ unit: "in" });
+    await pressButton("Edit kerf, ≈5/32 in");
+
+    await pressButton("Save");
+
+    expect(readProject()).toMatchObject({ kerfMm: 4, status: "calculated" });
+  });
+});
+
+describe("Project editor", () => {
+  it("leads back to Projects from a link to a deleted project", async () => {
+    await renderApp({ url: "/projects/deleted/settings" });
+
+    await pressButton("Go to projects");
+
+    expect(screen.getByText("No projects yet")).toBeOnTheScreen();
+  });
+
+  it("switches to the copy after duplicating the project", async () => {
+    await renderApp();
+    await pressButton("Create project");
+    await pressButton("Project menu");
+
+    await pressButton("Duplicate");
+
+    expect(
+      screen.getByRole("heading", { name: "Untitled project (2)" }),
+    ).toBeOnTheScreen();
+  });
+});

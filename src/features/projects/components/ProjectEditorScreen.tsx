@@ -1,0 +1,80 @@
+import { TabSlot, useTabsWithTriggers } from "expo-router/ui";
+import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
+import { useState } from "react";
+import { View } from "react-native";
+import { IconButton } from "@/components/IconButton";
+import { Notice } from "@/components/Notice";
+import { Screen } from "@/components/Screen";
+import { sumBy } from "@/core/collections";
+import type { ProjectDetails } from "@/core/model/projectDetails";
+import { formatDate } from "@/core/units/formatDate";
+import { formatCount } from "@/core/units/formatNumber";
+import { goBack } from "@/lib/navigation";
+import { useScreenInsets } from "@/lib/useScreenInsets";
+import { openProject, useProjectId } from "../projectRoutes";
+import { getStatusBadge } from "../projectStatus";
+import { ProjectBoundary } from "./ProjectBoundary";
+import { ProjectFooter } from "./ProjectFooter";
+import { ProjectMenu } from "./ProjectMenu";
+import { PROJECT_TABS, ProjectTabBar } from "./ProjectTabBar";
+
+function ProjectEditor({
+  details: { project, parts },
+}: {
+  details: ProjectDetails;
+}) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { horizontal } = useScreenInsets();
+  const pieceCount = sumBy(parts, (part) => part.quantity);
+
+  return (
+    <Screen
+      title={project.name}
+      subtitle={`${getStatusBadge(project).label} · ${formatCount(pieceCount, "part")}`}
+      trailing={
+        <IconButton
+          icon={DotsThreeIcon}
+          label="Project menu"
+          onPress={() => setIsMenuOpen(true)}
+        />
+      }
+    >
+      <ProjectTabBar />
+      {project.cutAt !== null && (
+        <View className="pt-2" style={{ paddingHorizontal: horizontal }}>
+          <Notice
+            title={`Cut on ${formatDate(project.cutAt)}`}
+            message="This project is read-only. Duplicate it to cut it again."
+          />
+        </View>
+      )}
+      <TabSlot style={{ flex: 1, flexShrink: 1 }} />
+      <ProjectFooter project={project} hasParts={parts.length > 0} />
+      <ProjectMenu
+        project={isMenuOpen ? project : null}
+        onClose={() => setIsMenuOpen(false)}
+        onDuplicated={openProject}
+        onDeleted={goBack}
+      />
+    </Screen>
+  );
+}
+
+export function ProjectEditorScreen() {
+  const projectId = useProjectId();
+  const { NavigationContent } = useTabsWithTriggers({
+    backBehavior: "none",
+    triggers: PROJECT_TABS.map(({ name }) => ({
+      type: "internal",
+      name,
+      href: `/projects/${projectId}/${name}`,
+    })),
+  });
+  return (
+    <NavigationContent>
+      <ProjectBoundary title="Project">
+        {(details) => <ProjectEditor details={details} />}
+      </ProjectBoundary>
+    </NavigationContent>
+  );
+}

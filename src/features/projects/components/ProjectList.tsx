@@ -1,0 +1,88 @@
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { useDeferredValue, useMemo, useState } from "react";
+import { EmptyState } from "@/components/EmptyState";
+import { SearchField } from "@/components/fields/SearchField";
+import { GroupedList } from "@/components/GroupedList";
+import { SectionCaption } from "@/components/SectionHeader";
+import { SwipeToDelete } from "@/components/SwipeToDelete";
+import { groupBy } from "@/core/collections";
+import { createFuzzyFilter } from "@/core/search";
+import { formatPeriod } from "@/core/units/formatDate";
+import type { ProjectSummary } from "@/db/repositories/projectSummaries";
+import { useDeleteProject } from "../hooks/useProjectMutations";
+import { openProject } from "../projectRoutes";
+import { ProjectMenu } from "./ProjectMenu";
+import { ProjectRow } from "./ProjectRow";
+
+function getSearchText(project: ProjectSummary): string {
+  return [project, ...project.materials].map(({ name }) => name).join(" ");
+}
+
+function groupByPeriod(projects: ProjectSummary[]) {
+  const now = Date.now();
+  const groups = groupBy(projects, (project) =>
+    formatPeriod(project.updatedAt, now),
+  );
+  return [...groups].map(([key, items]) => ({ key, items }));
+}
+
+export function ProjectList({ projects }: { projects: ProjectSummary[] }) {
+  const [searchText, setSearchText] = useState("");
+  const [menuProject, setMenuProject] = useState<ProjectSummary | null>(null);
+  const deleteProject = useDeleteProject();
+
+  const query = useDeferredValue(searchText);
+  const filterProjects = useMemo(
+    () => createFuzzyFilter(projects, getSearchText),
+    [projects],
+  );
+  const sections = useMemo(
+    () => groupByPeriod(filterProjects(query)),
+    [filterProjects, query],
+  );
+
+  return (
+    <>
+      <SearchField
+        label="Search projects"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {sections.length === 0 ? (
+        <EmptyState
+          icon={MagnifyingGlassIcon}
+          title="No projects match"
+          message="Try another project name or a material."
+        />
+      ) : (
+        <GroupedList
+          hasFloatingButton
+          sections={sections}
+          renderSectionHeader={(section) => (
+            <SectionCaption title={section.key} />
+          )}
+          renderItem={(project) => (
+            <SwipeToDelete
+              key={project.id}
+              itemName={project.name}
+              onDelete={() => deleteProject.mutate(project)}
+            >
+              {(isSwiped) => (
+                <ProjectRow
+                  project={project}
+                  disabled={isSwiped}
+                  onOpenMenu={() => setMenuProject(project)}
+                />
+              )}
+            </SwipeToDelete>
+          )}
+        />
+      )}
+      <ProjectMenu
+        project={menuProject}
+        onClose={() => setMenuProject(null)}
+        onDuplicated={openProject}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { Pressable, View } from "react-native";
+import { Badge } from "@/components/Badge";
+import { Text } from "@/components/Text";
+import type { Material } from "@/core/model/catalog";
+import { formatCatalogName } from "@/core/model/displayNames";
+import { formatEditTime } from "@/core/units/formatDate";
+import { formatPercent } from "@/core/units/formatNumber";
+import type { Unit } from "@/core/units/unit";
+import type { ProjectSummary } from "@/db/repositories/projectSummaries";
+import { useUnit } from "@/lib/settingsStore";
+import { openProject } from "../projectRoutes";
+import { getStatusBadge } from "../projectStatus";
+import { ProjectThumbnail } from "./ProjectThumbnail";
+
+function formatMaterialSummary(materials: Material[], unit: Unit): string {
+  if (materials.length === 0) return "No parts yet";
+  if (materials.length === 1) return formatCatalogName(materials[0], unit);
+  return `${materials[0].name} + ${materials.length - 1} more`;
+}
+
+export function ProjectRow({
+  project,
+  disabled,
+  onOpenMenu,
+}: {
+  project: ProjectSummary;
+  disabled: boolean;
+  onOpenMenu(): void;
+}) {
+  const unit = useUnit();
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      accessibilityActions={[
+        { name: "longpress", label: "Rename, duplicate or delete" },
+      ]}
+      onAccessibilityAction={onOpenMenu}
+      onLongPress={onOpenMenu}
+      onPress={() => openProject(project.id)}
+      className="min-h-24 flex-row items-center gap-3.5 py-3 pr-4 pl-3.5 active:bg-gray-2"
+    >
+      <ProjectThumbnail project={project} width={84} />
+      <View className="flex-1">
+        <View className="flex-row gap-2">
+          <Text variant="title" numberOfLines={1} className="flex-1">
+            {project.name}
+          </Text>
+          {project.bestEfficiencyPct !== null && (
+            <Text variant="title">
+              {formatPercent(project.bestEfficiencyPct)}
+            </Text>
+          )}
+        </View>
+        <Text tone="secondary" numberOfLines={1}>
+          {formatMaterialSummary(project.materials, unit)}
+        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-1.5">
+          <Badge {...getStatusBadge(project)} />
+          <Text variant="caption" tone="secondary">
+            {formatEditTime(project.updatedAt, Date.now())}
+          </Text>
+        </View>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,22 @@
+import { openDatabaseAsync } from "expo-sqlite";
+import type { DatabaseFile } from "./services";
+
+const DATABASE_NAME = "sawmap.db";
+
+export const phoneDatabaseFile: DatabaseFile = {
+  async openConnection() {
+    const sqlite = await openDatabaseAsync(DATABASE_NAME);
+    return {
+      executeStatement(source, parameters) {
+        const statement = sqlite.prepareSync(source);
+        try {
+          return statement
+            .executeForRawResultSync<Record<string, unknown>>(parameters)
+            .getAllSync();
+        } finally {
+          statement.finalizeSync();
+        }
+      },
+    };
+  },
+};

@@ -1,0 +1,45 @@
+import type { Page } from "@playwright/test";
+
+/** The first request waits for Metro to build the bundle. */
+const STARTUP_TIMEOUT_MS = 200_000;
+
+/** Opens `path`, such as "/?sample=kitchen", and waits for the first screen. */
+export async function openPreview(page: Page, path = "/"): Promise<void> {
+  // Without its socket, Fast Refresh cannot reload the page during a test.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  await page.goto(path, { timeout: STARTUP_TIMEOUT_MS });
+  await page.getByRole("heading").first().waitFor();
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true });
+}
+
+export async function clickButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  await getButton(page, name).click();
+}
+
+export async function fillField(
+  page: Page,
+  label: string,
+  text: string,
+): Promise<void> {
+  await page.getByRole("textbox", { name: label, exact: true }).fill(text);
+}
+
+/** Drags the row that holds the button `name` to the left. */
+export async function swipeRowLeft(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
+  const box = await getButton(page, name).boundingBox();
+  if (!box) throw new Error(`Button ${name} has no bounding box`);
+  const y = box.y + box.height / 2;
+  await page.mouse.move(box.x + box.width * 0.7, y);
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width * 0.3, y, { steps: 4 });
+  await page.mouse.up();
+}

@@ -1,0 +1,28 @@
+import type { Page } from "@playwright/test";
+
+const VIEWPORTS = {
+  small: { width: 360, height: 640 },
+  tablet: { width: 820, height: 1180 },
+  phone: { width: 390, height: 844 },
+};
+const ANIMATION_DURATION_MS = 350;
+
+/** SCREENSHOT_SIZES=phone,small limits the run to those viewports. */
+const requestedSizes =
+  process.env.SCREENSHOT_SIZES?.split(",") ?? Object.keys(VIEWPORTS);
+
+/** Writes screenshots/NAME.SIZE.SCHEME.png for each viewport and colour scheme. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const [size, viewport] of Object.entries(VIEWPORTS)) {
+    if (!requestedSizes.includes(size)) continue;
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ["dark", "light"] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({
+        path: `screenshots/${name}.${size}.${colorScheme}.png`,
+      });
+    }
+  }
+  await page.setViewportSize(VIEWPORTS.phone);
+}
