@@ -23,6 +23,7 @@ export async function writeDatabaseBytes(bytes: Uint8Array): Promise<void> {
 
 /** Keeps the database in the browser's origin-private file system. */
 export const browserDatabaseFile: DatabaseFile = {
+  readBytes,
   async openConnection() {
     const connection = await openSqlJsConnection(await readBytes());
     let saveTimer: ReturnType<typeof setTimeout> | undefined;

@@ -3,6 +3,8 @@ import { App } from "@/App";
 import type { Services } from "@/platform/services";
 import { createBackHandler } from "./backHandler";
 import { browserDatabaseFile } from "./browserDatabaseFile";
+import { browserExporter } from "./browserExporter";
+import { pickBrowserFile } from "./browserFilePicker";
 import { createInlineWorkers } from "./inlineWorkers";
 import { loadRequestedSample } from "./samples/loadRequestedSample";
 
@@ -20,6 +22,8 @@ const services: Services = {
   },
   createId: () => crypto.randomUUID(),
   optimizerWorkers: createInlineWorkers(),
+  exporter: browserExporter,
+  pickFile: pickBrowserFile,
   backHandler,
 };
 

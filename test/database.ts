@@ -1,11 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { openSqlJsConnection } from "@dev/sqlJsConnection";
-import { PART_DEFAULTS, type PartInput } from "@/core/model/part";
 import {
-  type Database,
-  openDatabase,
-  type SqliteConnection,
-} from "@/db/database";
+  openSqlJsConnection,
+  type SqlJsConnection,
+} from "@dev/sqlJsConnection";
+import { PART_DEFAULTS, type PartInput } from "@/core/model/part";
+import { type Database, openDatabase } from "@/db/database";
 import { saveCalculatedLayouts } from "@/db/repositories/layoutWrites";
 import { addParts } from "@/db/repositories/parts";
 import { listParts } from "@/db/repositories/projectDetails";
@@ -13,7 +12,7 @@ import { createProject } from "@/db/repositories/projects";
 import { buildLayout, buildLayoutSheet, buildPlacement } from "./builders";
 
 export interface TestDatabase extends Database {
-  connection: SqliteConnection;
+  connection: SqlJsConnection;
 }
 
 /** Opens the in-memory repository: the app's own code on in-memory SQLite. */

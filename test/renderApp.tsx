@@ -7,6 +7,7 @@ import { DEFAULT_SETTINGS } from "@/core/model/settings";
 import { updateSettings } from "@/lib/settingsStore";
 import { type Services, ServicesContext } from "@/platform/services";
 import { openTestDatabase, type TestDatabase } from "./database";
+import { createFakeExporter } from "./fakeExporter";
 import { flushUpdates } from "./interactions";
 import { createTestWorkers } from "./optimizer/testWorkers";
 
@@ -25,11 +26,17 @@ export async function renderApp({
   ...options
 }: RenderAppOptions = {}) {
   const database = options.database ?? (await openTestDatabase());
+  const exporter = createFakeExporter();
   const backHandler = createBackHandler();
   const services: Services = {
-    databaseFile: { openConnection: async () => database.connection },
+    databaseFile: {
+      openConnection: async () => database.connection,
+      readBytes: async () => database.connection.exportBytes(),
+    },
     createId: randomUUID,
     optimizerWorkers: createTestWorkers(),
+    exporter,
+    pickFile: async () => null,
     backHandler,
     ...options.services,
   };
@@ -52,5 +59,5 @@ export async function renderApp({
     await flushUpdates();
   }
 
-  return { database, getPathname, pressAndroidBack };
+  return { database, exporter, getPathname, pressAndroidBack };
 }

@@ -1,9 +1,13 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { File } from "expo-file-system";
+import { defaultDatabaseDirectory, openDatabaseAsync } from "expo-sqlite";
 import type { DatabaseFile } from "./services";
 
 const DATABASE_NAME = "sawmap.db";
 
 export const phoneDatabaseFile: DatabaseFile = {
+  readBytes: () =>
+    new File(`file://${defaultDatabaseDirectory}`, DATABASE_NAME).bytes(),
+
   async openConnection() {
     const sqlite = await openDatabaseAsync(DATABASE_NAME);
     return {

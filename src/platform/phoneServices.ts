@@ -2,6 +2,8 @@ import { getRandomValues } from "expo-crypto";
 import { BackHandler } from "react-native";
 import { v4 as createUuid } from "uuid";
 import { phoneDatabaseFile } from "./phoneDatabaseFile";
+import { phoneExporter } from "./phoneExporter";
+import { pickPhoneFile } from "./phoneFilePicker";
 import type { Services } from "./services";
 import { createWorkletWorkers } from "./workletWorkers";
 
@@ -10,5 +12,7 @@ export const phoneServices: Services = {
   // Hermes has no global `crypto`, so uuid needs its random bytes passed in.
   createId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }),
   optimizerWorkers: createWorkletWorkers(),
+  exporter: phoneExporter,
+  pickFile: pickPhoneFile,
   backHandler: BackHandler,
 };
