@@ -1,5 +1,8 @@
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import { Pressable } from "react-native";
+import { Icon } from "@/components/Icon";
 import { MaterialIcon } from "@/components/MaterialIcon";
-import { Row } from "@/components/Row";
+import { Text } from "@/components/Text";
 import type { Material } from "@/core/model/catalog";
 import { formatCatalogName } from "@/core/model/displayNames";
 import { useUnit } from "@/lib/settingsStore";
@@ -23,6 +26,9 @@ export function MaterialRow({
   const selectedMaterial = materials.find(
     (material) => material.id === materialId,
   );
+  const valueText = selectedMaterial
+    ? formatCatalogName(selectedMaterial, unit)
+    : "Choose";
   const options = materials
     .filter((material) => !material.isArchived || material === selectedMaterial)
     .map((material) => ({
@@ -38,18 +44,25 @@ export function MaterialRow({
       value={selectedMaterial}
       onChange={onChange}
       renderTrigger={(openPicker) => (
-        <Row
-          label={label}
-          value={
-            selectedMaterial
-              ? formatCatalogName(selectedMaterial, unit)
-              : "Choose"
-          }
-          valueIcon={
-            selectedMaterial && <MaterialIcon color={selectedMaterial.color} />
-          }
+        <Pressable
+          role="button"
+          aria-label={`${label}, ${valueText}`}
           onPress={openPicker}
-        />
+          className="min-h-14 flex-row items-center gap-2 px-4 py-1.5 active:bg-gray-2"
+        >
+          <Text variant="label">{label}</Text>
+          <Text
+            variant="label"
+            weight="regular"
+            tone="secondary"
+            numberOfLines={3}
+            className="flex-1 text-right"
+          >
+            {valueText}
+          </Text>
+          {selectedMaterial && <MaterialIcon color={selectedMaterial.color} />}
+          <Icon icon={CaretRightIcon} tone="muted" size={16} weight="bold" />
+        </Pressable>
       )}
     />
   );

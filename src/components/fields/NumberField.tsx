@@ -23,6 +23,16 @@ export interface NumberFieldProps
   formatValue?(value: number): string;
 }
 
+const TRAILING_FRACTION_PATTERN = /-?\d+\/\d+ *$/;
+
+/** A key with a whole fraction replaces the fraction that `text` ends in. */
+function appendKeyText(text: string, keyText: string): string {
+  const keptText = TRAILING_FRACTION_PATTERN.test(keyText)
+    ? text.replace(TRAILING_FRACTION_PATTERN, "")
+    : text;
+  return (keptText.replace("≈", "").trimEnd() + keyText).trimStart();
+}
+
 /** Returns the focus handlers that connect a field to the keyboard bar. */
 function useKeyboardBar(target: KeyboardBarTarget) {
   const targetRef = useRef<KeyboardBarTarget>(null);
@@ -83,8 +93,7 @@ export function NumberField({
   const focusHandlers = useKeyboardBar({
     hasFractionKeys,
     submitLabel: onNext ? "Next" : "Done",
-    appendText: (suffix) =>
-      handleChangeText((text.trimEnd() + suffix).trimStart()),
+    appendText: (keyText) => handleChangeText(appendKeyText(text, keyText)),
     submit,
   });
 

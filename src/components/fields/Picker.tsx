@@ -1,17 +1,113 @@
-import { type ReactNode, useRef } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
+import { BottomSheet } from "@/components/BottomSheet";
+import { RowGroup } from "@/components/Card";
 import { CheckMark } from "@/components/CheckMark";
+import { Overlay } from "@/components/Overlay";
 import { Row } from "@/components/Row";
 import { CloseButton } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { SCRIM_COLOR, useTheme } from "@/lib/theme";
+import { useScreenInsets } from "@/lib/useScreenInsets";
+
+const MAX_LIST_WIDTH = 560;
 
 interface PickerOption<Value> {
   value: Value;
   label: string;
   description?: string;
   leading?: ReactNode;
+}
+
+interface OptionListProps<Value> {
+  title: string;
+  options: PickerOption<Value>[];
+  renderOption(option: PickerOption<Value>): ReactElement;
+  onSelect(option: PickerOption<Value>): void;
+  onClose(): void;
+}
+
+/**
+ * Open while mounted. The library's own trigger has no accessibility role, so it
+ * stays invisible at the top of the screen, which leaves the list most room.
+ */
+function OptionList<Value>({
+  title,
+  options,
+  renderOption,
+  onSelect,
+  onClose,
+}: OptionListProps<Value>) {
+  const { colors, variables } = useTheme();
+  const { bottom } = useScreenInsets();
+  const width = Math.min(useWindowDimensions().width, MAX_LIST_WIDTH);
+  const dropdownRef = useRef<IDropdownRef>(null);
+  useEffect(() => dropdownRef.current?.open(), []);
+
+  // The list is in a modal window, outside the view that holds the theme variables.
+  const header = (
+    <View style={variables}>
+      <View className="flex-row items-center gap-3 border-gray-4 border-b bg-card p-4">
+        <Text role="heading" variant="figure" className="flex-1">
+          {title}
+        </Text>
+        <CloseButton onPress={onClose} />
+      </View>
+    </View>
+  );
+
+  return (
+    <Dropdown
+      ref={dropdownRef}
+      mode="modal"
+      data={options}
+      labelField="label"
+      valueField="value"
+      placeholder=""
+      autoScroll={false}
+      dropdownPosition="bottom"
+      backgroundColor={SCRIM_COLOR}
+      activeColor={colors.card}
+      style={styles.trigger}
+      containerStyle={[
+        styles.list,
+        { width, backgroundColor: colors.card, borderColor: colors.gray[4] },
+      ]}
+      flatListProps={{
+        accessibilityLabel: title,
+        role: "radiogroup",
+        ListHeaderComponent: header,
+        stickyHeaderIndices: [0],
+        initialNumToRender: 20,
+        contentContainerStyle: { paddingBottom: bottom },
+      }}
+      renderRightIcon={() => null}
+      renderItem={(option) => (
+        <View style={variables}>{renderOption(option)}</View>
+      )}
+      onChange={onSelect}
+      onBlur={onClose}
+    />
+  );
+}
+
+/** VoiceOver reads the library's modal as one element and reaches no option. */
+async function isVoiceOverEnabled(): Promise<boolean> {
+  return Platform.OS === "ios" && AccessibilityInfo.isScreenReaderEnabled();
 }
 
 interface PickerProps<Value> {
@@ -23,10 +119,7 @@ interface PickerProps<Value> {
   className?: string;
 }
 
-/**
- * Opens a list of `options` from any control. The library's own trigger stays
- * invisible, since it has no accessibility role.
- */
+/** Opens a list of `options` from any control. */
 export function Picker<Value>({
   title,
   options,
@@ -35,13 +128,14 @@ export function Picker<Value>({
   renderTrigger,
   className,
 }: PickerProps<Value>) {
-  const { colors, variables } = useTheme();
-  const dropdownRef = useRef<IDropdownRef>(null);
-  const closePicker = () => dropdownRef.current?.close();
+  const [presentation, setPresentation] = useState<"list" | "sheet" | null>(
+    null,
+  );
+  const closePicker = () => setPresentation(null);
 
-  function openPicker() {
+  async function openPicker() {
     Keyboard.dismiss();
-    dropdownRef.current?.open();
+    setPresentation((await isVoiceOverEnabled()) ? "sheet" : "list");
   }
 
   function selectOption(option: PickerOption<Value>) {
@@ -49,84 +143,52 @@ export function Picker<Value>({
     onChange(option.value);
   }
 
-  // The list is in a modal window, outside the view that holds the theme variables.
-  const header = (
-    <View
-      style={variables}
-      className="flex-row items-center gap-3 border-gray-4 border-b bg-card py-3 pr-3 pl-4"
-    >
-      <Text role="heading" variant="header" className="flex-1">
-        {title}
-      </Text>
-      <CloseButton onPress={closePicker} />
-    </View>
-  );
-  const renderOption = (option: PickerOption<Value>) => (
-    <View style={variables}>
-      <Row
-        role="radio"
-        aria-checked={option.value === value}
-        label={option.label}
-        description={option.description}
-        leading={option.leading}
-        trailing={option.value === value ? <CheckMark isChecked /> : null}
-        className={option.value === value ? "bg-accent-2" : "bg-card"}
-        onPress={() => selectOption(option)}
-      />
-    </View>
+  const renderOption = (option: PickerOption<Value>, index?: number) => (
+    <Row
+      key={index}
+      role="radio"
+      aria-checked={option.value === value}
+      label={option.label}
+      description={option.description}
+      leading={option.leading}
+      trailing={option.value === value ? <CheckMark isChecked /> : null}
+      className={option.value === value ? "bg-accent-2" : "bg-card"}
+      onPress={() => selectOption(option)}
+    />
   );
 
   return (
     <View className={className}>
-      <Dropdown
-        ref={dropdownRef}
-        mode="modal"
-        data={options}
-        labelField="label"
-        valueField="value"
-        placeholder=""
-        autoScroll={false}
-        inverted={false}
-        maxHeight={520}
-        backgroundColor={SCRIM_COLOR}
-        activeColor={colors.card}
-        style={styles.anchor}
-        containerStyle={[
-          styles.list,
-          { backgroundColor: colors.card, borderColor: colors.gray[4] },
-        ]}
-        flatListProps={{
-          accessibilityLabel: title,
-          role: "radiogroup",
-          ListHeaderComponent: header,
-          stickyHeaderIndices: [0],
-          initialNumToRender: 20,
-        }}
-        renderRightIcon={() => null}
-        renderItem={renderOption}
-        onChange={selectOption}
-      />
       {renderTrigger(openPicker)}
+      {presentation === "list" && (
+        <Overlay>
+          <OptionList
+            title={title}
+            options={options}
+            renderOption={renderOption}
+            onSelect={selectOption}
+            onClose={closePicker}
+          />
+        </Overlay>
+      )}
+      {presentation === "sheet" && (
+        <BottomSheet title={title} onClose={closePicker}>
+          <RowGroup>{options.map(renderOption)}</RowGroup>
+        </BottomSheet>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  anchor: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    height: 1,
-    opacity: 0,
-    overflow: "hidden",
-  },
+  trigger: { height: 1, opacity: 0, overflow: "hidden" },
   list: {
     left: 0,
     alignSelf: "center",
-    width: "90%",
-    maxWidth: 400,
-    maxHeight: "80%",
-    borderRadius: 24,
+    marginTop: "auto",
+    maxHeight: "92%",
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
     overflow: "hidden",
   },
 });

@@ -19,6 +19,7 @@ export function TextField({
   suffix,
   error,
   className,
+  style,
   onFocus,
   onBlur,
   ...inputProps
@@ -59,7 +60,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? suffix}
           className="min-h-14 px-[11px] pb-1 font-semibold text-[20px]"
-          style={{ paddingTop: LABEL_LINE_HEIGHT * fontScale + 5 }}
+          style={[{ paddingTop: LABEL_LINE_HEIGHT * fontScale + 5 }, style]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

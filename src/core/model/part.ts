@@ -84,3 +84,29 @@ export function listBandableEdges(shape: Shape): readonly Edge[] {
   if (shape === "triangle") return [];
   return shape === "circle" ? ["perimeter"] : SIDES;
 }
+
+export type BandIds = Pick<PartInput, (typeof BAND_FIELD_BY_EDGE)[Edge]>;
+
+export function listBandedEdges(part: BandIds): Edge[] {
+  return EDGES.filter((edge) => part[BAND_FIELD_BY_EDGE[edge]] !== null);
+}
+
+/** True for the shapes that one length defines. */
+export function hasSingleDimension(shape: Shape): boolean {
+  return shape === "square" || shape === "circle";
+}
+
+export function canHaveGrooves(shape: Shape): boolean {
+  return shape === "rect" || shape === "square";
+}
+
+const partGeometrySchema = partFieldsSchema.omit({ name: true });
+
+/** True if two valid parts differ in nothing but `name`. */
+export function hasSameGeometry(first: PartInput, second: PartInput): boolean {
+  // Parsing drops unknown keys and gives the others the schema's order.
+  return (
+    JSON.stringify(partGeometrySchema.parse(first)) ===
+    JSON.stringify(partGeometrySchema.parse(second))
+  );
+}

@@ -2,8 +2,11 @@ import { roundToTick } from "@/core/units/ticks";
 import type { Catalog, Material } from "./catalog";
 import {
   BAND_FIELD_BY_EDGE,
+  canHaveGrooves,
   EDGES,
   type Groove,
+  grooveSchema,
+  hasSingleDimension,
   listBandableEdges,
   type PartInput,
   partFieldsSchema,
@@ -17,8 +20,7 @@ interface Issue {
 
 function findShapeIssues(part: PartInput): Issue[] {
   const issues: Issue[] = [];
-  const hasEqualSides = part.shape === "square" || part.shape === "circle";
-  if (hasEqualSides && part.widthMm !== part.heightMm) {
+  if (hasSingleDimension(part.shape) && part.widthMm !== part.heightMm) {
     issues.push({
       path: ["heightMm"],
       message: "Width and height must be equal",
@@ -40,10 +42,7 @@ function findShapeIssues(part: PartInput): Issue[] {
       });
     }
   }
-  if (
-    part.grooves.length > 0 &&
-    (part.shape === "triangle" || part.shape === "circle")
-  ) {
+  if (part.grooves.length > 0 && !canHaveGrooves(part.shape)) {
     issues.push({
       path: ["grooves"],
       message: "Only rectangles and squares can have grooves",
@@ -53,7 +52,7 @@ function findShapeIssues(part: PartInput): Issue[] {
 }
 
 /** Issue paths are relative to `groove`. */
-export function findGrooveIssues(
+function findGrooveIssues(
   groove: Groove,
   part: Pick<PartInput, "widthMm" | "heightMm">,
   material: Material,
@@ -76,6 +75,17 @@ export function findGrooveIssues(
     });
   }
   return issues;
+}
+
+/** Without a `material`, only the field rules apply. */
+export function createGrooveSchema(
+  part: Pick<PartInput, "widthMm" | "heightMm">,
+  material: Material | undefined,
+) {
+  return grooveSchema.superRefine((groove, context) => {
+    const issues = material ? findGrooveIssues(groove, part, material) : [];
+    for (const issue of issues) context.addIssue({ code: "custom", ...issue });
+  });
 }
 
 function findCutSizeIssues(

@@ -1,0 +1,83 @@
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { useState } from "react";
+import { Button } from "@/components/Button";
+import { Footer } from "@/components/Footer";
+import { IconButton } from "@/components/IconButton";
+import { CloseButton, Screen } from "@/components/Screen";
+import { ScrollContent } from "@/components/ScrollContent";
+import { hasSameGeometry, type PartInput } from "@/core/model/part";
+import { convertPartToDraft } from "@/core/model/partDraft";
+import type { ProjectDetails } from "@/core/model/projectDetails";
+import type { ResolvedPart } from "@/core/model/resolvedPart";
+import { NotFoundScreen } from "@/features/navigation/components/NotFoundScreen";
+import { useUnsavedChangesGuard } from "@/lib/useUnsavedChangesGuard";
+import { usePartForm } from "../hooks/usePartForm";
+import {
+  useDeletePart,
+  useRenamePart,
+  useUpdatePart,
+} from "../hooks/usePartMutations";
+import { PartFields } from "./PartFields";
+
+function EditPartForm({
+  details,
+  part,
+}: {
+  details: ProjectDetails;
+  part: ResolvedPart;
+}) {
+  const { project } = details;
+  const form = usePartForm(details, convertPartToDraft(part));
+  const closeScreen = useUnsavedChangesGuard(form.isDirty);
+  const updatePart = useUpdatePart(project.id);
+  const renamePart = useRenamePart(project.id);
+  const deletePart = useDeletePart(project);
+  const closeOnSuccess = { onSuccess: closeScreen };
+
+  function savePart(input: PartInput) {
+    const editedPart = { ...input, id: part.id };
+    if (!hasSameGeometry(part, input))
+      updatePart.mutate(editedPart, closeOnSuccess);
+    else if (input.name !== part.name)
+      renamePart.mutate(editedPart, closeOnSuccess);
+    else closeScreen();
+  }
+
+  return (
+    <Screen
+      title="Edit part"
+      subtitle={project.name}
+      leading={<CloseButton />}
+      trailing={
+        <IconButton
+          icon={TrashIcon}
+          label="Delete"
+          onPress={() => deletePart.mutate(part, closeOnSuccess)}
+        />
+      }
+    >
+      <ScrollContent gap={8}>
+        <PartFields form={form} details={details} partNumber={part.number} />
+      </ScrollContent>
+      <Footer>
+        <Button label="Save" onPress={() => form.submit(savePart)} />
+      </Footer>
+    </Screen>
+  );
+}
+
+export function EditPartScreen({
+  details,
+  partId,
+}: {
+  details: ProjectDetails;
+  partId: string;
+}) {
+  // Read once, so that the form stays visible while it closes after a deletion.
+  const [part] = useState(() => details.parts.find(({ id }) => id === partId));
+  return part ? (
+    <EditPartForm details={details} part={part} />
+  ) : (
+    <NotFoundScreen title="This part no longer exists" />
+  );
+}

@@ -1,0 +1,105 @@
+import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
+import { RectangleIcon } from "phosphor-react-native/src/icons/Rectangle";
+import { SquareIcon } from "phosphor-react-native/src/icons/Square";
+import { View } from "react-native";
+import { RowGroup } from "@/components/Card";
+import { MaterialRow } from "@/components/fields/MaterialRow";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { SwitchRow } from "@/components/SwitchRow";
+import { canHaveGrooves, SHAPES } from "@/core/model/part";
+import {
+  convertDraftToPart,
+  createMaterialChanges,
+  findLastGroove,
+} from "@/core/model/partDraft";
+import type { ProjectDetails } from "@/core/model/projectDetails";
+import type { PartForm } from "../hooks/usePartForm";
+import { SHAPE_NAMES } from "../partText";
+import { BandCard } from "./BandCard";
+import { GrooveRows } from "./GrooveRows";
+import { LabelRow } from "./LabelRow";
+import { RightTriangleIcon } from "./RightTriangleIcon";
+import { RowError } from "./RowError";
+import { SizeFields } from "./SizeFields";
+
+const SHAPE_ICONS = {
+  rect: RectangleIcon,
+  square: SquareIcon,
+  triangle: RightTriangleIcon,
+  circle: CircleIcon,
+};
+const SHAPE_OPTIONS = SHAPES.map((shape) => ({
+  value: shape,
+  label: SHAPE_NAMES[shape],
+  icon: SHAPE_ICONS[shape],
+}));
+
+interface PartFieldsProps {
+  form: PartForm;
+  details: ProjectDetails;
+  /** Selects the drawing's colour. */
+  partNumber: number;
+  autoFocus?: boolean;
+}
+
+export function PartFields({
+  form,
+  details,
+  partNumber,
+  autoFocus = false,
+}: PartFieldsProps) {
+  const { draft, updateDraft, errors } = form;
+  const { materials } = details.catalog;
+  const part = { ...convertDraftToPart(draft), number: partNumber };
+  const material = materials.find(({ id }) => id === draft.materialId);
+
+  return (
+    <>
+      <SegmentedControl
+        label="Shape"
+        options={SHAPE_OPTIONS}
+        value={draft.shape}
+        onChange={(shape) => updateDraft({ shape })}
+      />
+      <SizeFields form={form} autoFocus={autoFocus} />
+      <BandCard form={form} part={part} details={details} />
+      <RowGroup>
+        <LabelRow form={form} />
+        <View>
+          <MaterialRow
+            materials={materials}
+            materialId={draft.materialId}
+            onChange={(nextMaterial) =>
+              updateDraft(
+                createMaterialChanges(
+                  draft.grainLocked,
+                  material,
+                  nextMaterial,
+                ),
+              )
+            }
+          />
+          <RowError message={errors.materialId?.message} />
+        </View>
+        <SwitchRow
+          label="Lock grain"
+          description={
+            draft.grainLocked
+              ? "The height runs along the grain"
+              : "The part may be rotated"
+          }
+          value={draft.grainLocked}
+          onChange={(grainLocked) => updateDraft({ grainLocked })}
+        />
+        {canHaveGrooves(draft.shape) && (
+          <GrooveRows
+            form={form}
+            part={part}
+            material={material}
+            lastGroove={findLastGroove([...details.parts, part])}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}

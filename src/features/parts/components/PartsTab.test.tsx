@@ -1,0 +1,192 @@
+import {
+  insertCalculatedProject,
+  insertProject,
+  openTestDatabase,
+  rejectWrites,
+} from "@test/database";
+import { fillField, pressButton, pressControl } from "@test/interactions";
+import { renderApp } from "@test/renderApp";
+import { screen } from "@testing-library/react-native";
+import type { Groove } from "@/core/model/part";
+import type { Database } from "@/db/database";
+import { updateProjectRow } from "@/db/repositories/invalidation";
+import { getProjectDetails } from "@/db/repositories/projectDetails";
+
+const GROOVE: Groove = { side: "right", offsetMm: 20, widthMm: 4, depthMm: 8 };
+
+async function renderPartsTab(insertData: (database: Database) => string) {
+  const database = await openTestDatabase();
+  const projectId = insertData(database);
+  const app = await renderApp({
+    database,
+    url: `/projects/${projectId}/parts`,
+  });
+  return { ...app, readDetails: () => getProjectDetails(database, projectId) };
+}
+
+async function openShelf(insertData: (database: Database) => string) {
+  const app = await renderPartsTab(insertData);
+  await pressButton(/^Shelf/);
+  return app;
+}
+
+function insertGroovedShelf(database: Database): string {
+  return insertProject(database, [
+    { name: "Shelf", grainLocked: true, edgeTop: "abs-2", grooves: [GROOVE] },
+  ]);
+}
+
+describe("Parts tab", () => {
+  it("describes a part with its size, quantity and badges", async () => {
+    await renderPartsTab(insertGroovedShelf);
+
+    expect(
+      screen.getByRole("button", {
+        name: "Shelf, Rectangle, 600 × 400, quantity 1, Grain, 1 edge, Groove",
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  it("groups the parts by material", async () => {
+    await renderPartsTab((database) =>
+      insertProject(database, [{}, { materialId: "mdf" }, {}]),
+    );
+
+    const texts = screen
+      .getAllByText(/^Part \d| mm$/)
+      .map((text) => text.props.children);
+
+    expect(texts).toEqual([
+      "White laminated chipboard 18 mm",
+      "Part 1",
+      "Part 3",
+      "MDF 16 mm",
+      "Part 2",
+    ]);
+  });
+
+  it("renders only the first rows of 2,000 parts", async () => {
+    await renderPartsTab((database) =>
+      insertProject(database, Array(2000).fill({})),
+    );
+
+    expect(screen.getAllByText("600 × 400").length).toBeLessThan(60);
+  });
+
+  it("offers no editing for a cut project", async () => {
+    await renderPartsTab((database) => {
+      const projectId = insertCalculatedProject(database);
+      updateProjectRow(database, projectId, { cutAt: 1 });
+      return projectId;
+    });
+
+    expect(screen.getByText("Shelf")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /^(Add|Shelf)/ })).toBeNull();
+  });
+});
+
+describe("Edit part", () => {
+  it("closes without a write when nothing changed", async () => {
+    const { database, getPathname } = await openShelf(insertCalculatedProject);
+    rejectWrites(database);
+
+    await pressButton("Save");
+
+    expect(getPathname()).toMatch(/\/parts$/);
+  });
+
+  it("keeps the layouts when only the label changes", async () => {
+    const { readDetails } = await openShelf(insertCalculatedProject);
+    await fillField("Label", "Top");
+
+    await pressButton("Save");
+
+    expect(readDetails()).toMatchObject({
+      project: { status: "calculated" },
+      parts: [{ name: "Top" }],
+    });
+  });
+
+  it("lists the swapped size after the layouts are discarded", async () => {
+    await openShelf(insertCalculatedProject);
+    await pressButton("Swap width and height");
+
+    await pressButton("Save");
+    await pressButton("Discard layouts");
+
+    expect(
+      screen.getByRole("button", { name: /^Shelf.*400 × 600/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it("shows the empty state after the last part is deleted", async () => {
+    await openShelf(insertCalculatedProject);
+
+    await pressButton("Delete");
+    await pressButton("Delete part");
+
+    expect(screen.getByText("What do you need to cut?")).toBeOnTheScreen();
+  });
+});
+
+describe("Grooves", () => {
+  it("starts a new groove from the last one", async () => {
+    const { readDetails } = await openShelf(insertGroovedShelf);
+
+    await pressButton("Add groove");
+    await pressControl("radio", "Top");
+    await pressButton("Save groove");
+    await pressButton("Save");
+
+    expect(readDetails().parts[0].grooves).toEqual([
+      GROOVE,
+      { ...GROOVE, side: "top" },
+    ]);
+  });
+
+  it("replaces an edited groove", async () => {
+    const { readDetails } = await openShelf(insertGroovedShelf);
+
+    await pressButton(/^Right groove/);
+    await fillField("Offset", "12");
+    await pressButton("Save groove");
+    await pressButton("Save");
+
+    expect(readDetails().parts[0].grooves).toEqual([
+      { ...GROOVE, offsetMm: 12 },
+    ]);
+  });
+
+  it("removes a groove", async () => {
+    const { readDetails } = await openShelf(insertGroovedShelf);
+
+    await pressButton(/^Right groove/);
+    await pressButton("Remove groove");
+    await pressButton("Save");
+
+    expect(readDetails().parts[0].grooves).toEqual([]);
+  });
+
+  it("rejects a groove as deep as the material", async () => {
+    await openShelf(insertGroovedShelf);
+    await pressButton(/^Right groove/);
+    await fillField("Depth", "18");
+
+    await pressButton("Save groove");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      "The groove must be shallower than the material",
+    );
+  });
+
+  it("rejects a width that leaves a groove outside the part", async () => {
+    await openShelf(insertGroovedShelf);
+    await fillField("Width", "22");
+
+    await pressButton("Save");
+
+    expect(
+      screen.getByText("The groove must lie inside the part"),
+    ).toBeOnTheScreen();
+  });
+});
