@@ -8,7 +8,11 @@ const PART_PALETTE = [
   { light: "#D0BC8A", dark: "#B39F6D", edge: "#735F2B" },
 ];
 
+export function getPaletteIndex(partNumber: number): number {
+  return (partNumber - 1) % PART_PALETTE.length;
+}
+
 export function getPartColors(partNumber: number, scheme: "light" | "dark") {
-  const colors = PART_PALETTE[(partNumber - 1) % PART_PALETTE.length];
+  const colors = PART_PALETTE[getPaletteIndex(partNumber)];
   return { fill: colors[scheme], edge: colors.edge };
 }

@@ -1,24 +1,55 @@
 import { PencilRulerIcon } from "phosphor-react-native/src/icons/PencilRuler";
 import { View } from "react-native";
 import { Icon } from "@/components/Icon";
+import { SheetThumbnail } from "@/components/sheet-map/SheetThumbnail";
+import type { Extent } from "@/core/drawing/figures";
 import type { Project } from "@/core/model/project";
+import { findSheetPreview } from "@/db/repositories/sheetPreview";
+import { useDatabaseQuery } from "@/lib/databaseHooks";
 
+function Placeholder({ extent }: { extent: Extent }) {
+  return (
+    <View
+      className="items-center justify-center rounded border border-gray-7 border-dashed bg-gray-1"
+      style={extent}
+    >
+      <Icon
+        icon={PencilRulerIcon}
+        tone="muted"
+        size={Math.max(14, extent.width / 3.5)}
+      />
+    </View>
+  );
+}
+
+function FirstSheet({
+  projectId,
+  extent,
+}: {
+  projectId: string;
+  extent: Extent;
+}) {
+  const { data: preview, isPending } = useDatabaseQuery(
+    ["sheetPreview", projectId],
+    (database) => findSheetPreview(database, projectId),
+  );
+  if (isPending) return <View className="rounded bg-gray-2" style={extent} />;
+  if (!preview) return <Placeholder extent={extent} />;
+  return <SheetThumbnail {...preview} {...extent} />;
+}
+
+/** The first sheet of the selected option, or a placeholder when there is none. */
 export function ProjectThumbnail({
+  project,
   width,
 }: {
   project: Project;
   width: number;
 }) {
-  return (
-    <View
-      className="items-center justify-center rounded border border-gray-7 border-dashed bg-gray-1"
-      style={{ width, height: width * 0.75 }}
-    >
-      <Icon
-        icon={PencilRulerIcon}
-        tone="muted"
-        size={Math.max(14, width / 3.5)}
-      />
-    </View>
+  const extent = { width, height: width * 0.75 };
+  return project.status === "draft" ? (
+    <Placeholder extent={extent} />
+  ) : (
+    <FirstSheet projectId={project.id} extent={extent} />
   );
 }

@@ -1,0 +1,165 @@
+import {
+  insertCalculatedProject,
+  insertProject,
+  openTestDatabase,
+  rejectWrites,
+} from "@test/database";
+import { flushUpdates, pressButton } from "@test/interactions";
+import { createTestWorkers } from "@test/optimizer/testWorkers";
+import { renderApp } from "@test/renderApp";
+import { act, screen } from "@testing-library/react-native";
+import { AppState, type AppStateStatus } from "react-native";
+import type { OptimizerWorker } from "@/core/calculation/types";
+import { listLayoutOptionSummaries } from "@/db/repositories/layoutReads";
+
+/** Workers that report as usual, but complete only after a search is stopped. */
+function createPendingWorkers(): OptimizerWorker[] {
+  let resolveStop: () => void;
+  const firstStop = new Promise<void>((resolve) => {
+    resolveStop = resolve;
+  });
+  return createTestWorkers().map((worker) => ({
+    startSearch(request, onReport) {
+      const search = worker.startSearch(request, onReport);
+      return {
+        completion: search.completion.then(() => firstStop),
+        stop() {
+          search.stop();
+          resolveStop();
+        },
+      };
+    },
+  }));
+}
+
+async function renderCalculation(optimizerWorkers: OptimizerWorker[]) {
+  const database = await openTestDatabase();
+  const projectId = insertCalculatedProject(database);
+  const readOptionId = () =>
+    listLayoutOptionSummaries(database, projectId)[0].id;
+  const previousOptionId = readOptionId();
+  const app = await renderApp({
+    database,
+    url: `/projects/${projectId}/settings`,
+    services: { optimizerWorkers },
+  });
+  await pressButton("Recalculate");
+  return { ...app, hasNewLayouts: () => readOptionId() !== previousOptionId };
+}
+
+async function setAppState(state: AppStateStatus) {
+  act(() => {
+    for (const [type, listener] of jest.mocked(AppState.addEventListener).mock
+      .calls) {
+      if (type === "change") listener(state);
+    }
+  });
+  await flushUpdates();
+}
+
+function findHeading(name: string) {
+  return screen.findByRole("heading", { name });
+}
+
+describe("Calculating", () => {
+  it("saves the layouts and opens Results", async () => {
+    const { hasNewLayouts } = await renderCalculation(createTestWorkers());
+
+    await findHeading("Results");
+
+    expect(hasNewLayouts()).toBe(true);
+  });
+
+  it("is skipped when going back from Results", async () => {
+    const { getPathname } = await renderCalculation(createTestWorkers());
+    await findHeading("Results");
+
+    await pressButton("Back");
+
+    expect(getPathname()).toMatch(/settings$/);
+  });
+
+  it("shows the best layout during the search", async () => {
+    await renderCalculation(createPendingWorkers());
+
+    await findHeading("Best so far");
+
+    expect(screen.getByText("4.1%")).toBeOnTheScreen();
+  });
+
+  it("ends early with the best layout so far", async () => {
+    const { hasNewLayouts } = await renderCalculation(createPendingWorkers());
+
+    await pressButton("Use best so far");
+
+    await findHeading("Results");
+    expect(hasNewLayouts()).toBe(true);
+  });
+
+  it("keeps the previous layouts on cancel", async () => {
+    const { hasNewLayouts } = await renderCalculation(createPendingWorkers());
+
+    await pressButton("Cancel");
+
+    await findHeading("Kitchen");
+    expect(hasNewLayouts()).toBe(false);
+  });
+
+  it("does not save a search that the background interrupted", async () => {
+    const { hasNewLayouts } = await renderCalculation(createPendingWorkers());
+
+    await setAppState("background");
+
+    expect(hasNewLayouts()).toBe(false);
+  });
+
+  it("restarts on return from the background", async () => {
+    await renderCalculation(createPendingWorkers());
+    await setAppState("background");
+
+    await setAppState("active");
+
+    expect(await findHeading("Results")).toBeOnTheScreen();
+  });
+
+  it("offers a retry after a worker failure", async () => {
+    const workers = createTestWorkers();
+    jest.spyOn(workers[0], "startSearch").mockImplementationOnce(() => ({
+      completion: Promise.reject(new Error("Worker out of memory")),
+      stop: jest.fn(),
+    }));
+    await renderCalculation(workers);
+    await findHeading("The calculation failed");
+
+    await pressButton("Try again");
+
+    expect(await findHeading("Results")).toBeOnTheScreen();
+  });
+
+  it("retries a failed save without searching again", async () => {
+    const workers = createPendingWorkers();
+    const { database } = await renderCalculation(workers);
+    rejectWrites(database);
+    await pressButton("Use best so far");
+    await findHeading("Couldn’t save the layouts");
+    database.connection.executeStatement("PRAGMA query_only = OFF", []);
+    const startSearch = jest.spyOn(workers[0], "startSearch");
+
+    await pressButton("Try again");
+
+    await findHeading("Results");
+    expect(startSearch).not.toHaveBeenCalled();
+  });
+
+  it("redirects a project without parts to its editor", async () => {
+    const database = await openTestDatabase();
+    const projectId = insertProject(database, []);
+
+    const { getPathname } = await renderApp({
+      database,
+      url: `/projects/${projectId}/calculation`,
+    });
+
+    expect(getPathname()).toBe(`/projects/${projectId}/parts`);
+  });
+});

@@ -1,0 +1,145 @@
+import { InfoIcon } from "phosphor-react-native/src/icons/Info";
+import { Pressable, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { Card, Divider } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { listHatchLines } from "@/core/drawing/figures";
+import { formatPathData } from "@/core/drawing/pathData";
+import type { LayoutMetrics } from "@/core/model/layoutOption";
+import {
+  formatArea,
+  formatDistance,
+  formatNumber,
+  formatPercent,
+} from "@/core/units/formatNumber";
+import { useUnit } from "@/lib/settingsStore";
+import { useTheme } from "@/lib/theme";
+import { useScreenInsets } from "@/lib/useScreenInsets";
+import { StatRow } from "./StatRow";
+
+const AREA_KINDS = [
+  { label: "Parts", field: "partsAreaM2", className: "bg-accent-9" },
+  {
+    label: "Remnants",
+    field: "remnantAreaM2",
+    className: "border border-success border-dashed bg-success-tint",
+  },
+  {
+    label: "Waste",
+    field: "wasteAreaM2",
+    className: "overflow-hidden bg-gray-2",
+  },
+] as const;
+
+const BAR_HEIGHT = 28;
+const HATCH_PITCH = 3.5;
+
+function Hatching({ width, height }: { width: number; height: number }) {
+  const { gray } = useTheme().colors;
+  const lines = listHatchLines({ x: 0, y: 0, width, height }, HATCH_PITCH);
+  return (
+    <Svg width={width} height={height} style={{ position: "absolute" }}>
+      <Path d={formatPathData(lines)} stroke={gray[8]} />
+    </Svg>
+  );
+}
+
+function AreaBreakdown({ metrics }: { metrics: LayoutMetrics }) {
+  const unit = useUnit();
+  const { contentWidth } = useScreenInsets();
+  const areas = AREA_KINDS.map((kind) => ({
+    ...kind,
+    isHatched: kind.field === "wasteAreaM2",
+    percent: (100 * metrics[kind.field]) / metrics.stockAreaM2,
+  }));
+  return (
+    <>
+      <View
+        aria-hidden
+        className="flex-row gap-[3px]"
+        style={{ height: BAR_HEIGHT }}
+      >
+        {areas
+          .filter(({ percent }) => percent >= 0.01)
+          .map(({ label, className, isHatched, percent }) => (
+            <View
+              key={label}
+              className={className}
+              style={{ flex: percent, minWidth: 4, borderRadius: 6 }}
+            >
+              {isHatched && (
+                <Hatching width={contentWidth} height={BAR_HEIGHT} />
+              )}
+            </View>
+          ))}
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+        {areas.map(({ label, field, className, isHatched, percent }) => (
+          <View key={label} accessible>
+            <View className="flex-row items-center gap-1.5">
+              <View
+                aria-hidden
+                className={className}
+                style={{ width: 12, height: 12, borderRadius: 3 }}
+              >
+                {isHatched && <Hatching width={12} height={12} />}
+              </View>
+              <Text variant="caption" tone="secondary">
+                {label} {formatPercent(percent, 0)}
+              </Text>
+            </View>
+            <Text variant="title">{formatArea(metrics[field], unit)}</Text>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+export function AreaCard({
+  metrics,
+  onExplainEfficiency,
+}: {
+  metrics: LayoutMetrics;
+  onExplainEfficiency(): void;
+}) {
+  const unit = useUnit();
+  const efficiencyText = `Efficiency ${formatPercent(metrics.efficiencyPct)} · Net efficiency ${formatPercent(metrics.netEfficiencyPct)}`;
+  return (
+    <Card>
+      <View className="gap-3 p-4">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text role="heading" variant="title">
+            Area
+          </Text>
+          <Text tone="secondary">
+            {formatArea(metrics.stockAreaM2, unit)} of stock
+          </Text>
+        </View>
+        <AreaBreakdown metrics={metrics} />
+      </View>
+      <Divider />
+      <StatRow
+        stats={[
+          ["Sheets", formatNumber(metrics.newSheetCount)],
+          ["Remnants", `${formatNumber(metrics.usedRemnantCount)} used`],
+          ["Cuts", formatNumber(metrics.cutCount)],
+          ["Cut length", formatDistance(metrics.cutLengthM, unit)],
+        ]}
+      />
+      <Divider />
+      <Pressable
+        role="button"
+        accessibilityHint="Explains the two figures"
+        onPress={onExplainEfficiency}
+        className="min-h-11 flex-row items-center gap-2 px-4 py-2 active:bg-gray-2"
+      >
+        <Text variant="caption" weight="medium" className="flex-1">
+          {efficiencyText}
+        </Text>
+        <Icon icon={InfoIcon} tone="accent" size={18} weight="bold" />
+      </Pressable>
+    </Card>
+  );
+}

@@ -1,0 +1,124 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo } from "react";
+import { View } from "react-native";
+import { BottomSheet } from "@/components/BottomSheet";
+import { RowGroupItem } from "@/components/Card";
+import { Row } from "@/components/Row";
+import { Text } from "@/components/Text";
+import { formatShapeSize } from "@/core/drawing/labelForms";
+import { getPartColors } from "@/core/drawing/partPalette";
+import { listPieceGroups, type PieceGroup } from "@/core/drawing/pieceGroups";
+import { formatStackName, type SheetStack } from "@/core/drawing/sheetStacks";
+import type { Remnant } from "@/core/layout/cutTree";
+import { formatPartName } from "@/core/model/displayNames";
+import type { Placement } from "@/core/model/layout";
+import { computeCutSize, type PartsById } from "@/core/model/resolvedPart";
+import { formatSize } from "@/core/units/formatLength";
+import { formatCount, formatNumber } from "@/core/units/formatNumber";
+import { useUnit } from "@/lib/settingsStore";
+import { useTheme } from "@/lib/theme";
+
+const SWATCH_CLASS_NAME =
+  "min-h-9 min-w-9 items-center justify-center rounded-badge border px-1";
+
+function PieceGroupRow({
+  group: { part, scale, placements },
+  onPress,
+}: {
+  group: PieceGroup;
+  onPress(): void;
+}) {
+  const { colors, scheme } = useTheme();
+  const { fill, edge } = getPartColors(part.number, scheme);
+  const cutSize = formatShapeSize(
+    part.shape,
+    computeCutSize(part, scale),
+    useUnit(),
+  );
+  return (
+    <Row
+      label={formatPartName(part)}
+      description={scale === 1 ? cutSize : `${cutSize} · Resized`}
+      value={`×${formatNumber(placements.length)}`}
+      leading={
+        <View
+          className={SWATCH_CLASS_NAME}
+          style={{ backgroundColor: fill, borderColor: edge }}
+        >
+          <Text weight="bold" style={{ color: colors.partText }}>
+            {part.number}
+          </Text>
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function RemnantRow({ remnant }: { remnant: Remnant }) {
+  return (
+    <Row
+      label="Remnant"
+      description={formatSize(remnant, useUnit())}
+      leading={
+        <View
+          className={`${SWATCH_CLASS_NAME} border-success border-dashed bg-remnant`}
+        >
+          <Text variant="caption" weight="bold" tone="success">
+            R{remnant.number}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+interface SheetPartsSheetProps {
+  stack: SheetStack;
+  partsById: PartsById;
+  onSelect(placements: Placement[]): void;
+  onClose(): void;
+}
+
+/** The contents of a map as a list, for small pieces and for screen readers. */
+export function SheetPartsSheet({
+  stack,
+  partsById,
+  onSelect,
+  onClose,
+}: SheetPartsSheetProps) {
+  const { sheet, remnants, sheetCount } = stack;
+  const rows = useMemo(
+    () => [...listPieceGroups(sheet.placements, partsById), ...remnants],
+    [sheet, remnants, partsById],
+  );
+  return (
+    <BottomSheet
+      isFullHeight
+      title={formatStackName(stack)}
+      subtitle={`${formatCount(sheet.placements.length, "part")}${sheetCount > 1 ? " on each" : ""} · Cut sizes`}
+      onClose={onClose}
+    >
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => ("part" in row ? row.id : `R${row.number}`)}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
+        renderItem={({ item, index }) => (
+          <RowGroupItem
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+          >
+            {"part" in item ? (
+              <PieceGroupRow
+                group={item}
+                onPress={() => onSelect(item.placements)}
+              />
+            ) : (
+              <RemnantRow remnant={item} />
+            )}
+          </RowGroupItem>
+        )}
+      />
+    </BottomSheet>
+  );
+}

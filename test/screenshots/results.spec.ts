@@ -1,0 +1,106 @@
+import { expect, type Page, test } from "@playwright/test";
+import { clickButton, openPreview } from "../e2e/preview";
+import { captureScreen } from "./capture";
+
+function getMap(page: Page) {
+  return page.getByRole("img", { name: /^Cutting map/ });
+}
+
+async function openResults(page: Page, projectName: RegExp): Promise<void> {
+  await clickButton(page, projectName);
+  await clickButton(page, "View results");
+  await page.getByRole("heading", { name: "Results" }).waitFor();
+}
+
+async function returnToProjects(page: Page): Promise<void> {
+  await clickButton(page, "Back");
+  await clickButton(page, "Back");
+}
+
+async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await page
+    .getByRole("heading", { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView({ block: "center" }));
+}
+
+test("calculation", async ({ page }) => {
+  await openPreview(page, "/?sample=kitchen");
+  await clickButton(page, /^Oak kitchen/);
+  await page.clock.install();
+  await clickButton(page, "Calculate");
+  await page.getByRole("heading", { name: "Best so far" }).waitFor();
+  // The preview's workers advance on timers, so a paused clock holds the screen.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
+  await captureScreen(page, "calculation");
+});
+
+test("results", async ({ page }) => {
+  await openPreview(page, "/?sample=workshop");
+  await captureScreen(page, "projects-workshop");
+  await openResults(page, /^Oak kitchen/);
+  await captureScreen(page, "results");
+  await getMap(page).click({ position: { x: 30, y: 30 } });
+  await page.getByRole("dialog").waitFor();
+  await captureScreen(page, "results-piece");
+  await clickButton(page, "Close");
+  await clickButton(page, "Parts on this sheet");
+  await captureScreen(page, "results-sheet-parts");
+  await clickButton(page, "Close");
+  await clickButton(page, "Explain efficiency");
+  await captureScreen(page, "results-efficiency");
+  await clickButton(page, "Close");
+  await scrollToHeading(page, "Edge banding");
+  await captureScreen(page, "results-area");
+  await scrollToHeading(page, "Costs");
+  await captureScreen(page, "results-costs");
+  await returnToProjects(page);
+  await openResults(page, /^Display cabinet/);
+  await captureScreen(page, "results-shapes");
+});
+
+test("map zoom", async ({ page }) => {
+  await openPreview(page, "/?sample=calculatedKitchen");
+  await openResults(page, /^Oak kitchen/);
+  await page.getByRole("tab", { name: "Sheet 2" }).click();
+  await getMap(page).dblclick({ position: { x: 280, y: 200 } });
+  await captureScreen(page, "results-zoomed");
+  await clickButton(page, "Full screen");
+  await captureScreen(page, "results-full-screen");
+  await getMap(page).dblclick();
+  await captureScreen(page, "results-full-screen-zoomed");
+});
+
+test("results edge cases", async ({ page }) => {
+  await openPreview(page, "/?sample=layoutEdgeCases");
+  await openResults(page, /^Lockers/);
+  await captureScreen(page, "results-remnant");
+  await page
+    .getByRole("tab", { name: /^Sheets \d/ })
+    .first()
+    .click();
+  await captureScreen(page, "results-identical-sheets");
+  await scrollToHeading(page, "Costs");
+  await captureScreen(page, "results-no-prices");
+  await returnToProjects(page);
+
+  await openResults(page, /^Tokens/);
+  await captureScreen(page, "results-9999-pieces");
+  await returnToProjects(page);
+
+  await openResults(page, /^Oversize/);
+  await captureScreen(page, "results-nothing-placed");
+  await returnToProjects(page);
+
+  await openResults(page, /^Worktop/);
+  await captureScreen(page, "results-one-option");
+  await clickButton(page, /parts not placed/);
+  await captureScreen(page, "results-unplaced");
+});
+
+test("results of a draft", async ({ page }) => {
+  await openPreview(page, "/?sample=kitchen");
+  await clickButton(page, /^Oak kitchen/);
+  await expect(page).toHaveURL(/parts/);
+  await openPreview(page, page.url().replace("parts", "results"));
+  await captureScreen(page, "results-draft");
+});
