@@ -1,0 +1,1 @@
+export { EdgeBandsScreen as default } from "@/features/catalog/components/EdgeBandsScreen";

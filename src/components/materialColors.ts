@@ -1,0 +1,21 @@
+/** The colours that a material can have. They are data, so no theme changes them. */
+export const MATERIAL_COLORS = [
+  { name: "White", color: "#F4F1EA" },
+  { name: "Birch", color: "#EDDCB0" },
+  { name: "Sand", color: "#D8C39A" },
+  { name: "Oak", color: "#DDB47C" },
+  { name: "Tan", color: "#BF9F78" },
+  { name: "Walnut", color: "#8A6544" },
+  { name: "Light grey", color: "#E4E6E9" },
+  { name: "Steel", color: "#A9B0B8" },
+  { name: "Graphite", color: "#4A4F57" },
+  { name: "Glass green", color: "#CDEBE6", isGlossy: true },
+  { name: "Clear blue", color: "#DCEAFB", isGlossy: true },
+  { name: "Silver", color: "#CBD6E2", isGlossy: true },
+  { name: "Yellow", color: "#EBC85A" },
+  { name: "Copper", color: "#C9804F" },
+  { name: "Red", color: "#B5524A" },
+  { name: "Green", color: "#7F9F7C" },
+  { name: "Blue", color: "#5479A6" },
+  { name: "Black", color: "#26262A" },
+];

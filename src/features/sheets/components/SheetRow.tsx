@@ -1,0 +1,106 @@
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import { Pressable, View } from "react-native";
+import { Icon } from "@/components/Icon";
+import { Stepper } from "@/components/Stepper";
+import { StockGlyph } from "@/components/StockGlyph";
+import { SwipeToDelete } from "@/components/SwipeToDelete";
+import { Text } from "@/components/Text";
+import type { Material } from "@/core/model/catalog";
+import {
+  type ProjectSheet,
+  projectSheetInputSchema,
+} from "@/core/model/project";
+import { formatSize } from "@/core/units/formatLength";
+import { formatCount } from "@/core/units/formatNumber";
+import { useUnit } from "@/lib/settingsStore";
+import { useDeleteSheet, useSaveSheet } from "../hooks/useSheetMutations";
+
+interface SheetRowProps {
+  sheet: ProjectSheet;
+  material: Material;
+  disabled: boolean;
+  onEdit(): void;
+}
+
+function formatGrain(sheet: ProjectSheet, material: Material): string {
+  if (!material.hasGrain) return "No grain";
+  return sheet.grainAlongWidth ? "Grain along width" : "Grain along height";
+}
+
+export function SheetRow({ sheet, material, disabled, onEdit }: SheetRowProps) {
+  const saveSheet = useSaveSheet(sheet.projectId, sheet.id);
+  const deleteSheet = useDeleteSheet(sheet.projectId);
+  const { count } = sheet;
+  const sizeText = formatSize(sheet, useUnit());
+  const grainText = formatGrain(sheet, material);
+  const countText =
+    count === null ? "As many as needed" : formatCount(count, "sheet");
+  const hasStepper = count !== null && !disabled;
+
+  function createStepHandler(nextCount: number) {
+    const { success, data } = projectSheetInputSchema.safeParse({
+      ...sheet,
+      count: nextCount,
+    });
+    return success ? () => saveSheet.mutate(data) : undefined;
+  }
+
+  return (
+    <SwipeToDelete
+      itemName={sizeText}
+      disabled={disabled}
+      onDelete={() => deleteSheet.mutate(sheet.id)}
+    >
+      {(isSwiped) => (
+        <View className="flex-row items-center">
+          <Pressable
+            role="button"
+            aria-label={`${sizeText}, ${grainText}, ${countText}`}
+            disabled={disabled || isSwiped}
+            onPress={onEdit}
+            className="min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pl-3 active:bg-gray-2"
+          >
+            <StockGlyph stock={sheet} material={material} />
+            <View className="flex-1">
+              <Text variant="title">{sizeText}</Text>
+              <Text variant="caption" tone="secondary">
+                {grainText}
+              </Text>
+            </View>
+            {!hasStepper && (
+              <View className="max-w-[34%] flex-row items-center gap-2 pr-3">
+                <Text
+                  variant="caption"
+                  weight="medium"
+                  tone="secondary"
+                  className="shrink text-right"
+                >
+                  {countText}
+                </Text>
+                {!disabled && (
+                  <Icon
+                    icon={CaretRightIcon}
+                    tone="muted"
+                    size={16}
+                    weight="bold"
+                  />
+                )}
+              </View>
+            )}
+          </Pressable>
+          {hasStepper && (
+            <View className="pr-2">
+              <Stepper
+                label={`count of ${sizeText}`}
+                valueText={String(count)}
+                onDecrease={createStepHandler(count - 1)}
+                onIncrease={createStepHandler(count + 1)}
+                onEdit={onEdit}
+              />
+            </View>
+          )}
+        </View>
+      )}
+    </SwipeToDelete>
+  );
+}

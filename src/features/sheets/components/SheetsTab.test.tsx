@@ -1,0 +1,159 @@
+import {
+  insertCalculatedProject,
+  insertProject,
+  openTestDatabase,
+  rejectWrites,
+} from "@test/database";
+import { fillField, pressButton, pressControl } from "@test/interactions";
+import { renderApp } from "@test/renderApp";
+import { screen } from "@testing-library/react-native";
+import type { Database } from "@/db/database";
+import { updateProjectRow } from "@/db/repositories/invalidation";
+import { getProjectDetails } from "@/db/repositories/projectDetails";
+import { createProject } from "@/db/repositories/projects";
+
+const insertPlywoodProject = (database: Database) =>
+  insertProject(database, [{ materialId: "plywood", quantity: 10 }]);
+
+async function renderSheetsTab(
+  insertData: (database: Database) => string = insertPlywoodProject,
+) {
+  const database = await openTestDatabase();
+  const projectId = insertData(database);
+  await renderApp({ database, url: `/projects/${projectId}/sheets` });
+  return {
+    database,
+    readDetails: () => getProjectDetails(database, projectId),
+  };
+}
+
+async function fillNewSize(width: string, height: string) {
+  await pressButton(/^New size/);
+  await fillField("Width", width);
+  await fillField("Height", height);
+}
+
+describe("Sheets tab", () => {
+  it("shows a material's standard sheet and the area that its parts need", async () => {
+    await renderSheetsTab();
+
+    expect(screen.getByText("Parts need 2.4 m²")).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(
+        "2440 × 1220, Grain along width, As many as needed",
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it("discards the layouts when Use remnants first is switched off", async () => {
+    const { readDetails } = await renderSheetsTab(insertCalculatedProject);
+
+    await pressControl("switch", "Use remnants first");
+    await pressButton("Discard layouts");
+
+    expect(readDetails().project).toMatchObject({
+      useRemnantsFirst: false,
+      status: "draft",
+    });
+  });
+
+  it("steps the count of a limited sheet", async () => {
+    const { readDetails } = await renderSheetsTab();
+    await pressButton(/^2440 × 1220/);
+    await fillField("Count", "2");
+    await pressButton("Save");
+
+    await pressButton("Increase count of 2440 × 1220");
+
+    expect(readDetails().sheets).toMatchObject([{ count: 3 }]);
+  });
+
+  it("warns about a material whose last sheet was deleted", async () => {
+    await renderSheetsTab();
+    await pressButton(/^2440 × 1220/);
+
+    await pressButton("Delete sheet");
+
+    expect(screen.getByText("No sheet of this material")).toBeOnTheScreen();
+  });
+
+  it("is read-only in a cut project", async () => {
+    await renderSheetsTab((database) => {
+      const projectId = insertCalculatedProject(database);
+      updateProjectRow(database, projectId, { cutAt: 1 });
+      return projectId;
+    });
+
+    expect(screen.getByRole("switch")).toBeDisabled();
+    expect(screen.getByRole("button", { name: /^2800 × 2070/ })).toBeDisabled();
+    expect(screen.queryByText("New size")).not.toBeOnTheScreen();
+  });
+});
+
+describe("Sheet form", () => {
+  it("adds a preset size of any material before there are parts", async () => {
+    const { readDetails } = await renderSheetsTab(createProject);
+    await pressButton("Add sheet");
+
+    await pressButton(/^Material,/);
+    await pressControl("radio", "MDF 16 mm");
+    await pressControl("radio", "4 × 8 ft");
+    await pressButton("Save");
+
+    expect(readDetails().sheets).toMatchObject([
+      { materialId: "mdf", widthMm: 2438.4, heightMm: 1219.2, count: null },
+    ]);
+  });
+
+  it("runs the grain along the longer side by default", async () => {
+    const { readDetails } = await renderSheetsTab();
+    await fillNewSize("1250", "2500");
+
+    await pressButton("Save");
+
+    expect(readDetails().sheets).toMatchObject([{ grainAlongWidth: false }]);
+  });
+
+  it("saves a chosen grain direction", async () => {
+    const { readDetails } = await renderSheetsTab();
+    await fillNewSize("2500", "1250");
+
+    await pressControl("radio", "Along height");
+    await pressButton("Save");
+
+    expect(readDetails().sheets).toMatchObject([{ grainAlongWidth: false }]);
+  });
+
+  it("closes without a write when the values are unchanged", async () => {
+    const { readDetails } = await renderSheetsTab(insertCalculatedProject);
+    const initialDetails = readDetails();
+    await pressButton(/^2800 × 2070/);
+
+    await fillField("Width", "280 cm");
+    await pressButton("Save");
+
+    expect(screen.getByText("Use remnants first")).toBeOnTheScreen();
+    expect(readDetails()).toEqual(initialDetails);
+  });
+
+  it("shows the allowed range for a count of 0", async () => {
+    await renderSheetsTab();
+    await fillNewSize("2500", "1250");
+
+    await fillField("Count", "0");
+    await pressButton("Save");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Count must be 1–9999");
+  });
+
+  it("stays open with its values when the write fails", async () => {
+    const { database } = await renderSheetsTab();
+    await fillNewSize("2500", "1250");
+    rejectWrites(database);
+
+    await pressButton("Save");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/^Couldn’t save/);
+    expect(screen.getByLabelText("Width")).toHaveDisplayValue("2500");
+  });
+});
