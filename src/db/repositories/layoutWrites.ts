@@ -1,7 +1,9 @@
+import { and, eq } from "drizzle-orm";
 import { indexById } from "@/core/collections";
 import { computeLayoutMetrics } from "@/core/layout/metrics";
 import type { Layout } from "@/core/model/layout";
 import type { LayoutOption } from "@/core/model/layoutOption";
+import { UserError } from "@/core/model/UserError";
 import type { Database } from "@/db/database";
 import { insertRows } from "@/db/insertRows";
 import * as tables from "@/db/schema";
@@ -70,6 +72,38 @@ export function saveCalculatedLayouts(
       status: "calculated",
       selectedOptionIndex: 0,
     });
+  });
+}
+
+/** Replaces the geometry of the selected option with `layout`. */
+export function saveEditedLayout(
+  database: Database,
+  projectId: string,
+  layout: Layout,
+): void {
+  const { layoutOptions } = tables;
+  database.runTransaction(() => {
+    const index = getEditableProject(database, projectId).selectedOptionIndex;
+    if (index === null) throw new UserError("This layout has been discarded.");
+    database.orm
+      .delete(layoutOptions)
+      .where(
+        and(
+          eq(layoutOptions.projectId, projectId),
+          eq(layoutOptions.index, index),
+        ),
+      )
+      .run();
+    const partsById = indexById(listParts(database, projectId));
+    insertLayoutOption(database, {
+      ...layout,
+      ...computeLayoutMetrics(layout, partsById),
+      id: database.createId(),
+      projectId,
+      index,
+      guideProgress: null,
+    });
+    updateProjectRow(database, projectId, { status: "edited" });
   });
 }
 
