@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { GroupedList } from "@/components/GroupedList";
 import { MaterialIcon } from "@/components/MaterialIcon";
 import { SectionHeader } from "@/components/SectionHeader";
@@ -21,7 +21,12 @@ function groupByMaterial({ parts, catalog }: ProjectDetails) {
   }));
 }
 
-export function PartList({ details }: { details: ProjectDetails }) {
+/** Memoized, so that it does not render in a hidden tab; see `useFocusedValue`. */
+export const PartList = memo(function PartList({
+  details,
+}: {
+  details: ProjectDetails;
+}) {
   const unit = useUnit();
   const sections = useMemo(() => groupByMaterial(details), [details]);
   const deletePart = useDeletePart(details.project);
@@ -45,4 +50,4 @@ export function PartList({ details }: { details: ProjectDetails }) {
       )}
     />
   );
-}
+});

@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import { useScreenInsets } from "@/lib/useScreenInsets";
+import { useFocusedValue } from "../hooks/useFocusedValue";
 import { openAddSet, openPartForm } from "../partRoutes";
 import { PartList } from "./PartList";
 import { PartsIllustration } from "./PartsIllustration";
@@ -38,7 +39,8 @@ function AddButtons({
   );
 }
 
-export function PartsTab({ details }: { details: ProjectDetails }) {
+export function PartsTab(props: { details: ProjectDetails }) {
+  const details = useFocusedValue(props.details);
   const { horizontal } = useScreenInsets();
   const { project, parts } = details;
 
