@@ -77,7 +77,7 @@ export function GroupedList<Section extends ListSection>({
         entry.type === "header" ? (
           <View
             style={{
-              paddingTop: entry.isFirst ? 4 : 20,
+              paddingTop: entry.isFirst ? 2 : 20,
               paddingBottom: renderSectionHeader ? 8 : 0,
             }}
           >

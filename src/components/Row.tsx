@@ -29,10 +29,14 @@ export function Row({
   ...props
 }: RowProps) {
   const hasCaret = trailing === undefined && props.onPress && !props.disabled;
+  // Beside a short label the value wraps; beside a description, the description does.
+  const isValueDominant = value !== undefined && description === undefined;
   const content = (
     <>
       {leading}
-      <View className="shrink grow">
+      <View
+        className={clsx("grow", isValueDominant ? "max-w-[70%]" : "shrink")}
+      >
         <Text variant="label" numberOfLines={3}>
           {label}
         </Text>
@@ -43,7 +47,12 @@ export function Row({
         )}
       </View>
       {value !== undefined && (
-        <View className="max-w-[66%] flex-row items-center gap-2">
+        <View
+          className={clsx(
+            "flex-row items-center gap-2",
+            isValueDominant ? "shrink" : "max-w-[50%]",
+          )}
+        >
           {valueIcon}
           <Text
             variant="label"

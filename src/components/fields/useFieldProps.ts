@@ -20,10 +20,11 @@ export function useNumberFieldProps<Values extends FieldValues, Output>(
 }
 
 /** Connects a react-hook-form field to a `TextField`. */
-export function useTextFieldProps<Values extends FieldValues, Output>(
-  control: Control<Values, unknown, Output>,
-  name: FieldPath<Values>,
-) {
+export function useTextFieldProps<
+  Values extends FieldValues,
+  Output,
+  Name extends FieldPath<Values>,
+>(control: Control<Values, unknown, Output>, name: Name) {
   const { field, fieldState } = useController({ control, name });
   return {
     ref: field.ref,

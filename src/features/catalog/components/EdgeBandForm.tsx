@@ -54,7 +54,6 @@ export function EdgeBandForm({ band }: { band: EdgeBandType | undefined }) {
     >
       <NameField
         {...nameProps}
-        value={form.watch("name")}
         autoFocus={!band}
         onNext={() => setFocus("thicknessMm")}
       />

@@ -76,7 +76,6 @@ export function MaterialForm({ material }: { material: Material | undefined }) {
     >
       <NameField
         {...nameProps}
-        value={form.watch("name")}
         autoFocus={!material}
         onNext={() => setFocus("thicknessMm")}
       />

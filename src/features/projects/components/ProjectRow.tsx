@@ -15,7 +15,7 @@ import { ProjectThumbnail } from "./ProjectThumbnail";
 function formatMaterialSummary(materials: Material[], unit: Unit): string {
   if (materials.length === 0) return "No parts yet";
   if (materials.length === 1) return formatCatalogName(materials[0], unit);
-  return `${materials[0].name} + ${materials.length - 1} more`;
+  return `${materials[0].name} +${materials.length - 1}`;
 }
 
 export function ProjectRow({
@@ -52,7 +52,7 @@ export function ProjectRow({
             </Text>
           )}
         </View>
-        <Text tone="secondary" numberOfLines={1}>
+        <Text tone="secondary" numberOfLines={1} ellipsizeMode="middle">
           {formatMaterialSummary(project.materials, unit)}
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-1.5">
