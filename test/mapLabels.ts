@@ -6,5 +6,5 @@ export function listMapLabels(): string[] {
   return screen
     .getByRole("img", { name: /^Cutting map/ })
     .findAllByType(Text)
-    .map((text: { props: { children: string } }) => text.props.children);
+    .map((text) => text.props.children);
 }

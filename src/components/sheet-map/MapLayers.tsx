@@ -37,6 +37,7 @@ export function StockLayer({
         d={stock.remnantPathData}
         fill={remnant}
         stroke={success}
+        strokeOpacity={mapStyle.remnantOutlineOpacity}
         strokeDasharray={[4 * lineWidth, 3 * lineWidth]}
       />
     </G>
@@ -65,7 +66,10 @@ export function PieceLayer({
           <Path key={partNumber} d={pathData} />
         ))}
       </G>
-      <G strokeWidth={0.7 * mapStyle.lineWidth} strokeOpacity={0.5}>
+      <G
+        strokeWidth={0.7 * mapStyle.lineWidth}
+        strokeOpacity={mapStyle.pieceOutlineOpacity}
+      >
         {fills.map(({ partNumber, pathData }) => {
           const { fill, edge } = getPartColors(partNumber, scheme);
           return (

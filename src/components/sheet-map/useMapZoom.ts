@@ -66,11 +66,11 @@ export function useMapZoom(
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_TIMEOUT_MS)
     .maxDistance(4 * MAX_TAP_DISTANCE)
-    .onStart(({ x, y }) => scheduleOnRN(stepZoom, { x, y }));
+    .onEnd(({ x, y }) => scheduleOnRN(stepZoom, { x, y }));
   const tap = Gesture.Tap()
     .withTestId(`${gestureId}-tap`)
     .maxDistance(MAX_TAP_DISTANCE)
-    .onStart(({ x, y }) => scheduleOnRN(onTap, { x, y }, liveZoom.get()));
+    .onEnd(({ x, y }) => scheduleOnRN(onTap, { x, y }, liveZoom.get()));
 
   const liveStyle = useAnimatedStyle(() => {
     const { x, y, factor } = liveZoom.get();

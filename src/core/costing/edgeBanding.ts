@@ -37,7 +37,7 @@ function countRolls(
   return Number((required + perRoll - BigInt(1)) / perRoll);
 }
 
-function listBandedEdges({ part, scale, placements }: PieceGroup) {
+function listBandLengths({ part, scale, placements }: PieceGroup) {
   const size = computeFinishedSize(part, scale);
   return EDGES.flatMap((edge) => {
     const band = part.bands[edge];
@@ -54,7 +54,7 @@ export function listBandLines(
 ): BandLine[] {
   const allowanceFactor = 1 + allowancePct / 100;
   const edgesByBandId = groupBy(
-    pieceGroups.flatMap(listBandedEdges),
+    pieceGroups.flatMap(listBandLengths),
     ({ band }) => band.id,
   );
   return [...edgesByBandId.values()].map((edges) => {

@@ -38,6 +38,21 @@ describe("fitLabel", () => {
     },
   );
 
+  it("numbers a strip that is narrower than a line of text", () => {
+    expect(fitPieceLabel({ width: 68, height: 10.5 })).toMatchObject({
+      text: "1",
+      isVertical: false,
+    });
+  });
+
+  it("breaks a long fractional size over two lines", () => {
+    const part = buildPart({ widthMm: 596.9, heightMm: 301.625 });
+
+    const label = fitPieceLabel({ part, unit: "in", width: 70, height: 50 });
+
+    expect(label?.text).toBe("1|23 1/2|× 11 7/8");
+  });
+
   it("omits the label when not even the number fits", () => {
     expect(fitPieceLabel({ width: 10, height: 10 })).toBeNull();
   });

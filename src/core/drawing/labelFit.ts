@@ -33,6 +33,8 @@ export const SCREEN_LABEL_METRICS: LabelMetrics = {
 };
 
 const CAP_HEIGHT_EM = 0.73;
+/** Digits have no descenders, so a lone number fits a strip narrower than its line. */
+const NUMBER_HEIGHT_EM = 0.85;
 
 export function measureForm(
   form: LabelForm,
@@ -44,7 +46,6 @@ export function measureForm(
     ),
   );
   const textHeight = sumBy(form, ({ role }) => fonts[role].lineHeight);
-  const isNumberOnly = form.every(({ role }) => role === "number");
 
   let lineTop = -textHeight / 2;
   const lines = form.map((line) => {
@@ -54,9 +55,13 @@ export function measureForm(
     lineTop += lineHeight;
     return { ...line, fontSize, baselineOffset };
   });
+  if (form.every(({ role }) => role === "number")) {
+    const height = NUMBER_HEIGHT_EM * fonts.number.fontSize;
+    return { lines, width: textWidth + padding.alongNumber, height };
+  }
   return {
     lines,
-    width: textWidth + (isNumberOnly ? padding.alongNumber : padding.alongText),
+    width: textWidth + padding.alongText,
     height: textHeight + padding.acrossText,
   };
 }

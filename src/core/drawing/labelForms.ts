@@ -20,6 +20,14 @@ export function formatShapeSize(shape: Shape, size: Size, unit: Unit): string {
     : formatSize(size, unit);
 }
 
+/** A size with fractions is long, so it keeps its spaces and may break before "×". */
+function listSizeVariants(sizeText: string): LabelText[][] {
+  const variants = sizeText.includes("/")
+    ? [[sizeText], sizeText.split(/ (?=×)/)]
+    : [[sizeText.replace(" × ", "×")]];
+  return variants.map((lines) => lines.map((text) => ({ role: "size", text })));
+}
+
 /** `nameVariants` holds the alternatives for the lines between number and size. */
 function listForms(
   numberText: string,
@@ -27,17 +35,18 @@ function listForms(
   sizeText: string,
 ): LabelForm[] {
   const number: LabelText = { role: "number", text: numberText };
-  // Fractions keep the spaces, since "23 1/2×11" groups its terms wrongly.
-  const size: LabelText = {
-    role: "size",
-    text: sizeText.includes("/") ? sizeText : sizeText.replace(" × ", "×"),
-  };
-  const namedForms = nameVariants.map((names) => [
-    number,
-    ...names.filter(Boolean).map((text): LabelText => ({ role: "name", text })),
-    size,
-  ]);
-  return [...namedForms, [number, size], [size], [number]];
+  const sizeVariants = listSizeVariants(sizeText);
+  const numberedForms = [...nameVariants, []].flatMap((names) => {
+    const nameLines = names
+      .filter(Boolean)
+      .map((text): LabelText => ({ role: "name", text }));
+    return sizeVariants.map((sizeLines) => [
+      number,
+      ...nameLines,
+      ...sizeLines,
+    ]);
+  });
+  return [...numberedForms, ...sizeVariants, [number]];
 }
 
 /** Lists the labels of a piece of `part` at a placement's `scale`, fullest first. */

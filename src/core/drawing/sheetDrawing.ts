@@ -30,14 +30,18 @@ export const MAP_STYLE = {
   cornerRadius: 2,
   hatchPitch: 5,
   lineWidth: 1,
+  pieceOutlineOpacity: 0.5,
+  remnantOutlineOpacity: 1,
 };
 export type MapStyle = typeof MAP_STYLE;
 
 export const THUMBNAIL_STYLE: MapStyle = {
-  pieceInset: 0.35,
+  pieceInset: 0.45,
   cornerRadius: 1,
   hatchPitch: 3,
   lineWidth: 0.6,
+  pieceOutlineOpacity: 0.7,
+  remnantOutlineOpacity: 0.4,
 };
 
 export const BAND_MARK_WIDTH = 2;

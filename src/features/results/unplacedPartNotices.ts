@@ -76,10 +76,15 @@ export function listUnplacedPartNotices(
       formatCatalogName(getRequired(materialsById, part.materialId), unit),
       formatLengthWithUnit(project.trimMm, unit),
     );
+    // No-break spaces keep the size on one line.
+    const size = formatShapeSize(part.shape, part, unit).replaceAll(
+      " ",
+      "\u00a0",
+    );
     const shortfall = `${formatNumber(quantity)} of ${formatNumber(part.quantity)} not placed.`;
     return {
       partId,
-      title: `${heading}: ${formatPartName(part)}, ${formatShapeSize(part.shape, part, unit)}`,
+      title: `${heading}: ${formatPartName(part)}, ${size}`,
       message: part.quantity === 1 ? advice : `${shortfall} ${advice}`,
       fixScreen,
     };

@@ -1,13 +1,7 @@
 import { View } from "react-native";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  withTiming,
-} from "react-native-reanimated";
 import { Text } from "@/components/Text";
 import type { CalculationProgress } from "@/core/calculation/types";
 import { formatCount } from "@/core/units/formatNumber";
-import { useTheme } from "@/lib/theme";
 
 const PHASE_NAMES: Record<CalculationProgress["phase"], string> = {
   "first-layout": "Placing the parts",
@@ -15,16 +9,7 @@ const PHASE_NAMES: Record<CalculationProgress["phase"], string> = {
   "refining-options": "Refining the options",
 };
 
-const BAR_ANIMATION_MS = 200;
-
 function ProgressBar({ percent }: { percent: number }) {
-  const backgroundColor = useTheme().colors.accent[9];
-  const fillStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${percent}%`, {
-      duration: BAR_ANIMATION_MS,
-      easing: Easing.linear,
-    }),
-  }));
   return (
     <View
       accessible
@@ -35,11 +20,9 @@ function ProgressBar({ percent }: { percent: number }) {
       aria-valuenow={percent}
       className="h-3 overflow-hidden rounded-full bg-gray-4"
     >
-      <Animated.View
-        style={[
-          { height: "100%", borderRadius: 6, backgroundColor },
-          fillStyle,
-        ]}
+      <View
+        className="h-full rounded-full bg-accent-9"
+        style={{ width: `${percent}%` }}
       />
     </View>
   );

@@ -74,9 +74,9 @@ function AreaBreakdown({ metrics }: { metrics: LayoutMetrics }) {
             </View>
           ))}
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+      <View className="flex-row flex-wrap gap-2">
         {areas.map(({ label, field, className, isHatched, percent }) => (
-          <View key={label} accessible>
+          <View key={label} accessible className="grow">
             <View className="flex-row items-center gap-1.5">
               <View
                 aria-hidden
@@ -86,10 +86,13 @@ function AreaBreakdown({ metrics }: { metrics: LayoutMetrics }) {
                 {isHatched && <Hatching width={12} height={12} />}
               </View>
               <Text variant="caption" tone="secondary">
-                {label} {formatPercent(percent, 0)}
+                {label}
               </Text>
             </View>
             <Text variant="title">{formatArea(metrics[field], unit)}</Text>
+            <Text variant="caption" tone="secondary">
+              {formatPercent(percent)}
+            </Text>
           </View>
         ))}
       </View>

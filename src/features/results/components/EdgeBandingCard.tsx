@@ -8,9 +8,9 @@ import { formatCost } from "../formatCost";
 import { TableCard } from "./TableCard";
 
 const COLUMNS = [
-  { title: "Length", minWidth: 76 },
-  { title: "Rolls", minWidth: 42 },
-  { title: "Cost", minWidth: 72 },
+  { title: "Length", minWidth: 72 },
+  { title: "Rolls", minWidth: 40 },
+  { title: "Cost", minWidth: 68 },
 ];
 
 function RollIcon() {

@@ -131,7 +131,7 @@ export function OptionCards({
     <View
       role="radiogroup"
       aria-label="Layout options"
-      className={clsx("gap-1.5", isRow && "flex-row")}
+      className={clsx("gap-1.5 pt-1", isRow && "flex-row")}
     >
       {summaries.map((option, index) => (
         <View key={option.id} style={isRow && { flex: 1 }}>

@@ -1,7 +1,6 @@
 import { ArrowsHorizontalIcon } from "phosphor-react-native/src/icons/ArrowsHorizontal";
 import { ArrowsOutSimpleIcon } from "phosphor-react-native/src/icons/ArrowsOutSimple";
 import { ListNumbersIcon } from "phosphor-react-native/src/icons/ListNumbers";
-import { RecycleIcon } from "phosphor-react-native/src/icons/Recycle";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Badge } from "@/components/Badge";
@@ -68,7 +67,7 @@ export function SheetCard({
             <Badge label={`×${stack.sheetCount}`} tone="accent" />
           )}
           {stack.sheet.kind === "remnant" && (
-            <Badge label="Remnant" icon={RecycleIcon} tone="success" />
+            <Badge label="Remnant" tone="success" />
           )}
           {hasGrain && <Badge label="Grain" icon={ArrowsHorizontalIcon} />}
         </View>

@@ -62,6 +62,7 @@ export function SheetCarousel({
       renderItem={({ item, index }) => (
         <View
           aria-hidden={index !== stackIndex}
+          className="grow"
           style={{ width, paddingHorizontal: horizontal }}
         >
           {renderPage(item)}

@@ -3,10 +3,10 @@ import { useMemo } from "react";
 import { View } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
 import { RowGroupItem } from "@/components/Card";
+import { PartGlyph } from "@/components/PartGlyph";
 import { Row } from "@/components/Row";
 import { Text } from "@/components/Text";
 import { formatShapeSize } from "@/core/drawing/labelForms";
-import { getPartColors } from "@/core/drawing/partPalette";
 import { listPieceGroups, type PieceGroup } from "@/core/drawing/pieceGroups";
 import { formatStackName, type SheetStack } from "@/core/drawing/sheetStacks";
 import type { Remnant } from "@/core/layout/cutTree";
@@ -16,10 +16,6 @@ import { computeCutSize, type PartsById } from "@/core/model/resolvedPart";
 import { formatSize } from "@/core/units/formatLength";
 import { formatCount, formatNumber } from "@/core/units/formatNumber";
 import { useUnit } from "@/lib/settingsStore";
-import { useTheme } from "@/lib/theme";
-
-const SWATCH_CLASS_NAME =
-  "min-h-9 min-w-9 items-center justify-center rounded-badge border px-1";
 
 function PieceGroupRow({
   group: { part, scale, placements },
@@ -28,8 +24,6 @@ function PieceGroupRow({
   group: PieceGroup;
   onPress(): void;
 }) {
-  const { colors, scheme } = useTheme();
-  const { fill, edge } = getPartColors(part.number, scheme);
   const cutSize = formatShapeSize(
     part.shape,
     computeCutSize(part, scale),
@@ -40,16 +34,7 @@ function PieceGroupRow({
       label={formatPartName(part)}
       description={scale === 1 ? cutSize : `${cutSize} · Resized`}
       value={`×${formatNumber(placements.length)}`}
-      leading={
-        <View
-          className={SWATCH_CLASS_NAME}
-          style={{ backgroundColor: fill, borderColor: edge }}
-        >
-          <Text weight="bold" style={{ color: colors.partText }}>
-            {part.number}
-          </Text>
-        </View>
-      }
+      leading={<PartGlyph part={part} />}
       onPress={onPress}
     />
   );
@@ -61,9 +46,7 @@ function RemnantRow({ remnant }: { remnant: Remnant }) {
       label="Remnant"
       description={formatSize(remnant, useUnit())}
       leading={
-        <View
-          className={`${SWATCH_CLASS_NAME} border-success border-dashed bg-remnant`}
-        >
+        <View className="min-h-10 min-w-11 items-center justify-center rounded border border-success border-dashed bg-remnant px-1">
           <Text variant="caption" weight="bold" tone="success">
             R{remnant.number}
           </Text>
