@@ -1,3 +1,4 @@
+import "./preview.css";
 import { registerRootComponent } from "expo";
 import { App } from "@/App";
 import type { Services } from "@/platform/services";

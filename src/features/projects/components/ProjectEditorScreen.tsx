@@ -1,6 +1,6 @@
-import { TabSlot, useTabsWithTriggers } from "expo-router/ui";
+import { useTabsWithTriggers } from "expo-router/ui";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
@@ -20,8 +20,10 @@ import { PROJECT_TABS, ProjectTabBar } from "./ProjectTabBar";
 
 function ProjectEditor({
   details: { project, parts },
+  children,
 }: {
   details: ProjectDetails;
+  children: ReactNode;
 }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { horizontal } = useScreenInsets();
@@ -48,7 +50,7 @@ function ProjectEditor({
           />
         </View>
       )}
-      <TabSlot style={{ flex: 1, flexShrink: 1 }} />
+      <View className="flex-1">{children}</View>
       <ProjectFooter project={project} hasParts={parts.length > 0} />
       <ProjectMenu
         project={isMenuOpen ? project : null}
@@ -62,7 +64,7 @@ function ProjectEditor({
 
 export function ProjectEditorScreen() {
   const projectId = useProjectId();
-  const { NavigationContent } = useTabsWithTriggers({
+  const { NavigationContent, state, descriptors } = useTabsWithTriggers({
     backBehavior: "none",
     triggers: PROJECT_TABS.map(({ name }) => ({
       type: "internal",
@@ -70,10 +72,16 @@ export function ProjectEditorScreen() {
       href: `/projects/${projectId}/${name}`,
     })),
   });
+  // Only the selected tab is mounted: a hidden list cannot measure its rows.
+  const selectedTab = descriptors[state.routes[state.index].key];
   return (
     <NavigationContent>
       <ProjectBoundary title="Project">
-        {(details) => <ProjectEditor details={details} />}
+        {(details) => (
+          <ProjectEditor details={details}>
+            {selectedTab.render()}
+          </ProjectEditor>
+        )}
       </ProjectBoundary>
     </NavigationContent>
   );

@@ -1,5 +1,5 @@
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/fields/SearchField";
 import { GroupedList } from "@/components/GroupedList";
@@ -31,14 +31,13 @@ export function ProjectList({ projects }: { projects: ProjectSummary[] }) {
   const [menuProject, setMenuProject] = useState<ProjectSummary | null>(null);
   const deleteProject = useDeleteProject();
 
-  const query = useDeferredValue(searchText);
   const filterProjects = useMemo(
     () => createFuzzyFilter(projects, getSearchText),
     [projects],
   );
   const sections = useMemo(
-    () => groupByPeriod(filterProjects(query)),
-    [filterProjects, query],
+    () => groupByPeriod(filterProjects(searchText)),
+    [filterProjects, searchText],
   );
 
   return (
