@@ -47,18 +47,37 @@ function createInventorySupply(
   };
 }
 
+/**
+ * Maps the id of each sheet picked from inventory to its stock item. There is no
+ * entry for an item that is unavailable or has become another material.
+ */
+export function indexPickedItems(
+  sheets: ProjectSheet[],
+  availableStock: AvailableStockItem[],
+): Map<string, AvailableStockItem> {
+  const stockById = indexById(availableStock);
+  const itemsBySheetId = new Map<string, AvailableStockItem>();
+  for (const { id, stockItemId, materialId } of sheets) {
+    const item = stockItemId === null ? undefined : stockById.get(stockItemId);
+    if (item?.materialId === materialId) itemsBySheetId.set(id, item);
+  }
+  return itemsBySheetId;
+}
+
 /** Lists the remnants that "Use remnants first" adds without being picked. */
 export function listMatchingRemnants(
   { parts, sheets }: ProjectDetails,
   availableStock: AvailableStockItem[],
 ): AvailableStockItem[] {
   const materialIds = new Set(parts.map((part) => part.materialId));
-  const pickedItemIds = new Set(sheets.map((sheet) => sheet.stockItemId));
+  const pickedItems = new Set(
+    indexPickedItems(sheets, availableStock).values(),
+  );
   return availableStock.filter(
     (item) =>
       item.kind === "remnant" &&
       materialIds.has(item.materialId) &&
-      !pickedItemIds.has(item.id),
+      !pickedItems.has(item),
   );
 }
 
@@ -67,10 +86,10 @@ export function listStockSupplies(
   availableStock: AvailableStockItem[],
 ): StockSupply[] {
   const { project, sheets } = details;
-  const stockById = indexById(availableStock);
+  const pickedItems = indexPickedItems(sheets, availableStock);
   const pickedSupplies = sheets.flatMap((sheet) => {
     if (sheet.stockItemId === null) return createPurchaseSupply(sheet, project);
-    const item = stockById.get(sheet.stockItemId);
+    const item = pickedItems.get(sheet.id);
     return item ? createInventorySupply(item, sheet.count, project) : [];
   });
   const remnants = project.useRemnantsFirst

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Material } from "./catalog";
 import {
   createLengthSchema,
   createQuantitySchema,
@@ -9,12 +10,19 @@ import {
 } from "./fields";
 
 /** An empty `rack` or `shelf` means the zone or rack itself. */
-export const locationSchema = z.object({
-  id: idSchema,
+const locationNamesSchema = z.object({
   zone: nameSchema,
   rack: optionalNameSchema,
   shelf: optionalNameSchema,
 });
+
+export const locationInputSchema = locationNamesSchema.refine(
+  ({ rack, shelf }) => rack !== "" || shelf === "",
+  { path: ["rack"], message: "Enter the rack that this shelf is in" },
+);
+export type LocationInput = z.infer<typeof locationInputSchema>;
+
+export const locationSchema = locationNamesSchema.extend({ id: idSchema });
 export type Location = z.infer<typeof locationSchema>;
 
 export const stockKindSchema = z.enum(["sheet", "remnant"]);
@@ -62,4 +70,25 @@ export interface AvailableStockItem extends StockItem {
   /** `count` minus the reservations of other projects. */
   availableCount: number;
   location: Location | null;
+}
+
+export interface ProjectReference {
+  id: string;
+  name: string;
+}
+
+/** A reservation joined with its project, which is null once deleted. */
+export interface StockAllocation {
+  id: string;
+  project: ProjectReference | null;
+  quantity: number;
+}
+
+/** A stock item joined with the records that describe it. */
+export interface InventoryItem extends StockItem {
+  material: Material;
+  location: Location | null;
+  sourceProject: ProjectReference | null;
+  reservations: StockAllocation[];
+  usages: StockAllocation[];
 }

@@ -3,12 +3,13 @@ import { indexById } from "@/core/collections";
 import { computeLayoutMetrics } from "@/core/layout/metrics";
 import type { Layout } from "@/core/model/layout";
 import type { LayoutOption } from "@/core/model/layoutOption";
-import { UserError } from "@/core/model/UserError";
 import type { Database } from "@/db/database";
 import { insertRows } from "@/db/insertRows";
 import * as tables from "@/db/schema";
-import { discardLayouts, updateProjectRow } from "./invalidation";
+import { discardLayouts, unlinkStock, updateProjectRow } from "./invalidation";
 import { getEditableProject, listParts } from "./projectDetails";
+import { countReservedStock, getSelectedIndex } from "./projectStock";
+import { reserveAvailableStock } from "./reservations";
 
 export function insertLayoutOption(
   database: Database,
@@ -49,6 +50,26 @@ export function insertLayoutOption(
   });
 }
 
+/** Measures `layouts` and stores them as the options from `firstIndex` on. */
+function insertLayouts(
+  database: Database,
+  projectId: string,
+  layouts: Layout[],
+  firstIndex: number,
+): void {
+  const partsById = indexById(listParts(database, projectId));
+  for (const [offset, layout] of layouts.entries()) {
+    insertLayoutOption(database, {
+      ...layout,
+      ...computeLayoutMetrics(layout, partsById),
+      id: database.createId(),
+      projectId,
+      index: firstIndex + offset,
+      guideProgress: null,
+    });
+  }
+}
+
 /** Replaces the project's options with `layouts` and selects the first. */
 export function saveCalculatedLayouts(
   database: Database,
@@ -57,17 +78,7 @@ export function saveCalculatedLayouts(
 ): void {
   database.runTransaction(() => {
     discardLayouts(database, projectId);
-    const partsById = indexById(listParts(database, projectId));
-    for (const [index, layout] of layouts.entries()) {
-      insertLayoutOption(database, {
-        ...layout,
-        ...computeLayoutMetrics(layout, partsById),
-        id: database.createId(),
-        projectId,
-        index,
-        guideProgress: null,
-      });
-    }
+    insertLayouts(database, projectId, layouts, 0);
     updateProjectRow(database, projectId, {
       status: "calculated",
       selectedOptionIndex: 0,
@@ -75,7 +86,10 @@ export function saveCalculatedLayouts(
   });
 }
 
-/** Replaces the geometry of the selected option with `layout`. */
+/**
+ * Replaces the geometry of the selected option with `layout`. A stock conflict
+ * does not fail the save: the item in conflict is only left unreserved.
+ */
 export function saveEditedLayout(
   database: Database,
   projectId: string,
@@ -83,8 +97,9 @@ export function saveEditedLayout(
 ): void {
   const { layoutOptions } = tables;
   database.runTransaction(() => {
-    const index = getEditableProject(database, projectId).selectedOptionIndex;
-    if (index === null) throw new UserError("This layout has been discarded.");
+    const index = getSelectedIndex(getEditableProject(database, projectId));
+    const hadReservations = countReservedStock(database, projectId) > 0;
+    unlinkStock(database, projectId);
     database.orm
       .delete(layoutOptions)
       .where(
@@ -94,16 +109,9 @@ export function saveEditedLayout(
         ),
       )
       .run();
-    const partsById = indexById(listParts(database, projectId));
-    insertLayoutOption(database, {
-      ...layout,
-      ...computeLayoutMetrics(layout, partsById),
-      id: database.createId(),
-      projectId,
-      index,
-      guideProgress: null,
-    });
+    insertLayouts(database, projectId, [layout], index);
     updateProjectRow(database, projectId, { status: "edited" });
+    if (hadReservations) reserveAvailableStock(database, projectId);
   });
 }
 
@@ -112,6 +120,10 @@ export function selectLayoutOption(
   projectId: string,
   optionIndex: number,
 ): void {
-  getEditableProject(database, projectId);
-  updateProjectRow(database, projectId, { selectedOptionIndex: optionIndex });
+  database.runTransaction(() => {
+    const project = getEditableProject(database, projectId);
+    if (getSelectedIndex(project) === optionIndex) return;
+    unlinkStock(database, projectId);
+    updateProjectRow(database, projectId, { selectedOptionIndex: optionIndex });
+  });
 }

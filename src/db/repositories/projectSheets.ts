@@ -1,4 +1,4 @@
-import { and, eq, notInArray } from "drizzle-orm";
+import { and, eq, inArray, notInArray } from "drizzle-orm";
 import {
   type ProjectSheetInput,
   projectSheetInputSchema,
@@ -6,6 +6,7 @@ import {
 import type { Database } from "@/db/database";
 import { insertRows } from "@/db/insertRows";
 import { parts, projectSheets } from "@/db/schema";
+import { listAvailableStock } from "./availableStock";
 import { getCatalog } from "./catalog";
 import { discardLayouts } from "./invalidation";
 import { listProjectSheets } from "./projectDetails";
@@ -79,33 +80,87 @@ export function deleteUnusedAutomaticSheets(
     .run();
 }
 
+function deleteAutomaticSheets(
+  { orm }: Database,
+  projectId: string,
+  materialIds: string[],
+): void {
+  orm
+    .delete(projectSheets)
+    .where(
+      and(
+        matchAutomaticSheets(projectId),
+        inArray(projectSheets.materialId, materialIds),
+      ),
+    )
+    .run();
+}
+
+function insertSheets(
+  database: Database,
+  projectId: string,
+  inputs: ProjectSheetInput[],
+): void {
+  const rows = inputs.map((input) => ({
+    ...projectSheetInputSchema.parse(input),
+    id: database.createId(),
+    projectId,
+    isAutomatic: false,
+  }));
+  insertRows(database, projectSheets, rows);
+}
+
 /** The sheet replaces the automatic sheet of its material. */
 export function addProjectSheet(
   database: Database,
   projectId: string,
   input: ProjectSheetInput,
 ): void {
-  const sheet = projectSheetInputSchema.parse(input);
   database.runTransaction(() => {
     discardLayouts(database, projectId);
+    deleteAutomaticSheets(database, projectId, [input.materialId]);
+    insertSheets(database, projectId, [input]);
+  });
+}
+
+/**
+ * Adds all that is available of `stockItemIds`, each item at most once. A sheet
+ * replaces the automatic sheet of its material; a remnant does not.
+ */
+export function pickStockItems(
+  database: Database,
+  projectId: string,
+  stockItemIds: ReadonlySet<string>,
+): void {
+  database.runTransaction(() => {
+    discardLayouts(database, projectId);
+    const items = listAvailableStock(database, projectId).filter(({ id }) =>
+      stockItemIds.has(id),
+    );
     database.orm
       .delete(projectSheets)
       .where(
         and(
-          matchAutomaticSheets(projectId),
-          eq(projectSheets.materialId, sheet.materialId),
+          eq(projectSheets.projectId, projectId),
+          inArray(projectSheets.stockItemId, [...stockItemIds]),
         ),
       )
       .run();
-    database.orm
-      .insert(projectSheets)
-      .values({
-        ...sheet,
-        id: database.createId(),
-        projectId,
-        isAutomatic: false,
-      })
-      .run();
+    const sheetItems = items.filter((item) => item.kind === "sheet");
+    deleteAutomaticSheets(
+      database,
+      projectId,
+      sheetItems.map((item) => item.materialId),
+    );
+    insertSheets(
+      database,
+      projectId,
+      items.map((item) => ({
+        ...item,
+        stockItemId: item.id,
+        count: item.availableCount,
+      })),
+    );
   });
 }
 

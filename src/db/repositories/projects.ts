@@ -11,7 +11,7 @@ import { createUniqueName } from "@/core/model/uniqueName";
 import type { Database } from "@/db/database";
 import { insertRows } from "@/db/insertRows";
 import { parts, projectSheets, projects } from "@/db/schema";
-import { discardLayouts, updateProjectRow } from "./invalidation";
+import { discardLayouts, unlinkStock, updateProjectRow } from "./invalidation";
 import { assertPartsValid } from "./parts";
 import {
   getEditableProject,
@@ -123,5 +123,8 @@ export function updateCutSettings(
 }
 
 export function deleteProject(database: Database, projectId: string): void {
-  database.orm.delete(projects).where(eq(projects.id, projectId)).run();
+  database.runTransaction(() => {
+    unlinkStock(database, projectId);
+    database.orm.delete(projects).where(eq(projects.id, projectId)).run();
+  });
 }

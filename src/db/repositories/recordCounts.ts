@@ -1,7 +1,7 @@
-import { count, eq, type SQL } from "drizzle-orm";
+import { count, eq, gt, type SQL } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Database } from "@/db/database";
-import { edgeBandTypes, materials, projects } from "@/db/schema";
+import { edgeBandTypes, materials, projects, stockItems } from "@/db/schema";
 
 export function getRecordCounts({ orm }: Database) {
   const countRows = (table: SQLiteTable, condition?: SQL) =>
@@ -9,6 +9,7 @@ export function getRecordCounts({ orm }: Database) {
       .rowCount;
   return {
     projectCount: countRows(projects),
+    stockItemCount: countRows(stockItems, gt(stockItems.count, 0)),
     materialCount: countRows(materials, eq(materials.isArchived, false)),
     edgeBandTypeCount: countRows(
       edgeBandTypes,

@@ -1,9 +1,8 @@
 import type { Database } from "@/db/database";
-import {
-  type Confirmation,
-  requestConfirmation,
-} from "@/lib/confirmationStore";
-import { MutationCancelledError } from "@/lib/queryClient";
+import { listRemovableRemnants } from "@/db/repositories/savedRemnants";
+import { deleteStockItems } from "@/db/repositories/stockItems";
+import { confirmRemnantsToRemove } from "@/features/inventory/remnantDialogs";
+import type { Confirmation } from "@/lib/confirmationStore";
 
 interface LayoutChange<Result> {
   /** The projects whose selected layout `write` discards or replaces. */
@@ -13,19 +12,32 @@ interface LayoutChange<Result> {
   write(): Result;
 }
 
+const REMNANTS_CONFIRMATION: Confirmation = {
+  title: "Remove the saved remnants?",
+  message: "They come from the layout that you are replacing.",
+  confirmLabel: "Continue",
+  isDestructive: false,
+};
+
 /**
  * The one path of every write that discards, edits, switches or deletes a
- * layout. Throws `MutationCancelledError` if the user declines.
+ * layout. It offers to remove the remnants that were saved from an uncut one.
+ * Throws `MutationCancelledError` if the user declines.
  */
 export async function confirmLayoutChange<Result>(
   database: Database,
-  { confirmation, write }: LayoutChange<Result>,
+  { projectIds, confirmation, write }: LayoutChange<Result>,
 ): Promise<Result> {
-  if (
-    confirmation &&
-    !(await requestConfirmation({ isDestructive: true, ...confirmation }))
-  ) {
-    throw new MutationCancelledError();
+  const remnants = listRemovableRemnants(database, projectIds);
+  if (!confirmation && remnants.length === 0) {
+    return database.runTransaction(write);
   }
-  return database.runTransaction(write);
+  const removedIds = await confirmRemnantsToRemove(
+    { isDestructive: true, ...(confirmation ?? REMNANTS_CONFIRMATION) },
+    remnants,
+  );
+  return database.runTransaction(() => {
+    deleteStockItems(database, removedIds);
+    return write();
+  });
 }
