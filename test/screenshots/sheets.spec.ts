@@ -11,7 +11,7 @@ async function openSampleSheets(page: Page): Promise<void> {
 test("sheets tab", async ({ page }) => {
   await openSampleSheets(page);
   await captureScreen(page, "sheets-list");
-  await clickButton(page, /^2800 × 2070, No grain/);
+  await clickButton(page, /^2800 × 2070, Not from inventory/);
   await captureScreen(page, "sheets-form-edit");
   await clickButton(page, "Delete sheet");
   await captureScreen(page, "sheets-missing");

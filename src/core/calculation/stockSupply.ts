@@ -3,7 +3,7 @@ import { orientSize } from "@/core/layout/rect";
 import type { SheetStock, Size } from "@/core/model/layout";
 import type { CutSettings, ProjectSheet } from "@/core/model/project";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import type { AvailableStockItem } from "@/core/model/stock";
+import { type AvailableStockItem, stockKindSchema } from "@/core/model/stock";
 
 /** Stock that a project's layouts may use. A null `count` is unlimited. */
 export interface StockSupply extends SheetStock {
@@ -31,6 +31,14 @@ function createPurchaseSupply(
   };
 }
 
+/** A null `requestedCount` takes all that is available. */
+export function capPickedCount(
+  requestedCount: number | null,
+  { availableCount }: AvailableStockItem,
+): number {
+  return Math.min(requestedCount ?? availableCount, availableCount);
+}
+
 function createInventorySupply(
   item: AvailableStockItem,
   requestedCount: number | null,
@@ -43,7 +51,7 @@ function createInventorySupply(
     kind: item.kind,
     stockItemId: item.id,
     trimMm: isTrimmed ? settings.trimMm : 0,
-    count: Math.min(requestedCount ?? item.availableCount, item.availableCount),
+    count: capPickedCount(requestedCount, item),
   };
 }
 
@@ -99,4 +107,21 @@ export function listStockSupplies(
     ...pickedSupplies,
     ...remnants.map((item) => createInventorySupply(item, null, project)),
   ];
+}
+
+/** Lists the available stock that does not take part yet, sheets first. */
+export function listPickableStock(
+  details: ProjectDetails,
+  availableStock: AvailableStockItem[],
+): AvailableStockItem[] {
+  const suppliedIds = new Set(
+    listStockSupplies(details, availableStock).map(
+      (supply) => supply.stockItemId,
+    ),
+  );
+  return stockKindSchema.options.flatMap((kind) =>
+    availableStock.filter(
+      (item) => item.kind === kind && !suppliedIds.has(item.id),
+    ),
+  );
 }

@@ -1,6 +1,7 @@
 import { alignWithGrain } from "@/core/calculation/stockSupply";
+import type { Material } from "@/core/model/catalog";
 import type { Size } from "@/core/model/layout";
-import type { InventoryItem } from "@/core/model/stock";
+import { type InventoryItem, sumQuantities } from "@/core/model/stock";
 
 export interface MinimumSize extends Size {
   /** On a grain material, the height must run along the grain, as for a part. */
@@ -9,7 +10,7 @@ export interface MinimumSize extends Size {
 
 /** A null field does not restrict. */
 export interface StockFilter {
-  materialId: string | null;
+  material: Material | null;
   thicknessMm: number | null;
   minimumSize: MinimumSize | null;
   /** Selects the stock that projects have used instead of the stock on hand. */
@@ -17,7 +18,7 @@ export interface StockFilter {
 }
 
 export const EMPTY_STOCK_FILTER: StockFilter = {
-  materialId: null,
+  material: null,
   thicknessMm: null,
   minimumSize: null,
   isUsed: false,
@@ -32,14 +33,19 @@ function hasMinimumSize(item: InventoryItem, minimum: MinimumSize): boolean {
   );
 }
 
+/** The quantity that a list shows for `item`: used, or on hand. */
+export function getListedCount(item: InventoryItem, isUsed: boolean): number {
+  return isUsed ? sumQuantities(item.usages) : item.count;
+}
+
 export function filterStock(
   items: InventoryItem[],
-  { materialId, thicknessMm, minimumSize, isUsed }: StockFilter,
+  { material, thicknessMm, minimumSize, isUsed }: StockFilter,
 ): InventoryItem[] {
   return items.filter(
     (item) =>
-      (isUsed ? item.usages.length > 0 : item.count > 0) &&
-      (materialId === null || item.materialId === materialId) &&
+      getListedCount(item, isUsed) > 0 &&
+      (material === null || item.materialId === material.id) &&
       (thicknessMm === null || item.material.thicknessMm === thicknessMm) &&
       (minimumSize === null || hasMinimumSize(item, minimumSize)),
   );

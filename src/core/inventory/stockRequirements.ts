@@ -1,8 +1,12 @@
 import { alignWithGrain } from "@/core/calculation/stockSupply";
-import { getRequired, groupBy, indexById, sumBy } from "@/core/collections";
+import { getRequired, groupBy, indexById } from "@/core/collections";
 import type { Material } from "@/core/model/catalog";
 import type { SheetStock } from "@/core/model/layout";
-import type { InventoryItem, ProjectReference } from "@/core/model/stock";
+import {
+  type InventoryItem,
+  type ProjectReference,
+  sumQuantities,
+} from "@/core/model/stock";
 
 export type StockConflict =
   | { reason: "deleted" | "changed" }
@@ -52,7 +56,7 @@ function findConflict(
   const otherReservations = item.reservations.filter(
     ({ project }) => project?.id !== projectId,
   );
-  const reservedCount = sumBy(otherReservations, ({ quantity }) => quantity);
+  const reservedCount = sumQuantities(otherReservations);
   if (item.count - reservedCount < sheets.length) {
     return { reason: "reserved", project: otherReservations[0].project };
   }

@@ -1,3 +1,4 @@
+import { groupBy } from "@/core/collections";
 import { formatCatalogName, formatLocation } from "@/core/model/displayNames";
 import type { InventoryItem } from "@/core/model/stock";
 import { createFuzzyFilter } from "@/core/search";
@@ -37,11 +38,16 @@ function splitTerms(query: string, names: string[]): string[] {
   return terms;
 }
 
-function indexNames<Key>(keys: Key[], formatName: (key: Key) => string) {
+/** Normalizes each distinct name once. */
+function indexNames(
+  items: InventoryItem[],
+  key: "materialId" | "locationId",
+  formatName: (item: InventoryItem) => string,
+) {
   return new Map(
-    [...new Set(keys)].map((key) => [
-      key,
-      splitWords(formatName(key)).join(""),
+    [...groupBy(items, (item) => item[key])].map(([id, [item]]) => [
+      id,
+      splitWords(formatName(item)).join(""),
     ]),
   );
 }
@@ -57,17 +63,15 @@ function formatSizeWords(item: InventoryItem, unit: Unit): string {
  * must match. Only the few distinct names are searched with typo tolerance.
  */
 export function createStockSearch(items: InventoryItem[], unit: Unit) {
-  const materialNames = indexNames(
-    items.map((item) => item.material),
-    (material) => formatCatalogName(material, unit),
+  const materialNames = indexNames(items, "materialId", (item) =>
+    formatCatalogName(item.material, unit),
   );
-  const locationNames = indexNames(
-    items.map((item) => item.location),
-    formatLocation,
+  const locationNames = indexNames(items, "locationId", (item) =>
+    formatLocation(item.location),
   );
   const itemTexts = items.map(
     (item) =>
-      `${materialNames.get(item.material)}|${locationNames.get(item.location)}|${formatSizeWords(item, unit)} ${item.code?.toLowerCase() ?? ""}`,
+      `${materialNames.get(item.materialId)}|${locationNames.get(item.locationId)}|${formatSizeWords(item, unit)} ${item.code?.toLowerCase() ?? ""}`,
   );
   const names = [...materialNames.values(), ...locationNames.values()];
   const nameWords = [...new Set(names.join("").split(/(?= )/))];

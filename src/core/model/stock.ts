@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { sumBy } from "@/core/collections";
 import type { Material } from "./catalog";
 import {
   createLengthSchema,
@@ -64,6 +65,12 @@ export const reservationSchema = z.object({
   status: z.enum(["reserved", "used"]),
 });
 export type Reservation = z.infer<typeof reservationSchema>;
+
+export function sumQuantities(
+  reservations: Pick<Reservation, "quantity">[],
+): number {
+  return sumBy(reservations, ({ quantity }) => quantity);
+}
 
 /** A stock item as one project sees it. */
 export interface AvailableStockItem extends StockItem {

@@ -1,5 +1,5 @@
 import { and, eq, inArray } from "drizzle-orm";
-import { indexById, sumBy } from "@/core/collections";
+import { indexById } from "@/core/collections";
 import {
   listUnsavedRemnants,
   type UnsavedRemnant,
@@ -10,7 +10,11 @@ import {
 } from "@/core/inventory/stockRequirements";
 import type { LayoutSheet } from "@/core/model/layout";
 import type { Project } from "@/core/model/project";
-import type { InventoryItem, Reservation } from "@/core/model/stock";
+import {
+  type InventoryItem,
+  type Reservation,
+  sumQuantities,
+} from "@/core/model/stock";
 import { UserError } from "@/core/model/UserError";
 import type { Database } from "@/db/database";
 import { reservations, stockItems } from "@/db/schema";
@@ -55,7 +59,7 @@ export function countReservedStock(
     .from(reservations)
     .where(matchReservations(projectId, "reserved"))
     .all();
-  return sumBy(rows, (row) => row.quantity);
+  return sumQuantities(rows);
 }
 
 /** Compares the inventory with `sheets`, which the caller has already read. */

@@ -1,11 +1,11 @@
 import { and, eq, inArray, notInArray } from "drizzle-orm";
-import { sumBy } from "@/core/collections";
 import { createCodeGenerator } from "@/core/inventory/remnantCode";
 import { quoteProject } from "@/core/inventory/stockText";
 import {
   type InventoryItem,
   type StockItemInput,
   stockItemInputSchema,
+  sumQuantities,
 } from "@/core/model/stock";
 import { UserError } from "@/core/model/UserError";
 import { formatCount } from "@/core/units/formatNumber";
@@ -39,7 +39,7 @@ export function addStockItem(
 }
 
 function assertCoversReservations(item: InventoryItem, count: number): void {
-  const reservedCount = sumBy(item.reservations, ({ quantity }) => quantity);
+  const reservedCount = sumQuantities(item.reservations);
   if (count >= reservedCount) return;
   const projectNames = item.reservations
     .map(({ project }) => quoteProject(project))

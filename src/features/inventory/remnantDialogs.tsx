@@ -6,7 +6,6 @@ import {
   type Confirmation,
   requestConfirmation,
 } from "@/lib/confirmationStore";
-import { MutationCancelledError } from "@/lib/queryClient";
 import { useSettingsStore } from "@/lib/settingsStore";
 import {
   RemnantChecklist,
@@ -14,15 +13,7 @@ import {
 } from "./components/RemnantChecklist";
 import { RemnantCodes } from "./components/RemnantCodes";
 import { openInventory } from "./inventoryRoutes";
-
-/** Throws `MutationCancelledError` if the user declines. */
-export async function requireConfirmation(
-  confirmation: Confirmation,
-): Promise<void> {
-  if (!(await requestConfirmation(confirmation))) {
-    throw new MutationCancelledError();
-  }
-}
+import { requireConfirmation } from "./requireConfirmation";
 
 /** Adds a checklist to `confirmation`, if it has rows, and returns the ticked ids. */
 async function confirmWithChecklist(

@@ -13,16 +13,23 @@ export const sheetFormSchema = projectSheetInputSchema.extend({
 export type SheetFormValues = z.infer<typeof sheetFormSchema>;
 
 /** An unknown `materialId` gives the first material that is not archived. */
+export function findInitialMaterial(
+  materials: Material[],
+  materialId: string | undefined,
+): Material | undefined {
+  return (
+    materials.find(({ id }) => id === materialId) ??
+    materials.find(({ isArchived }) => !isArchived)
+  );
+}
+
 export function createNewSheetValues(
   materials: Material[],
   materialId: string | undefined,
 ): Partial<SheetFormValues> {
-  const material =
-    materials.find(({ id }) => id === materialId) ??
-    materials.find(({ isArchived }) => !isArchived);
   return {
     stockItemId: null,
-    materialId: material?.id,
+    materialId: findInitialMaterial(materials, materialId)?.id,
     widthMm: undefined,
     heightMm: undefined,
     grainAlongWidth: null,

@@ -1,15 +1,31 @@
+import {
+  indexPickedItems,
+  listMatchingRemnants,
+} from "@/core/calculation/stockSupply";
 import { getRequired, groupBy, indexById, sumBy } from "@/core/collections";
 import { computeAreaM2 } from "@/core/layout/rect";
 import type { Material } from "@/core/model/catalog";
 import type { ProjectSheet } from "@/core/model/project";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import { computeCutSize } from "@/core/model/resolvedPart";
+import type { AvailableStockItem } from "@/core/model/stock";
 
-export type SheetListItem = { id: string; material: Material } & (
+/** More remnants would push a material's sheets off the screen. */
+const COLLAPSED_REMNANT_COUNT = 3;
+
+type RowContent =
+  | { kind: "remnant"; item: AvailableStockItem }
+  | { kind: "remnant-toggle"; hiddenCount: number }
   | { kind: "sheet"; sheet: ProjectSheet }
+  | {
+      kind: "picked-sheet";
+      sheet: ProjectSheet;
+      item: AvailableStockItem | null;
+    }
   | { kind: "no-sheet" }
-  | { kind: "actions" }
-);
+  | { kind: "actions" };
+
+export type SheetListItem = RowContent & { id: string; material: Material };
 
 interface SheetSection {
   key: string;
@@ -19,45 +35,63 @@ interface SheetSection {
   items: SheetListItem[];
 }
 
-function listItems(
-  material: Material,
-  sheets: ProjectSheet[],
-  isEditable: boolean,
-): SheetListItem[] {
-  const items = sheets.map(
-    (sheet): SheetListItem => ({
-      kind: "sheet",
-      id: sheet.id,
-      material,
-      sheet,
-    }),
-  );
-  if (items.length === 0) {
-    items.push({ kind: "no-sheet", id: `no-sheet-${material.id}`, material });
-  }
-  if (isEditable) {
-    items.push({ kind: "actions", id: `actions-${material.id}`, material });
-  }
-  return items;
+function listRemnantRows(
+  remnants: AvailableStockItem[],
+  isExpanded: boolean,
+): RowContent[] {
+  const rows = remnants
+    .slice(0, isExpanded ? undefined : COLLAPSED_REMNANT_COUNT)
+    .map((item): RowContent => ({ kind: "remnant", item }));
+  if (remnants.length <= COLLAPSED_REMNANT_COUNT) return rows;
+  const hiddenCount = remnants.length - rows.length;
+  return [...rows, { kind: "remnant-toggle", hiddenCount }];
 }
 
-/** One section per material: those of the parts in list order, then the rest. */
-export function listSheetSections({
-  project,
-  parts,
-  sheets,
-  catalog,
-}: ProjectDetails): SheetSection[] {
+function getRowId(row: RowContent, material: Material): string {
+  if (row.kind === "remnant") return row.item.id;
+  return "sheet" in row ? row.sheet.id : `${row.kind}-${material.id}`;
+}
+
+/**
+ * One section per material: those of the parts in list order, then the rest.
+ * A cut project's sections do not depend on `availableStock`.
+ */
+export function listSheetSections(
+  details: ProjectDetails,
+  availableStock: AvailableStockItem[],
+  expandedMaterialIds: ReadonlySet<string>,
+): SheetSection[] {
+  const { project, parts, sheets, catalog } = details;
+  const isEditable = project.cutAt === null;
   const materialsById = indexById(catalog.materials);
+  const pickedItems = indexPickedItems(sheets, availableStock);
   const partsByMaterial = groupBy(parts, (part) => part.materialId);
   const sheetsByMaterial = groupBy(sheets, (sheet) => sheet.materialId);
-  const materialIds = new Set([
-    ...partsByMaterial.keys(),
-    ...sheetsByMaterial.keys(),
-  ]);
+  const remnantsByMaterial = groupBy(
+    isEditable && project.useRemnantsFirst
+      ? listMatchingRemnants(details, availableStock)
+      : [],
+    (item) => item.materialId,
+  );
 
-  return [...materialIds].map((materialId) => {
+  function createSheetRow(sheet: ProjectSheet): RowContent {
+    return isEditable && sheet.stockItemId !== null
+      ? { kind: "picked-sheet", sheet, item: pickedItems.get(sheet.id) ?? null }
+      : { kind: "sheet", sheet };
+  }
+
+  const materialIds = [...partsByMaterial.keys(), ...sheetsByMaterial.keys()];
+  return [...new Set(materialIds)].map((materialId) => {
     const material = getRequired(materialsById, materialId);
+    const rows = [
+      ...listRemnantRows(
+        remnantsByMaterial.get(materialId) ?? [],
+        expandedMaterialIds.has(materialId),
+      ),
+      ...(sheetsByMaterial.get(materialId) ?? []).map(createSheetRow),
+    ];
+    if (rows.length === 0) rows.push({ kind: "no-sheet" });
+    if (isEditable) rows.push({ kind: "actions" });
     return {
       key: materialId,
       material,
@@ -65,11 +99,11 @@ export function listSheetSections({
         partsByMaterial.get(materialId) ?? [],
         (part) => computeAreaM2(computeCutSize(part)) * part.quantity,
       ),
-      items: listItems(
+      items: rows.map((row) => ({
+        ...row,
+        id: getRowId(row, material),
         material,
-        sheetsByMaterial.get(materialId) ?? [],
-        project.cutAt === null,
-      ),
+      })),
     };
   });
 }

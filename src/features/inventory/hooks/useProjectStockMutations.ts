@@ -7,7 +7,8 @@ import { listSavedRemnants } from "@/db/repositories/savedRemnants";
 import { useDatabaseMutation } from "@/lib/databaseHooks";
 import { MutationCancelledError } from "@/lib/queryClient";
 import { showStockConflict } from "../conflictDialogs";
-import { confirmRemnantsToSave, requireConfirmation } from "../remnantDialogs";
+import { confirmRemnantsToSave } from "../remnantDialogs";
+import { requireConfirmation } from "../requireConfirmation";
 
 export function useReserveStock(projectId: string) {
   return useDatabaseMutation((database) => {

@@ -3,6 +3,7 @@ import { DiscIcon } from "phosphor-react-native/src/icons/Disc";
 import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
+import { WarehouseIcon } from "phosphor-react-native/src/icons/Warehouse";
 import { ScrollView, View } from "react-native";
 import { Logo } from "@/components/Logo";
 import { Text } from "@/components/Text";
@@ -53,6 +54,12 @@ export function DrawerContent({
           icon={FolderSimpleIcon}
           count={counts?.projectCount}
           {...getLinkProps("index")}
+        />
+        <DrawerItem
+          label="Inventory"
+          icon={WarehouseIcon}
+          count={counts?.stockItemCount}
+          {...getLinkProps("inventory")}
         />
         <DrawerItem
           label="Materials"

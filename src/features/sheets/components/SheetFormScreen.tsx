@@ -10,7 +10,11 @@ export function SheetFormScreen({
   materialId,
 }: SheetFormParams & { details: ProjectDetails }) {
   // Read once, so that the form still shows while it closes after a deletion.
-  const [sheet] = useState(details.sheets.find(({ id }) => id === sheetId));
+  const [sheet] = useState(
+    details.sheets.find(
+      ({ id, stockItemId }) => id === sheetId && stockItemId === null,
+    ),
+  );
 
   if (sheetId !== undefined && !sheet) {
     return <NotFoundScreen title="This sheet no longer exists" />;

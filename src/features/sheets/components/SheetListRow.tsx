@@ -1,32 +1,106 @@
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { WarehouseIcon } from "phosphor-react-native/src/icons/Warehouse";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
-import { formatCatalogName } from "@/core/model/displayNames";
-import type { Project } from "@/core/model/project";
+import type { Material } from "@/core/model/catalog";
+import { formatCatalogName, formatLocation } from "@/core/model/displayNames";
+import type { Project, ProjectSheet } from "@/core/model/project";
+import { formatCount } from "@/core/units/formatNumber";
 import { useUnit } from "@/lib/settingsStore";
 import { openSheetForm } from "../sheetRoutes";
 import type { SheetListItem } from "../sheetSections";
+import { AvailableStockRow } from "./AvailableStockRow";
+import { PickedSheetRow } from "./PickedSheetRow";
 import { SheetRow } from "./SheetRow";
 
 interface SheetListRowProps {
   project: Project;
-  item: SheetListItem;
+  row: SheetListItem;
+  onToggleRemnants(): void;
+  onPickStock(): void;
 }
 
-export function SheetListRow({ project, item }: SheetListRowProps) {
-  const unit = useUnit();
-  const { material } = item;
+function describeSheet(sheet: ProjectSheet, material: Material): string {
+  if (sheet.stockItemId !== null) return "From inventory";
+  if (!material.hasGrain) return "Not from inventory";
+  return sheet.grainAlongWidth ? "Grain along width" : "Grain along height";
+}
 
-  switch (item.kind) {
+function MaterialActions({
+  project,
+  row: { material },
+  onPickStock,
+}: SheetListRowProps) {
+  const materialName = formatCatalogName(material, useUnit());
+  return (
+    <View className="flex-row flex-wrap gap-2 px-3 py-2.5">
+      <Button
+        label="From inventory"
+        aria-label={`From inventory, ${materialName}`}
+        icon={WarehouseIcon}
+        variant="secondary"
+        size="small"
+        className="grow"
+        onPress={onPickStock}
+      />
+      <Button
+        label="New size"
+        aria-label={`New size of ${materialName}`}
+        icon={PlusIcon}
+        variant="secondary"
+        size="small"
+        className="grow"
+        onPress={() => openSheetForm(project.id, { materialId: material.id })}
+      />
+    </View>
+  );
+}
+
+export function SheetListRow(props: SheetListRowProps) {
+  const { project, row, onToggleRemnants } = props;
+  const { material } = row;
+
+  switch (row.kind) {
+    case "remnant":
+      return (
+        <AvailableStockRow
+          item={row.item}
+          material={material}
+          description={formatLocation(row.item.location)}
+        />
+      );
+    case "remnant-toggle":
+      return (
+        <Button
+          label={
+            row.hiddenCount > 0
+              ? `Show ${formatCount(row.hiddenCount, "more remnant")}`
+              : "Show fewer remnants"
+          }
+          variant="plain"
+          size="small"
+          onPress={onToggleRemnants}
+        />
+      );
+    case "picked-sheet":
+      return (
+        <PickedSheetRow
+          key={row.id}
+          sheet={row.sheet}
+          item={row.item}
+          material={material}
+        />
+      );
     case "sheet":
       return (
         <SheetRow
-          key={item.id}
-          sheet={item.sheet}
+          key={row.id}
+          sheet={row.sheet}
           material={material}
+          description={describeSheet(row.sheet, material)}
           disabled={project.cutAt !== null}
-          onEdit={() => openSheetForm(project.id, { sheetId: item.sheet.id })}
+          onPress={() => openSheetForm(project.id, { sheetId: row.sheet.id })}
         />
       );
     case "no-sheet":
@@ -40,20 +114,6 @@ export function SheetListRow({ project, item }: SheetListRowProps) {
         </View>
       );
     case "actions":
-      return (
-        <View className="flex-row flex-wrap gap-2 px-3 py-2.5">
-          <Button
-            label="New size"
-            aria-label={`New size of ${formatCatalogName(material, unit)}`}
-            icon={PlusIcon}
-            variant="secondary"
-            size="small"
-            className="grow"
-            onPress={() =>
-              openSheetForm(project.id, { materialId: material.id })
-            }
-          />
-        </View>
-      );
+      return <MaterialActions {...props} />;
   }
 }

@@ -21,7 +21,7 @@ const sizeSchema = projectSheetInputSchema.pick({
 });
 
 interface SheetPreviewProps {
-  sheet: ProjectSheetInput;
+  sheet: Pick<ProjectSheetInput, "widthMm" | "heightMm" | "grainAlongWidth">;
   material: Material;
 }
 
@@ -80,7 +80,7 @@ export function SheetPreview(props: SheetPreviewProps) {
             maxFontSizeMultiplier={1.4}
             className="text-center"
           >
-            Enter a size or pick one below
+            Enter a size below
           </Text>
         </View>
       )}

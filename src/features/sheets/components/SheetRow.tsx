@@ -6,10 +6,9 @@ import { StockGlyph } from "@/components/StockGlyph";
 import { SwipeToDelete } from "@/components/SwipeToDelete";
 import { Text } from "@/components/Text";
 import type { Material } from "@/core/model/catalog";
-import {
-  type ProjectSheet,
-  projectSheetInputSchema,
-} from "@/core/model/project";
+import { MAX_QUANTITY } from "@/core/model/limits";
+import type { ProjectSheet } from "@/core/model/project";
+import type { StockKind } from "@/core/model/stock";
 import { formatSize } from "@/core/units/formatLength";
 import { formatCount } from "@/core/units/formatNumber";
 import { useUnit } from "@/lib/settingsStore";
@@ -18,31 +17,39 @@ import { useDeleteSheet, useSaveSheet } from "../hooks/useSheetMutations";
 interface SheetRowProps {
   sheet: ProjectSheet;
   material: Material;
+  description: string;
+  /** Takes the warning colour for `description`. */
+  hasWarning?: boolean;
+  kind?: StockKind;
+  maxCount?: number;
   disabled: boolean;
-  onEdit(): void;
+  onPress(): void;
+  /** Defaults to `onPress`. */
+  onEditCount?(): void;
 }
 
-function formatGrain(sheet: ProjectSheet, material: Material): string {
-  if (!material.hasGrain) return "No grain";
-  return sheet.grainAlongWidth ? "Grain along width" : "Grain along height";
-}
-
-export function SheetRow({ sheet, material, disabled, onEdit }: SheetRowProps) {
+export function SheetRow({
+  sheet,
+  material,
+  description,
+  hasWarning = false,
+  kind = "sheet",
+  maxCount = MAX_QUANTITY,
+  disabled,
+  onPress,
+  onEditCount = onPress,
+}: SheetRowProps) {
   const saveSheet = useSaveSheet(sheet.projectId, sheet.id);
   const deleteSheet = useDeleteSheet(sheet.projectId);
   const { count } = sheet;
   const sizeText = formatSize(sheet, useUnit());
-  const grainText = formatGrain(sheet, material);
   const countText =
-    count === null ? "As many as needed" : formatCount(count, "sheet");
-  const hasStepper = count !== null && !disabled;
+    count === null ? "As many as needed" : formatCount(count, kind);
+  const hasStepper = count !== null && maxCount > 1 && !disabled;
 
   function createStepHandler(nextCount: number) {
-    const { success, data } = projectSheetInputSchema.safeParse({
-      ...sheet,
-      count: nextCount,
-    });
-    return success ? () => saveSheet.mutate(data) : undefined;
+    if (nextCount < 1 || nextCount > maxCount) return undefined;
+    return () => saveSheet.mutate({ ...sheet, count: nextCount });
   }
 
   return (
@@ -55,16 +62,20 @@ export function SheetRow({ sheet, material, disabled, onEdit }: SheetRowProps) {
         <View className="flex-row items-center">
           <Pressable
             role="button"
-            aria-label={`${sizeText}, ${grainText}, ${countText}`}
+            aria-label={`${sizeText}, ${description}, ${countText}`}
             disabled={disabled || isSwiped}
-            onPress={onEdit}
+            onPress={onPress}
             className="min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pl-3 active:bg-gray-2"
           >
             <StockGlyph stock={sheet} material={material} />
             <View className="flex-1">
               <Text variant="title">{sizeText}</Text>
-              <Text variant="caption" tone="secondary">
-                {grainText}
+              <Text
+                variant="caption"
+                tone={hasWarning ? "warning" : "secondary"}
+                numberOfLines={3}
+              >
+                {description}
               </Text>
             </View>
             {!hasStepper && (
@@ -95,7 +106,7 @@ export function SheetRow({ sheet, material, disabled, onEdit }: SheetRowProps) {
                 valueText={String(count)}
                 onDecrease={createStepHandler(count - 1)}
                 onIncrease={createStepHandler(count + 1)}
-                onEdit={onEdit}
+                onEdit={onEditCount}
               />
             </View>
           )}

@@ -11,6 +11,7 @@ interface SheetSizeFieldsProps {
   heightProps: Omit<NumberFieldProps, "label">;
   /** Its standard size becomes the first preset. */
   material?: Material;
+  hasPresets?: boolean;
 }
 
 /** Width and height fields, with presets that fill both. */
@@ -18,6 +19,7 @@ export function SheetSizeFields({
   widthProps,
   heightProps,
   material,
+  hasPresets = true,
 }: SheetSizeFieldsProps) {
   const presets = listSizePresets(useUnit(), material);
   const currentSize = {
@@ -31,26 +33,28 @@ export function SheetSizeFields({
         <LengthField {...widthProps} label="Width" className="flex-1" />
         <LengthField {...heightProps} label="Height" className="flex-1" />
       </View>
-      <View
-        role="radiogroup"
-        aria-label="Common sizes"
-        className="flex-row flex-wrap gap-1.5"
-      >
-        {presets.map(({ label, size }) => (
-          <Pill
-            key={label}
-            role="radio"
-            label={label}
-            aria-checked={isSameSize(size, currentSize)}
-            isActive={isSameSize(size, currentSize)}
-            className="grow"
-            onPress={() => {
-              widthProps.onChange(size.widthMm);
-              heightProps.onChange(size.heightMm);
-            }}
-          />
-        ))}
-      </View>
+      {hasPresets && (
+        <View
+          role="radiogroup"
+          aria-label="Common sizes"
+          className="flex-row flex-wrap gap-1.5"
+        >
+          {presets.map(({ label, size }) => (
+            <Pill
+              key={label}
+              role="radio"
+              label={label}
+              aria-checked={isSameSize(size, currentSize)}
+              isActive={isSameSize(size, currentSize)}
+              className="grow"
+              onPress={() => {
+                widthProps.onChange(size.widthMm);
+                heightProps.onChange(size.heightMm);
+              }}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,35 +1,53 @@
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
-import { useMemo } from "react";
+import { WarehouseIcon } from "phosphor-react-native/src/icons/Warehouse";
+import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { GroupedList } from "@/components/GroupedList";
 import { MaterialIcon } from "@/components/MaterialIcon";
+import { QueryBoundary } from "@/components/QueryBoundary";
 import { SectionHeader } from "@/components/SectionHeader";
+import { listMatchingRemnants } from "@/core/calculation/stockSupply";
+import { sumBy } from "@/core/collections";
+import type { Material } from "@/core/model/catalog";
 import { formatCatalogName } from "@/core/model/displayNames";
-import type { Project } from "@/core/model/project";
 import type { ProjectDetails } from "@/core/model/projectDetails";
+import type { AvailableStockItem } from "@/core/model/stock";
 import { formatArea } from "@/core/units/formatNumber";
 import type { Unit } from "@/core/units/unit";
 import { useUnit } from "@/lib/settingsStore";
 import { useScreenInsets } from "@/lib/useScreenInsets";
+import { toggleId } from "@/lib/useSelection";
+import { useAvailableStock } from "../hooks/useAvailableStock";
 import { openSheetForm } from "../sheetRoutes";
 import { listSheetSections } from "../sheetSections";
 import { RemnantsFirstSwitch } from "./RemnantsFirstSwitch";
 import { SheetListRow } from "./SheetListRow";
+import { StockPickerSheet } from "./StockPickerSheet";
+
+interface SheetListProps {
+  details: ProjectDetails;
+  availableStock: AvailableStockItem[];
+  onPickStock(material?: Material): void;
+}
 
 function formatRequiredArea(areaM2: number, unit: Unit): string {
   if (areaM2 === 0) return "No parts yet";
   return `Parts need ${formatArea(areaM2, unit, areaM2 < 1 ? 2 : 1)}`;
 }
 
-function EmptySheetsTab({ project }: { project: Project }) {
+function NoSheets({
+  details: { project },
+  availableStock,
+  onPickStock,
+}: SheetListProps) {
   const { contentPadding } = useScreenInsets();
   return (
     <>
       <View style={{ ...contentPadding, paddingBottom: 0 }}>
-        <RemnantsFirstSwitch project={project} />
+        <RemnantsFirstSwitch project={project} remnantCount={0} />
       </View>
       <EmptyState
         icon={StackIcon}
@@ -41,21 +59,41 @@ function EmptySheetsTab({ project }: { project: Project }) {
           icon={PlusIcon}
           onPress={() => openSheetForm(project.id)}
         />
+        {availableStock.length > 0 && (
+          <Button
+            label="From inventory"
+            icon={WarehouseIcon}
+            variant="secondary"
+            onPress={() => onPickStock()}
+          />
+        )}
       </EmptyState>
     </>
   );
 }
 
-export function SheetsTab({ details }: { details: ProjectDetails }) {
+function SheetList(props: SheetListProps) {
+  const { details, availableStock, onPickStock } = props;
   const { project } = details;
   const unit = useUnit();
-  const sections = useMemo(() => listSheetSections(details), [details]);
+  const [expandedIds, setExpandedIds] = useState(new Set<string>());
+  const sections = useMemo(
+    () => listSheetSections(details, availableStock, expandedIds),
+    [details, availableStock, expandedIds],
+  );
+  if (sections.length === 0) return <NoSheets {...props} />;
 
-  if (sections.length === 0) return <EmptySheetsTab project={project} />;
+  const remnants =
+    project.cutAt === null ? listMatchingRemnants(details, availableStock) : [];
   return (
     <GroupedList
       sections={sections}
-      header={<RemnantsFirstSwitch project={project} />}
+      header={
+        <RemnantsFirstSwitch
+          project={project}
+          remnantCount={sumBy(remnants, (item) => item.availableCount)}
+        />
+      }
       renderSectionHeader={({ material, requiredAreaM2 }) => (
         <SectionHeader
           title={formatCatalogName(material, unit)}
@@ -63,7 +101,42 @@ export function SheetsTab({ details }: { details: ProjectDetails }) {
           detail={formatRequiredArea(requiredAreaM2, unit)}
         />
       )}
-      renderItem={(item) => <SheetListRow project={project} item={item} />}
+      renderItem={(row) => (
+        <SheetListRow
+          project={project}
+          row={row}
+          onToggleRemnants={() =>
+            setExpandedIds(toggleId(expandedIds, row.material.id))
+          }
+          onPickStock={() => onPickStock(row.material)}
+        />
+      )}
     />
+  );
+}
+
+export function SheetsTab({ details }: { details: ProjectDetails }) {
+  const stockQuery = useAvailableStock(details.project.id);
+  const [picker, setPicker] = useState<{ material?: Material } | null>(null);
+  return (
+    <QueryBoundary query={stockQuery}>
+      {(availableStock) => (
+        <>
+          <SheetList
+            details={details}
+            availableStock={availableStock}
+            onPickStock={(material) => setPicker({ material })}
+          />
+          {picker && (
+            <StockPickerSheet
+              details={details}
+              availableStock={availableStock}
+              material={picker.material}
+              onClose={() => setPicker(null)}
+            />
+          )}
+        </>
+      )}
+    </QueryBoundary>
   );
 }

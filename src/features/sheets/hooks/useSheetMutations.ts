@@ -2,6 +2,7 @@ import type { ProjectSheetInput } from "@/core/model/project";
 import {
   addProjectSheet,
   deleteProjectSheet,
+  pickStockItems,
   updateProjectSheet,
 } from "@/db/repositories/projectSheets";
 import { useGeometryMutation } from "@/features/projects/hooks/useGeometryMutation";
@@ -12,6 +13,14 @@ export function useSaveSheet(projectId: string, sheetId: string | undefined) {
     sheetId === undefined
       ? addProjectSheet(database, projectId, input)
       : updateProjectSheet(database, projectId, sheetId, input),
+  );
+}
+
+export function usePickStockItems(projectId: string) {
+  return useGeometryMutation(
+    projectId,
+    (database, itemIds: ReadonlySet<string>) =>
+      pickStockItems(database, projectId, itemIds),
   );
 }
 

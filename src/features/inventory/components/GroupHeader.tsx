@@ -1,0 +1,80 @@
+import clsx from "clsx";
+import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
+import { CaretUpIcon } from "phosphor-react-native/src/icons/CaretUp";
+import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
+import { TrayIcon } from "phosphor-react-native/src/icons/Tray";
+import { Pressable, View } from "react-native";
+import { RowGroupItem } from "@/components/Card";
+import { Icon, type IconComponent } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import type { GroupRow } from "@/core/inventory/inventoryRows";
+import { formatLocation } from "@/core/model/displayNames";
+
+interface GroupHeaderProps {
+  group: GroupRow;
+  /** Summarizes the group's items. */
+  detail: string;
+  onToggle(): void;
+}
+
+function ToggleButton({
+  group,
+  detail,
+  onToggle,
+  icon,
+  className,
+}: GroupHeaderProps & { icon?: IconComponent; className: string }) {
+  const title = group.name ?? formatLocation(null);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${title}, ${detail}`}
+      aria-expanded={!group.isCollapsed}
+      onPress={onToggle}
+      className={clsx("flex-row items-center gap-2", className)}
+    >
+      {icon && <Icon icon={icon} size={18} weight="bold" />}
+      <Text weight="semibold" numberOfLines={2} className="flex-1">
+        {title}
+      </Text>
+      <Text
+        variant="caption"
+        tone="secondary"
+        numberOfLines={2}
+        className="max-w-[45%] text-right"
+      >
+        {detail}
+      </Text>
+      <Icon
+        icon={group.isCollapsed ? CaretDownIcon : CaretUpIcon}
+        tone="muted"
+        size={14}
+        weight="bold"
+      />
+    </Pressable>
+  );
+}
+
+/** A zone's heading, or the first row of a rack's card. A tap collapses the group. */
+export function GroupHeader(props: GroupHeaderProps) {
+  const { type, name, isCollapsed } = props.group;
+  if (type === "zone") {
+    return (
+      <ToggleButton
+        {...props}
+        icon={name === null ? TrayIcon : MapPinIcon}
+        className="min-h-11 pr-[13px] pl-1 active:opacity-60"
+      />
+    );
+  }
+  return (
+    <View className={isCollapsed ? "pb-2" : "pb-0"}>
+      <RowGroupItem isFirst isLast={isCollapsed}>
+        <ToggleButton
+          {...props}
+          className="min-h-12 px-3 py-1 active:bg-gray-2"
+        />
+      </RowGroupItem>
+    </View>
+  );
+}

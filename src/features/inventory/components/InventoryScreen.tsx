@@ -1,0 +1,166 @@
+import { router, useIsFocused } from "expo-router";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import { useState } from "react";
+import { Keyboard } from "react-native";
+import { FloatingButton } from "@/components/FloatingButton";
+import { SearchField } from "@/components/fields/SearchField";
+import { IconButton } from "@/components/IconButton";
+import { QueryBoundary } from "@/components/QueryBoundary";
+import { Screen } from "@/components/Screen";
+import { getSelectionHeader } from "@/components/SelectionBar";
+import {
+  EMPTY_STOCK_FILTER,
+  type StockFilter,
+} from "@/core/inventory/stockFilter";
+import type { InventoryItem } from "@/core/model/stock";
+import type { Inventory } from "@/db/repositories/inventory";
+import { DrawerButton } from "@/features/navigation/components/DrawerButton";
+import { toggleId, useSelection } from "@/lib/useSelection";
+import { useInventory } from "../hooks/useInventoryQueries";
+import { useMatchingStock } from "../hooks/useMatchingStock";
+import { useDeleteStockItems } from "../hooks/useStockItemMutations";
+import { openStockForm } from "../inventoryRoutes";
+import { FilterBar } from "./FilterBar";
+import { NoMatchingStock, NoStockYet } from "./InventoryEmptyStates";
+import { InventoryList } from "./InventoryList";
+import { StockItemSheet } from "./StockItemSheet";
+import { StockSelectionBar } from "./StockSelectionBar";
+
+const NO_KEYS: ReadonlySet<string> = new Set();
+
+const HEADER = {
+  title: "Inventory",
+  leading: <DrawerButton />,
+  trailing: (
+    <IconButton
+      icon={MapPinIcon}
+      label="Manage locations"
+      onPress={() => router.navigate("/locations")}
+    />
+  ),
+};
+
+function StockBrowser({ items: allItems, locations }: Inventory) {
+  const [filter, setFilter] = useState(EMPTY_STOCK_FILTER);
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [collapsedKeys, setCollapsedKeys] = useState(NO_KEYS);
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const selection = useSelection();
+  const deleteItems = useDeleteStockItems();
+  // A mounted sheet or selection bar would take Android's back button from the screen above.
+  const isFocused = useIsFocused();
+  const items = useMatchingStock(allItems, filter, searchText);
+  const openItem = allItems.find(({ id }) => id === openItemId);
+  const isSearching = searchText !== null;
+
+  /** A match must not hide in a collapsed group, nor a selected item behind a filter. */
+  function changeCriteria(nextFilter: StockFilter, text: string | null) {
+    setFilter(nextFilter);
+    setSearchText(text);
+    setCollapsedKeys(NO_KEYS);
+    selection.exit();
+  }
+
+  function deleteItem(item: InventoryItem) {
+    deleteItems.mutate([item], { onSuccess: () => setOpenItemId(null) });
+  }
+
+  const header = selection.isActive
+    ? getSelectionHeader(
+        selection,
+        items.map(({ id }) => id),
+      )
+    : {
+        ...HEADER,
+        trailing: (
+          <>
+            <IconButton
+              icon={isSearching ? XIcon : MagnifyingGlassIcon}
+              label={isSearching ? "Close search" : "Search"}
+              onPress={() => changeCriteria(filter, isSearching ? null : "")}
+            />
+            {HEADER.trailing}
+          </>
+        ),
+      };
+
+  return (
+    <Screen {...header}>
+      {isSearching && (
+        <SearchField
+          autoFocus
+          label="Material, size, location or code"
+          value={searchText}
+          onChangeText={(text) => changeCriteria(filter, text)}
+        />
+      )}
+      <FilterBar
+        items={allItems}
+        filter={filter}
+        onChange={(changes) =>
+          changeCriteria({ ...filter, ...changes }, searchText)
+        }
+      />
+      {items.length === 0 ? (
+        <NoMatchingStock
+          isFiltered={[searchText, ...Object.values(filter)].some(Boolean)}
+          onClearFilters={() => changeCriteria(EMPTY_STOCK_FILTER, null)}
+        />
+      ) : (
+        <InventoryList
+          items={items}
+          locations={locations}
+          isUsed={filter.isUsed}
+          selection={selection}
+          collapsedKeys={collapsedKeys}
+          onToggleGroup={(key) =>
+            setCollapsedKeys(toggleId(collapsedKeys, key))
+          }
+          onOpen={(item) => {
+            Keyboard.dismiss();
+            setOpenItemId(item.id);
+          }}
+          onDelete={deleteItem}
+        />
+      )}
+      {selection.isActive && isFocused ? (
+        <StockSelectionBar
+          items={items}
+          locations={locations}
+          selection={selection}
+        />
+      ) : (
+        <FloatingButton
+          label="Add stock"
+          onPress={() => openStockForm({ materialId: filter.material?.id })}
+        />
+      )}
+      {openItem && isFocused && (
+        <StockItemSheet
+          item={openItem}
+          locations={locations}
+          onDelete={() => deleteItem(openItem)}
+          onClose={() => setOpenItemId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function InventoryScreen() {
+  return (
+    <QueryBoundary query={useInventory()} header={HEADER}>
+      {(inventory) =>
+        inventory.items.length > 0 ? (
+          <StockBrowser {...inventory} />
+        ) : (
+          <Screen {...HEADER}>
+            <NoStockYet />
+          </Screen>
+        )
+      }
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,53 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ComponentProps, Fragment, type ReactElement } from "react";
+import { BottomSheet } from "@/components/BottomSheet";
+import { RowGroup, RowGroupItem } from "@/components/Card";
+
+const MAX_UNVIRTUALIZED_COUNT = 8;
+
+interface ListSheetProps<Item>
+  extends Omit<
+    ComponentProps<typeof BottomSheet>,
+    "children" | "isFullHeight"
+  > {
+  items: Item[];
+  getKey(item: Item): string;
+  renderItem(item: Item): ReactElement;
+}
+
+/** A bottom sheet that fits a short list and virtualizes a long one. */
+export function ListSheet<Item>({
+  items,
+  getKey,
+  renderItem,
+  ...sheetProps
+}: ListSheetProps<Item>) {
+  if (items.length <= MAX_UNVIRTUALIZED_COUNT) {
+    return (
+      <BottomSheet {...sheetProps}>
+        <RowGroup>
+          {items.map((item) => (
+            <Fragment key={getKey(item)}>{renderItem(item)}</Fragment>
+          ))}
+        </RowGroup>
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet {...sheetProps} isFullHeight>
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
+        renderItem={({ item, index }) => (
+          <RowGroupItem
+            isFirst={index === 0}
+            isLast={index === items.length - 1}
+          >
+            {renderItem(item)}
+          </RowGroupItem>
+        )}
+      />
+    </BottomSheet>
+  );
+}

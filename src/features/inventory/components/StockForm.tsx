@@ -1,0 +1,133 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef } from "react";
+import { type FieldErrors, useForm } from "react-hook-form";
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { Footer } from "@/components/Footer";
+import { CloseButton, Screen } from "@/components/Screen";
+import { ScrollContent } from "@/components/ScrollContent";
+import {
+  createStockDraftSchema,
+  resolveStockDraft,
+  type StockDraft,
+} from "@/core/inventory/stockDraft";
+import type { Material } from "@/core/model/catalog";
+import {
+  type Location,
+  type StockItem,
+  stockItemInputSchema,
+} from "@/core/model/stock";
+import { formatCount } from "@/core/units/formatNumber";
+import { findInitialMaterial } from "@/features/sheets/sheetFormValues";
+import { showToast } from "@/lib/toastStore";
+import { useUnsavedChangesGuard } from "@/lib/useUnsavedChangesGuard";
+import { useSaveStockItem } from "../hooks/useStockItemMutations";
+import { StockFields } from "./StockFields";
+
+const EMPTY_SIZE = {
+  widthMm: Number.NaN,
+  heightMm: Number.NaN,
+  count: 1,
+  grainAlongWidth: null,
+};
+
+function createNewDraft(
+  materials: Material[],
+  materialId: string | undefined,
+): Partial<StockDraft> {
+  return {
+    ...EMPTY_SIZE,
+    kind: "sheet",
+    materialId: findInitialMaterial(materials, materialId)?.id,
+    locationId: null,
+  };
+}
+
+function announceAddedItem({ kind, count, code }: StockItem): void {
+  const advice = code === null ? "" : `. Its code is ${code}`;
+  showToast({ message: `Added ${formatCount(count, kind)}${advice}` });
+}
+
+/** The grain field takes no focus, so its error may lie below the fold. */
+function announceGrainError({
+  grainAlongWidth,
+}: FieldErrors<StockDraft>): void {
+  if (grainAlongWidth?.message) {
+    showToast({ message: grainAlongWidth.message, isError: true });
+  }
+}
+
+interface StockFormProps {
+  /** Null for a new item. */
+  item: StockItem | null;
+  materials: Material[];
+  locations: Location[];
+  initialMaterialId: string | undefined;
+}
+
+export function StockForm({
+  item,
+  initialMaterialId,
+  ...options
+}: StockFormProps) {
+  const form = useForm<StockDraft>({
+    resolver: zodResolver(createStockDraftSchema(options.materials)),
+    defaultValues: item
+      ? stockItemInputSchema.parse(item)
+      : createNewDraft(options.materials, initialMaterialId),
+  });
+  const closeForm = useUnsavedChangesGuard(form.formState.isDirty);
+  const saveItem = useSaveStockItem(item?.id);
+  // A ref, because the second tap of a double tap can precede the next render.
+  const isSaving = useRef(false);
+
+  function startNextItem(draft: StockDraft) {
+    isSaving.current = false;
+    form.reset({ ...draft, ...EMPTY_SIZE }, { keepFieldsRef: true });
+    form.setFocus("widthMm");
+  }
+
+  const submit = (onSaved: (draft: StockDraft) => void) =>
+    form.handleSubmit((draft) => {
+      if (isSaving.current) return;
+      isSaving.current = true;
+      saveItem.mutate(resolveStockDraft(draft), {
+        onSuccess(savedItem) {
+          if (savedItem && !item) announceAddedItem(savedItem);
+          onSaved(draft);
+        },
+        onError() {
+          isSaving.current = false;
+        },
+      });
+    }, announceGrainError)();
+
+  return (
+    <Screen
+      title={item ? `Edit ${item.kind}` : "Add stock"}
+      subtitle={item?.code ?? undefined}
+      leading={<CloseButton />}
+    >
+      <ScrollContent>
+        <StockFields form={form} {...options} />
+      </ScrollContent>
+      <Footer>
+        <View className="flex-row flex-wrap gap-2">
+          {!item && (
+            <Button
+              label="Save and add another"
+              variant="secondary"
+              className="grow"
+              onPress={() => submit(startNextItem)}
+            />
+          )}
+          <Button
+            label="Save"
+            className="grow"
+            onPress={() => submit(closeForm)}
+          />
+        </View>
+      </Footer>
+    </Screen>
+  );
+}

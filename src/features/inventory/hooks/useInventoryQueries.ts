@@ -1,0 +1,25 @@
+import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
+import { getCatalog } from "@/db/repositories/catalog";
+import { findInventoryItem, getInventory } from "@/db/repositories/inventory";
+import { listLocations } from "@/db/repositories/locations";
+import { useDatabase, useDatabaseQuery } from "@/lib/databaseHooks";
+
+export function useInventory() {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: ["inventory"],
+    queryFn: () => getInventory(database),
+    enabled: useIsFocused(),
+    // Comparing thousands of joined items takes longer than reading them.
+    structuralSharing: false,
+  });
+}
+
+export function useStockFormData(itemId: string | undefined) {
+  return useDatabaseQuery(["stockFormData", itemId], (database) => ({
+    item: itemId === undefined ? null : findInventoryItem(database, itemId),
+    materials: getCatalog(database).materials,
+    locations: listLocations(database),
+  }));
+}

@@ -1,0 +1,14 @@
+import {
+  type Confirmation,
+  requestConfirmation,
+} from "@/lib/confirmationStore";
+import { MutationCancelledError } from "@/lib/queryClient";
+
+/** Asks inside a mutation, and cancels the mutation if the user declines. */
+export async function requireConfirmation(
+  confirmation: Confirmation,
+): Promise<void> {
+  if (!(await requestConfirmation(confirmation))) {
+    throw new MutationCancelledError();
+  }
+}
