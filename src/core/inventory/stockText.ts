@@ -1,8 +1,9 @@
 import { sumBy } from "@/core/collections";
 import type { Material } from "@/core/model/catalog";
-import { formatCatalogName } from "@/core/model/displayNames";
+import { formatCatalogName, formatLocation } from "@/core/model/displayNames";
 import type { Size } from "@/core/model/layout";
 import {
+  type InventoryItem,
   type ProjectReference,
   type StockKind,
   stockKindSchema,
@@ -88,4 +89,11 @@ export function describeConflicts(
       ? sentence
       : `${sentence} ${formatCount(others.length, "more item is", "more items are")} affected.`;
   return { conflict, message };
+}
+
+/** Formats as "Main shop · Rack A", or "K7M4 in Main shop · Rack A" with a code. */
+export function formatStockLocation(item: InventoryItem | null): string {
+  if (!item) return "No longer in your inventory";
+  const location = formatLocation(item.location);
+  return item.code === null ? location : `${item.code} in ${location}`;
 }

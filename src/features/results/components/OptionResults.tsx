@@ -7,7 +7,8 @@ import { sumBy } from "@/core/collections";
 import { computeLayoutCosts } from "@/core/costing/layoutCosts";
 import type { LayoutOption } from "@/core/model/layoutOption";
 import { formatCount, formatNumber } from "@/core/units/formatNumber";
-import type { ProjectResults } from "@/db/repositories/projectResults";
+import type { ResultsWithStock } from "@/db/repositories/projectResults";
+import { StockActions } from "@/features/inventory/components/StockActions";
 import { useSettingsStore } from "@/lib/settingsStore";
 import { useSelectOption } from "../hooks/useSelectOption";
 import { AreaCard } from "./AreaCard";
@@ -15,9 +16,12 @@ import { CostCard } from "./CostCard";
 import { EdgeBandingCard } from "./EdgeBandingCard";
 import { EfficiencySheet } from "./EfficiencySheet";
 import { GroovesCard } from "./GroovesCard";
+import { InventoryStockCard } from "./InventoryStockCard";
 import { OptionCards } from "./OptionCards";
+import { PreviewFooter } from "./PreviewFooter";
 import { SheetMaps } from "./SheetMaps";
 import { SheetsToBuyCard } from "./SheetsToBuyCard";
+import { StockNotice } from "./StockNotice";
 import { UnplacedParts } from "./UnplacedParts";
 
 /** Formats as "57 parts placed" or "56 of 57 parts placed". */
@@ -32,12 +36,20 @@ function formatPlacedCount({
     : `${formatNumber(pieceCount)} of ${total}`;
 }
 
+interface OptionResultsProps extends ResultsWithStock {
+  option: LayoutOption;
+  /** Null ends the preview. */
+  onPreview(optionIndex: number | null): void;
+}
+
 /** The Results screen of an `option` that has at least one sheet. */
 export function OptionResults({
   details,
   summaries,
   option,
-}: ProjectResults & { option: LayoutOption }) {
+  stock,
+  onPreview,
+}: OptionResultsProps) {
   const { project } = details;
   const settings = useSettingsStore();
   const selectOption = useSelectOption(project.id);
@@ -47,6 +59,10 @@ export function OptionResults({
     [option, details, settings],
   );
   const explainEfficiency = () => setIsEfficiencyOpen(true);
+  const { requirements, reservedCount, savedRemnants } = stock;
+  // Switching would release stock or detach remnants, so a tap then only previews.
+  const isLinkedToStock = reservedCount > 0 || savedRemnants.length > 0;
+  const isPreview = option.index !== project.selectedOptionIndex;
 
   return (
     <Screen
@@ -65,19 +81,36 @@ export function OptionResults({
           summaries={summaries}
           selectedIndex={option.index}
           disabled={project.cutAt !== null}
-          onSelect={selectOption.mutate}
+          onSelect={isLinkedToStock ? onPreview : selectOption.mutate}
         />
         <UnplacedParts details={details} unplacedParts={option.unplacedParts} />
-        <SheetMaps details={details} sheets={option.sheets} />
+        <StockNotice project={project} requirements={requirements} />
+        <SheetMaps
+          details={details}
+          sheets={option.sheets}
+          requirements={requirements}
+        />
         <AreaCard metrics={option} onExplainEfficiency={explainEfficiency} />
         <EdgeBandingCard
           lines={costs.bandLines}
           allowancePct={costs.bandAllowancePct}
         />
         <GroovesCard lines={costs.grooveLines} />
+        <InventoryStockCard requirements={requirements} />
         <SheetsToBuyCard purchases={costs.sheetPurchases} />
         <CostCard costs={costs} project={project} />
+        {!isPreview && <StockActions project={project} stock={stock} />}
       </ScrollContent>
+      {isPreview && (
+        <PreviewFooter
+          hasReservations={reservedCount > 0}
+          onSelect={() =>
+            selectOption.mutate(option.index, {
+              onSuccess: () => onPreview(null),
+            })
+          }
+        />
+      )}
       {isEfficiencyOpen && (
         <EfficiencySheet
           metrics={option}

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { LayoutIcon } from "phosphor-react-native/src/icons/Layout";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { SelectionSlashIcon } from "phosphor-react-native/src/icons/SelectionSlash";
+import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -9,11 +10,11 @@ import { QueryBoundary } from "@/components/QueryBoundary";
 import { Screen } from "@/components/Screen";
 import type { UnplacedPart } from "@/core/model/layout";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import type { ProjectResults } from "@/db/repositories/projectResults";
+import type { ResultsWithStock } from "@/db/repositories/projectResults";
 import { NotFoundScreen } from "@/features/navigation/components/NotFoundScreen";
 import { useProjectId } from "@/features/projects/projectRoutes";
 import { useScreenInsets } from "@/lib/useScreenInsets";
-import { useProjectResults } from "../hooks/useProjectResults";
+import { useResultsWithStock } from "../hooks/useResultsWithStock";
 import { OptionResults } from "./OptionResults";
 import { UnplacedParts } from "./UnplacedParts";
 
@@ -69,32 +70,40 @@ function NothingPlaced({
   );
 }
 
-function Results(results: ProjectResults) {
-  const { details, option } = results;
-  if (option && option.sheets.length > 0)
-    return <OptionResults {...results} option={option} />;
-  return (
-    <Screen title="Results" subtitle={details.project.name}>
-      {option ? (
-        <NothingPlaced details={details} unplacedParts={option.unplacedParts} />
-      ) : (
-        <NoLayouts {...details} />
-      )}
-    </Screen>
-  );
-}
-
 export function ResultsScreen() {
-  const query = useProjectResults(useProjectId());
+  const [previewIndex, setPreviewIndex] = useState<number | null>(null);
+  const query = useResultsWithStock(useProjectId(), previewIndex);
+
+  function renderResults(results: ResultsWithStock | null) {
+    if (!results)
+      return <NotFoundScreen title="This project no longer exists" />;
+    const { details, option } = results;
+    if (option && option.sheets.length > 0) {
+      return (
+        <OptionResults
+          {...results}
+          option={option}
+          onPreview={setPreviewIndex}
+        />
+      );
+    }
+    return (
+      <Screen title="Results" subtitle={details.project.name}>
+        {option ? (
+          <NothingPlaced
+            details={details}
+            unplacedParts={option.unplacedParts}
+          />
+        ) : (
+          <NoLayouts {...details} />
+        )}
+      </Screen>
+    );
+  }
+
   return (
     <QueryBoundary query={query} header={{ title: "Results" }}>
-      {(results) =>
-        results ? (
-          <Results {...results} />
-        ) : (
-          <NotFoundScreen title="This project no longer exists" />
-        )
-      }
+      {renderResults}
     </QueryBoundary>
   );
 }

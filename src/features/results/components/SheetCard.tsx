@@ -8,6 +8,8 @@ import { Card } from "@/components/Card";
 import { Icon, type IconComponent } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import type { SheetStack } from "@/core/drawing/sheetStacks";
+import type { StockRequirement } from "@/core/inventory/stockRequirements";
+import { StockLocation } from "./StockLocation";
 
 /** The card's border and padding on both sides of its map. */
 export const MAP_CARD_INSET = 18;
@@ -40,6 +42,8 @@ interface SheetCardProps {
   title: string;
   subtitle: string;
   hasGrain: boolean;
+  /** Undefined for a sheet that is not from inventory. */
+  requirement: StockRequirement | undefined;
   onOpenParts(): void;
   onOpenFullScreen(): void;
   /** The map. */
@@ -52,6 +56,7 @@ export function SheetCard({
   title,
   subtitle,
   hasGrain,
+  requirement,
   onOpenParts,
   onOpenFullScreen,
   children,
@@ -88,6 +93,7 @@ export function SheetCard({
         <Text variant="caption" tone="secondary" numberOfLines={2}>
           {subtitle}
         </Text>
+        {requirement && <StockLocation item={requirement.item} />}
       </View>
       <View className="p-2">{children}</View>
     </Card>

@@ -10,6 +10,7 @@ import {
   listSheetStacks,
   type SheetStack,
 } from "@/core/drawing/sheetStacks";
+import type { StockRequirement } from "@/core/inventory/stockRequirements";
 import { formatCatalogName } from "@/core/model/displayNames";
 import type { LayoutSheet, Placement } from "@/core/model/layout";
 import type { ProjectDetails } from "@/core/model/projectDetails";
@@ -26,9 +27,11 @@ import { SheetPartsSheet } from "./SheetPartsSheet";
 export function SheetMaps({
   details: { parts, catalog },
   sheets,
+  requirements,
 }: {
   details: ProjectDetails;
   sheets: LayoutSheet[];
+  requirements: StockRequirement[];
 }) {
   const unit = useUnit();
   const { contentWidth, horizontal } = useScreenInsets();
@@ -94,6 +97,9 @@ export function SheetMaps({
             stack={stack}
             isCurrent={stack === currentStack}
             {...describeStack(stack)}
+            requirement={requirements.find(
+              ({ stockItemId }) => stockItemId === stack.sheet.stockItemId,
+            )}
             onOpenParts={() => setIsPartsListOpen(true)}
             onOpenFullScreen={() => setIsFullScreen(true)}
           >

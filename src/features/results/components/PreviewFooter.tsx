@@ -1,0 +1,25 @@
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { Button } from "@/components/Button";
+import { Footer } from "@/components/Footer";
+import { Text } from "@/components/Text";
+
+interface PreviewFooterProps {
+  hasReservations: boolean;
+  onSelect(): void;
+}
+
+export function PreviewFooter({
+  hasReservations,
+  onSelect,
+}: PreviewFooterProps) {
+  return (
+    <Footer>
+      <Text variant="caption" tone="secondary" className="text-center">
+        {hasReservations
+          ? "Preview only. Switching releases your reserved stock."
+          : "Preview only. You saved another option’s remnants."}
+      </Text>
+      <Button label="Use this option" icon={CheckIcon} onPress={onSelect} />
+    </Footer>
+  );
+}
