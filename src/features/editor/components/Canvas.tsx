@@ -1,0 +1,127 @@
+import { MagnifyingGlassMinusIcon } from "phosphor-react-native/src/icons/MagnifyingGlassMinus";
+import { memo, useEffect, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { DotGrid } from "@/components/DotGrid";
+import { IconButton } from "@/components/IconButton";
+import type { MapView } from "@/core/drawing/projection";
+import { NO_ZOOM } from "@/core/drawing/zoom";
+import {
+  computeCanvasZoomLimits,
+  createCanvasView,
+} from "@/core/editor/canvasView";
+import { formatCount } from "@/core/units/formatNumber";
+import { useCanvasGesture } from "../hooks/useCanvasGesture";
+import {
+  useEditorSession,
+  useEditorState,
+  useVisibleSheet,
+} from "../hooks/useEditor";
+import type { PieceDrag } from "../hooks/usePieceDrag";
+import { DraftMap } from "./DraftMap";
+import { FeedbackLayer } from "./FeedbackLayer";
+import { Ruler } from "./Ruler";
+
+const FIT_TIMING = { duration: 220 };
+
+/**
+ * Layered like `ZoomableSheetMap`: gestures transform the fitted map, and a
+ * counter-transformed map, drawn for the settled `view`, keeps a zoom sharp.
+ */
+export const Canvas = memo(function Canvas({
+  view,
+  drag,
+}: {
+  view: MapView;
+  drag: PieceDrag;
+}) {
+  const { width, height } = view;
+  const { store } = useEditorSession();
+  const sheet = useVisibleSheet();
+  const zoom = useEditorState((state) => state.zoom);
+  const isZoomed = zoom.factor > 1;
+  const fittedView = useMemo(
+    () => createCanvasView(sheet, { width, height }),
+    [sheet, width, height],
+  );
+  const limits = useMemo(
+    () => computeCanvasZoomLimits(sheet, fittedView),
+    [sheet, fittedView],
+  );
+  const liveZoom = useSharedValue(zoom);
+  const gesture = useCanvasGesture(drag, liveZoom, limits);
+
+  useEffect(() => {
+    if (zoom === NO_ZOOM) liveZoom.set(withTiming(NO_ZOOM, FIT_TIMING));
+  }, [zoom, liveZoom]);
+
+  const liveStyle = useAnimatedStyle(() => {
+    const live = liveZoom.get();
+    return {
+      transform: [
+        { translateX: live.x },
+        { translateY: live.y },
+        { scale: live.factor },
+      ],
+    };
+  });
+  const rulerStyle = useAnimatedStyle(() => {
+    const live = liveZoom.get();
+    const isSettled =
+      live.factor === zoom.factor && live.x === zoom.x && live.y === zoom.y;
+    return { opacity: isSettled ? 1 : 0 };
+  });
+  const inverseTransform = [
+    { scale: 1 / zoom.factor },
+    { translateX: -zoom.x },
+    { translateY: -zoom.y },
+  ];
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Cutting map with ${formatCount(sheet.placements.length, "part")}`}
+          collapsable={false}
+          className="absolute inset-0 overflow-hidden"
+        >
+          <Animated.View style={[styles.layer, liveStyle]}>
+            <DraftMap sheet={sheet} view={fittedView} />
+            <View style={[styles.layer, { transform: inverseTransform }]}>
+              {isZoomed && (
+                <View className="absolute inset-0 bg-gray-1">
+                  <DotGrid />
+                  <DraftMap sheet={sheet} view={view} />
+                </View>
+              )}
+              <FeedbackLayer sheet={sheet} view={view} />
+            </View>
+          </Animated.View>
+          <Animated.View style={[styles.layer, rulerStyle]}>
+            <Ruler sheet={sheet} view={view} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {isZoomed && (
+        <View className="absolute right-4 bottom-2">
+          <IconButton
+            icon={MagnifyingGlassMinusIcon}
+            label="Show whole sheet"
+            onPress={() => store.setState({ zoom: NO_ZOOM })}
+          />
+        </View>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
+});

@@ -1,0 +1,90 @@
+import { LayoutIcon } from "phosphor-react-native/src/icons/Layout";
+import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { type ComponentProps, useState } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { QueryBoundary } from "@/components/QueryBoundary";
+import { CloseButton, Screen } from "@/components/Screen";
+import type { ProjectResults } from "@/db/repositories/projectResults";
+import { NotFoundScreen } from "@/features/navigation/components/NotFoundScreen";
+import { openProject, useProjectId } from "@/features/projects/projectRoutes";
+import { useProjectResults } from "@/features/results/hooks/useProjectResults";
+import { useUnit } from "@/lib/settingsStore";
+import {
+  createEditorSession,
+  type EditorInput,
+  EditorSessionContext,
+} from "../editorSession";
+import { LayoutEditor } from "./LayoutEditor";
+
+const HEADER = { title: "Edit layout", leading: <CloseButton /> };
+
+function UnavailableScreen(stateProps: ComponentProps<typeof EmptyState>) {
+  const projectId = useProjectId();
+  return (
+    <Screen {...HEADER}>
+      <EmptyState {...stateProps}>
+        <Button
+          label="Back to project"
+          onPress={() => openProject(projectId)}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Reads `input` once, so that a refetch cannot discard edits. */
+function EditorSessionRoot(input: EditorInput) {
+  const unit = useUnit();
+  const [session] = useState(() => createEditorSession(input, unit));
+  return (
+    <EditorSessionContext value={session}>
+      <LayoutEditor {...HEADER} />
+    </EditorSessionContext>
+  );
+}
+
+export function EditorScreen({
+  initialSheetIndex,
+}: {
+  initialSheetIndex: number;
+}) {
+  const query = useProjectResults(useProjectId());
+
+  function renderResults(results: ProjectResults | null) {
+    if (!results)
+      return <NotFoundScreen title="This project no longer exists" />;
+    const { details, option } = results;
+    if (details.project.cutAt !== null) {
+      return (
+        <UnavailableScreen
+          icon={LockSimpleIcon}
+          title="This project is marked as cut"
+          message="Duplicate it to change its layout."
+        />
+      );
+    }
+    if (!option || option.sheets.length === 0) {
+      return (
+        <UnavailableScreen
+          icon={LayoutIcon}
+          title="No layout to edit"
+          message="Calculate a layout that places some parts, then adjust it here."
+        />
+      );
+    }
+    return (
+      <EditorSessionRoot
+        details={details}
+        option={option}
+        initialSheetIndex={initialSheetIndex}
+      />
+    );
+  }
+
+  return (
+    <QueryBoundary query={query} header={HEADER}>
+      {renderResults}
+    </QueryBoundary>
+  );
+}

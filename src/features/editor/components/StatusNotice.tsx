@@ -1,0 +1,60 @@
+import type { ComponentProps } from "react";
+import { useWindowDimensions } from "react-native";
+import { Notice } from "@/components/Notice";
+import type { LayoutStatus } from "@/core/editor/layoutStatus";
+import { isPlacementError } from "@/core/layout/validateSheet";
+import { formatLengthWithUnit } from "@/core/units/formatLength";
+import { useUnit } from "@/lib/settingsStore";
+import { useEditorSession, useEditorState } from "../hooks/useEditor";
+import { describeIssue } from "../issueText";
+
+/** With larger text, the message would take the canvas's room. */
+const MAX_MESSAGE_FONT_SCALE = 1.3;
+
+function useNoticeProps({
+  issue,
+  isChanged,
+  isEmpty,
+}: LayoutStatus): ComponentProps<typeof Notice> {
+  const { option, partsById, store } = useEditorSession();
+  const sheetIndex = useEditorState((state) => state.sheetIndex);
+  const kerfText = formatLengthWithUnit(option.kerfMm, useUnit());
+
+  if (issue) {
+    const { title, message } = describeIssue(issue, partsById, kerfText);
+    return {
+      tone: isPlacementError(issue) ? "error" : "warning",
+      title,
+      message:
+        issue.sheetIndex === sheetIndex
+          ? message
+          : `Tap to see it on sheet ${issue.sheetIndex + 1}`,
+      onPress: () =>
+        store.getState().showSheet(issue.sheetIndex, issue.placements[0]),
+    };
+  }
+  if (isEmpty) {
+    return {
+      tone: "error",
+      title: "Can’t save: no part is placed",
+      message: "Drag a part back onto a sheet",
+    };
+  }
+  return isChanged
+    ? {
+        tone: "success",
+        title: "Ready to save",
+        message: "Every placed part can be cut",
+      }
+    : {
+        title: "Drag a part to move it",
+        message: "Pinch to zoom, double-tap to fit",
+      };
+}
+
+/** Always present, so that an error never moves the sheet under the finger. */
+export function StatusNotice({ status }: { status: LayoutStatus }) {
+  const { message, ...noticeProps } = useNoticeProps(status);
+  const hasMessage = useWindowDimensions().fontScale <= MAX_MESSAGE_FONT_SCALE;
+  return <Notice {...noticeProps} message={hasMessage ? message : undefined} />;
+}

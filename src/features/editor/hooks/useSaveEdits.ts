@@ -1,0 +1,21 @@
+import { createEditedLayout } from "@/core/editor/editedLayout";
+import { saveEditedLayout } from "@/db/repositories/layoutWrites";
+import { confirmLayoutChange } from "@/features/projects/confirmLayoutChange";
+import { useDatabaseMutation } from "@/lib/databaseHooks";
+import { useEditorSession } from "./useEditor";
+
+export function useSaveEdits() {
+  const { store, option, details } = useEditorSession();
+  return useDatabaseMutation((database) => {
+    const layout = createEditedLayout(
+      option,
+      store.getState().sheets,
+      details.parts,
+    );
+    return confirmLayoutChange(database, {
+      projectIds: [option.projectId],
+      confirmation: null,
+      write: () => saveEditedLayout(database, option.projectId, layout),
+    });
+  });
+}

@@ -1,0 +1,81 @@
+import { expect, type Page, test } from "@playwright/test";
+import {
+  getCanvas,
+  holdDrag,
+  locateCenter,
+  locateSheetPoint,
+  openEditor,
+} from "./editorCanvas";
+import { clickButton, getButton } from "./preview";
+
+function getTab(page: Page, name: string) {
+  return page.getByRole("tab", { name });
+}
+
+async function expectVisibleSheet(
+  page: Page,
+  tabName: string,
+  partsText: string,
+) {
+  await expect(getTab(page, tabName)).toHaveAttribute("aria-selected", "true");
+  await expect(getCanvas(page)).toHaveAccessibleName(
+    new RegExp(`^Cutting map with ${partsText}`),
+  );
+}
+
+test("a part dragged to another sheet is undone, redone and saved", async ({
+  page,
+}) => {
+  await openEditor(page);
+
+  await holdDrag(
+    page,
+    await locateSheetPoint(page, 1800, 200),
+    await locateCenter(getTab(page, "Sheet 2")),
+  );
+  await page.mouse.up();
+  await expectVisibleSheet(page, "Sheet 2", "2 parts");
+
+  await clickButton(page, "Undo");
+  await expectVisibleSheet(page, "Sheet 1", "14 parts");
+
+  await clickButton(page, "Redo");
+  await expectVisibleSheet(page, "Sheet 2", "2 parts");
+
+  await clickButton(page, "Save");
+  await clickButton(page, /^Oak kitchen.*Edited/);
+  await clickButton(page, "View results");
+  await expect(getCanvas(page)).toHaveAccessibleName(
+    /^Cutting map with 13 parts/,
+  );
+});
+
+test("a part dragged from the tray snaps one kerf from its neighbour", async ({
+  page,
+}) => {
+  await openEditor(page);
+
+  await holdDrag(
+    page,
+    await locateCenter(getButton(page, /^Place Top drawer/)),
+    await locateSheetPoint(page, 2260, 330),
+  );
+  await page.mouse.up();
+
+  await expectVisibleSheet(page, "Sheet 1", "15 parts");
+  await expect(getButton(page, /^Top drawer X 2164 · Y 10/)).toBeVisible();
+});
+
+test("holding a part at the end of the tabs scrolls to the last sheet", async ({
+  page,
+}) => {
+  await openEditor(page);
+
+  await holdDrag(
+    page,
+    await locateSheetPoint(page, 1800, 200),
+    await locateCenter(getButton(page, "Add sheet")),
+  );
+
+  await expect(page.getByText("To sheet 4")).toBeVisible();
+});
