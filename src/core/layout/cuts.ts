@@ -63,20 +63,30 @@ export function listSplitCuts(
   return cuts;
 }
 
-/** Two horizontal cuts over the full width, then two vertical cuts between them. */
-function listTrimCuts(sheet: LayoutSheet, kerfMm: number): Cut[] {
-  const wholeSheet = {
+/**
+ * Extends the cut tree to the untrimmed sheet. A trim adds two stages: two
+ * horizontal cuts over the full width, then two vertical cuts between them.
+ */
+export function addTrimStages(sheet: LayoutSheet): CutNode {
+  const { widthMm, heightMm, trimMm, cutTree } = sheet;
+  if (trimMm === 0) return cutTree;
+  const fullWidthStrip: CutNode = {
+    ...getTrimmedRect(sheet),
+    xMm: 0,
+    widthMm,
+    kind: "split",
+    direction: "vertical",
+    children: [cutTree],
+  };
+  return {
     xMm: 0,
     yMm: 0,
-    widthMm: sheet.widthMm,
-    heightMm: sheet.heightMm,
+    widthMm,
+    heightMm,
+    kind: "split",
+    direction: "horizontal",
+    children: [fullWidthStrip],
   };
-  const trimmedSheet = getTrimmedRect(sheet);
-  const fullWidthStrip = { ...trimmedSheet, xMm: 0, widthMm: sheet.widthMm };
-  return [
-    ...listSplitCuts(wholeSheet, "horizontal", [fullWidthStrip], kerfMm),
-    ...listSplitCuts(fullWidthStrip, "vertical", [trimmedSheet], kerfMm),
-  ];
 }
 
 function listNodeCuts(
@@ -96,9 +106,7 @@ function listNodeCuts(
 
 /** Lists every cut of `sheet`, trim cuts included. */
 export function listCuts(sheet: LayoutSheet, kerfMm: number): Cut[] {
-  return listTrimCuts(sheet, kerfMm).concat(
-    listNodes(sheet.cutTree).flatMap((node) =>
-      listNodeCuts(node, sheet, kerfMm),
-    ),
+  return listNodes(addTrimStages(sheet)).flatMap((node) =>
+    listNodeCuts(node, sheet, kerfMm),
   );
 }
