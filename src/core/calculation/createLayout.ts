@@ -2,6 +2,7 @@ import { listOffcuts } from "@/core/layout/cutTree";
 import { orientSize } from "@/core/layout/rect";
 import type { Layout, LayoutSheet, Placement, Rect } from "@/core/model/layout";
 import { computeCutSize, type ResolvedPart } from "@/core/model/resolvedPart";
+import type { Pattern } from "@/core/optimizer/model/pattern";
 import type { TaskResult } from "@/core/optimizer/search/messages";
 import type { MaterialJob } from "./materialJobs";
 import { computePatternGeometry } from "./patternGeometry";
@@ -55,7 +56,8 @@ function createSheets(
   const supplyQueues = job.suppliesByType.map((supplies) =>
     createQueue(supplies, (supply) => supply.count ?? Infinity),
   );
-  return result.stacks.flatMap(({ pattern, count }) => {
+  return result.stacks.flatMap(({ patternJson, count }) => {
+    const pattern: Pattern = JSON.parse(patternJson);
     const [{ trimMm }] = job.suppliesByType[pattern.typeIndex];
     const { cutTree, pieces } = computePatternGeometry(
       job.task,

@@ -2,6 +2,7 @@ import { groupBy, sumBy } from "@/core/collections";
 import { getTrimmedRect, orientSize } from "@/core/layout/rect";
 import type { CutMode } from "@/core/model/project";
 import { computeCutSize, type ResolvedPart } from "@/core/model/resolvedPart";
+import { fitsIn } from "@/core/optimizer/model/stock";
 import type { PartType, SheetType, Task } from "@/core/optimizer/model/task";
 import { convertMmToTicks } from "@/core/units/ticks";
 import type { StockSupply } from "./stockSupply";
@@ -29,10 +30,31 @@ function getPartShape(part: ResolvedPart, kerf: number) {
   };
 }
 
-function createPartType(parts: ResolvedPart[], kerf: number): PartType {
-  const { width, height, canRotate } = getPartShape(parts[0], kerf);
-  const quantity = sumBy(parts, (part) => part.quantity);
-  return { width, height, area: width * height, quantity, canRotate };
+function createPartTypes(
+  partsByType: ResolvedPart[][],
+  sheetTypes: SheetType[],
+  kerf: number,
+): PartType[] {
+  const shapes = partsByType.map((parts) => {
+    const { width, height, canRotate } = getPartShape(parts[0], kerf);
+    const quantity = sumBy(parts, (part) => part.quantity);
+    return { width, height, area: width * height, quantity, canRotate };
+  });
+  const pieceArea = sumBy(shapes, ({ area, quantity }) => area * quantity);
+  return shapes.map((shape) => {
+    const usableTypes = sheetTypes.filter((sheetType) =>
+      fitsIn(shape, sheetType),
+    );
+    const usableArea = sumBy(
+      usableTypes,
+      ({ stockArea, count }) => stockArea * count,
+    );
+    return {
+      ...shape,
+      isScarce:
+        usableTypes.length < sheetTypes.length && usableArea < pieceArea,
+    };
+  });
 }
 
 function getRootDirection(
@@ -76,7 +98,6 @@ function createMaterialJob({
       Object.values(getPartShape(part, kerf)).join(),
     ).values(),
   ];
-  const partTypes = partsByType.map((group) => createPartType(group, kerf));
   const suppliesByType = groupSupplies(supplies);
   const sheetTypes = suppliesByType.map((group): SheetType => {
     const [supply] = group;
@@ -90,6 +111,7 @@ function createMaterialJob({
       isRootAlongX: getRootDirection(supply, cutMode),
     };
   });
+  const partTypes = createPartTypes(partsByType, sheetTypes, kerf);
   const task = {
     partTypes,
     sheetTypes,

@@ -41,17 +41,26 @@ export function computePatternGeometry(
     isAlongX: boolean,
     content: PatternStrip[1],
   ): CutNode {
-    const rect = {
-      xMm: convertTicksToMm(region.x),
-      yMm: convertTicksToMm(region.y),
-      widthMm: convertTicksToMm(region.width - kerf),
-      heightMm: convertTicksToMm(region.height - kerf),
-    };
+    // The fields are listed in each node, since a spread is slow on Hermes.
+    const xMm = convertTicksToMm(region.x);
+    const yMm = convertTicksToMm(region.y);
+    const widthMm = convertTicksToMm(region.width - kerf);
+    const heightMm = convertTicksToMm(region.height - kerf);
     if (typeof content === "number") {
-      pieces.push({ partIndex: content, rect });
-      return { ...rect, kind: "piece", placementIndex: pieces.length - 1 };
+      const placementIndex = pieces.length;
+      const piece: CutNode = {
+        xMm,
+        yMm,
+        widthMm,
+        heightMm,
+        kind: "piece",
+        placementIndex,
+      };
+      pieces.push({ partIndex: content, rect: piece });
+      return piece;
     }
-    if (content.length === 0) return { ...rect, kind: "offcut" };
+    if (content.length === 0)
+      return { xMm, yMm, widthMm, heightMm, kind: "offcut" };
 
     const children: CutNode[] = [];
     let offset = 0;
@@ -67,7 +76,7 @@ export function computePatternGeometry(
       children.push(createNode(slice, !isAlongX, []));
     }
     const direction = isAlongX ? "vertical" : "horizontal";
-    return { ...rect, kind: "split", direction, children };
+    return { xMm, yMm, widthMm, heightMm, kind: "split", direction, children };
   }
 
   const { width, height } = sheetTypes[pattern.typeIndex];

@@ -19,6 +19,7 @@ export interface CalculationProgress {
   /** From 0 to 1; never decreases. */
   fraction: number;
   remainingMs: number;
+  /** "first-layout" is the state until the first `onProgress` call. */
   phase: "first-layout" | "reducing-sheets" | "refining-options";
   /** Arrangements tried by all workers together. */
   iterationCount: number;

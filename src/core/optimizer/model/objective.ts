@@ -1,20 +1,33 @@
 "worklet";
 
-import { CUT_LENGTH_WEIGHT, REMNANT_PENALTY } from "../parameters";
 import type { Sheet, StripNode } from "./sheet";
 import type { Task } from "./task";
 
+/** A solution's value is the weighted sum of these terms, as an area. */
 export interface ObjectiveWeights {
+  /** Reward for the area of reusable offcuts. */
   remnantArea: number;
+  /** Penalty for each reusable offcut, since it has to be stored. */
+  remnantCount: number;
+  /** Reward for `offcutArea² / sheetArea`, which gathers the free space. */
   squaredOffcut: number;
+  /** The same reward for the largest reusable offcut of each sheet. */
   largestRemnant: number;
-  cut: number;
+  /** Penalty for the half perimeter of offcuts: cut length up to a constant. */
+  cutLength: number;
+  cutCount: number;
+  /** Penalty for each sheet that is not a copy of another. */
+  patternCount: number;
+}
+
+export interface Valuation {
+  task: Task;
+  weights: ObjectiveWeights;
 }
 
 /** Measures `nodes`, which must not change afterwards. */
 export function createSheet(
-  task: Task,
-  weights: ObjectiveWeights,
+  { task, weights }: Valuation,
   typeIndex: number,
   nodes: StripNode[],
 ): Sheet {
@@ -23,9 +36,13 @@ export function createSheet(
   let freeArea = 0;
   let reusableArea = 0;
   let maxOffcutArea = 0;
+  let maxOffcutWidth = 0;
   let maxRemnantArea = 0;
   let squaredAreaSum = 0;
-  let remnantValue = 0;
+  let remnantArea = 0;
+  let remnantCount = 0;
+  let cutLength = 0;
+  // Each cut adds one piece or one offcut.
   let cutCount = -1;
   for (let index = 0; index < nodes.length; index++) {
     const { freeLength, stripWidth, partIndex } = nodes[index];
@@ -35,19 +52,24 @@ export function createSheet(
     cutCount++;
     freeArea += area;
     squaredAreaSum += area * area;
-    remnantValue -= CUT_LENGTH_WEIGHT * (freeLength + stripWidth);
+    cutLength += freeLength + stripWidth;
     if (area > maxOffcutArea) maxOffcutArea = area;
+    if (freeLength > maxOffcutWidth && stripWidth > maxOffcutWidth)
+      maxOffcutWidth = Math.min(freeLength, stripWidth);
     if (freeLength < minRemnantSide || stripWidth < minRemnantSide) continue;
     reusableArea += area;
-    remnantValue += (freeLength - kerf) * (stripWidth - kerf) - REMNANT_PENALTY;
+    remnantArea += (freeLength - kerf) * (stripWidth - kerf);
+    remnantCount++;
     if (area > maxRemnantArea) maxRemnantArea = area;
   }
   const sheetArea = width * height;
   const value =
-    weights.remnantArea * remnantValue +
+    weights.remnantArea * remnantArea +
     (weights.squaredOffcut * squaredAreaSum) / sheetArea +
     (weights.largestRemnant * maxRemnantArea * maxRemnantArea) / sheetArea -
-    weights.cut * cutCount;
+    weights.remnantCount * remnantCount -
+    weights.cutLength * cutLength -
+    weights.cutCount * cutCount;
   const pieceArea = sheetArea - freeArea;
   return {
     typeIndex,
@@ -56,6 +78,7 @@ export function createSheet(
     freeArea,
     reusableArea,
     maxOffcutArea,
+    maxOffcutWidth,
     value,
   };
 }

@@ -41,31 +41,3 @@ export function convertPatternToNodes(
   appendStrips(nodes, 0, pattern.strips);
   return nodes;
 }
-
-function appendPieceKeys(
-  keys: string[],
-  strips: PatternStrip[],
-  region: { x: number; y: number; stripWidth: number; isAlongX: boolean },
-): void {
-  const { isAlongX } = region;
-  let { x, y } = region;
-  for (const [stripWidth, content] of strips) {
-    if (typeof content === "number")
-      keys.push(
-        `${content},${x},${y},${isAlongX ? stripWidth : region.stripWidth}`,
-      );
-    else
-      appendPieceKeys(keys, content, { x, y, stripWidth, isAlongX: !isAlongX });
-    if (isAlongX) x += stripWidth;
-    else y += stripWidth;
-  }
-}
-
-/** Equal for patterns whose pieces lie alike, whatever the order of the cuts. */
-export function computePatternKey(task: Task, pattern: Pattern): string {
-  const sheetType = task.sheetTypes[pattern.typeIndex];
-  const { stripWidth, isAlongX } = createRoot(sheetType, pattern.isRootAlongX);
-  const keys: string[] = [];
-  appendPieceKeys(keys, pattern.strips, { x: 0, y: 0, stripWidth, isAlongX });
-  return `${pattern.typeIndex}:${keys.sort().join(" ")}`;
-}

@@ -30,6 +30,8 @@ export interface Sheet {
   /** The part of `freeArea` that lies in reusable offcuts. */
   reusableArea: number;
   maxOffcutArea: number;
+  /** The largest short side of an offcut. */
+  maxOffcutWidth: number;
   /** The sheet's share of the objective; higher is better. */
   value: number;
 }

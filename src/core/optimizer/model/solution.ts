@@ -1,8 +1,8 @@
 "worklet";
 
 import { AREA_TOLERANCE } from "../parameters";
+import type { Valuation } from "./objective";
 import type { Sheet } from "./sheet";
-import type { Task } from "./task";
 
 export interface Score {
   unplacedArea: number;
@@ -19,7 +19,7 @@ export interface Solution {
 }
 
 export function createSolution(
-  task: Task,
+  { task, weights }: Valuation,
   sheets: Sheet[],
   unplacedArea: number,
 ): Solution {
@@ -28,7 +28,7 @@ export function createSolution(
     newStockArea: 0,
     remnantStockArea: 0,
     remnantPieceArea: 0,
-    value: 0,
+    value: 0 - weights.patternCount * new Set(sheets).size,
   };
   for (const sheet of sheets) {
     const { isRemnant, stockArea } = task.sheetTypes[sheet.typeIndex];
@@ -47,21 +47,32 @@ function compareAreas(first: number, second: number): number {
   return Math.abs(first - second) < AREA_TOLERANCE ? 0 : first - second;
 }
 
-/**
- * Negative when `first` is better. Remnant priority ranks above the area of
- * remnants used, so moving pieces from a remnant to a new sheet is never a gain.
- */
-export function compareStock(first: Score, second: Score): number {
+function compareNewStock(first: Score, second: Score): number {
   return (
     Math.sign(first.unplacedArea) - Math.sign(second.unplacedArea) ||
     compareAreas(first.unplacedArea, second.unplacedArea) ||
-    compareAreas(first.newStockArea, second.newStockArea) ||
-    compareAreas(second.remnantPieceArea, first.remnantPieceArea) ||
+    compareAreas(first.newStockArea, second.newStockArea)
+  );
+}
+
+/** Negative when `first` places more, or as much on less stock. */
+export function compareStock(first: Score, second: Score): number {
+  return (
+    compareNewStock(first, second) ||
     compareAreas(first.remnantStockArea, second.remnantStockArea)
   );
 }
 
-/** Negative when `first` is better. Both must be valued by one objective. */
+/**
+ * Negative when `first` is better; both must be valued by one objective. Moving
+ * pieces from a remnant to a new sheet is never a gain, even if it frees the
+ * remnant.
+ */
 export function compareScores(first: Score, second: Score): number {
-  return compareStock(first, second) || compareAreas(second.value, first.value);
+  return (
+    compareNewStock(first, second) ||
+    compareAreas(second.remnantPieceArea, first.remnantPieceArea) ||
+    compareAreas(first.remnantStockArea, second.remnantStockArea) ||
+    second.value - first.value
+  );
 }

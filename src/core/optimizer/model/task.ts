@@ -1,12 +1,14 @@
 // Lengths are in ticks and include one kerf, so the search itself is kerf-free.
 
 export interface PartType {
-  /** Extent along x, unless the part is turned. */
+  /** Extent along x, unless the part is rotated. */
   width: number;
   height: number;
   area: number;
   quantity: number;
   canRotate: boolean;
+  /** True when other parts could use up every sheet that this one fits. */
+  isScarce: boolean;
 }
 
 export interface SheetType {

@@ -1,8 +1,9 @@
 "worklet";
 
+import { sumBy } from "@/core/collections";
+import { countPieces, type Sheet } from "../model/sheet";
 import type { PartType, Task } from "../model/task";
-import { GENERATOR, WORK } from "../parameters";
-import type { Clock } from "../search/clock";
+import { GENERATOR } from "../parameters";
 
 /** The pieces of one part type that a pass has yet to place. */
 export interface Demand {
@@ -11,25 +12,18 @@ export interface Demand {
   remaining: number;
   /** What placing one piece is worth to the generator. */
   value: number;
+  /** Parts of high priority are tried first as the start of a strip. */
+  priority: number;
 }
 
-/** One orientation of a part, as seen from a strip. */
-export interface Orientation {
-  demand: Demand;
-  /** Extent along the strip's length. */
-  mainSize: number;
-  crossSize: number;
-}
-
-/** The demands that the generator sees, which bounds the cost of a scan. */
-export interface DemandWindow {
-  /** In the order in which they are tried as the start of a strip. */
-  visible: Demand[];
-  /** A stack: the last entry becomes visible next. */
-  hidden: Demand[];
-  /** Orientations for strips along x and along y, in ascending `mainSize`. */
-  alongX: Orientation[];
-  alongY: Orientation[];
+/** Values large parts above their area, since they are hard to place late. */
+export function computePartValue(
+  task: Task,
+  { area, isScarce }: PartType,
+  sizeExponent: number,
+): number {
+  const value = area * (area / task.meanPieceArea) ** sizeExponent;
+  return isScarce ? GENERATOR.scarcityFactor * value : value;
 }
 
 export function createDemands(
@@ -39,82 +33,43 @@ export function createDemands(
 ): Demand[] {
   const demands: Demand[] = [];
   pieceCounts.forEach((remaining, partIndex) => {
+    if (remaining === 0) return;
     const partType = task.partTypes[partIndex];
-    demands.push({
-      partIndex,
-      partType,
-      remaining,
-      value: getValue(partType, partIndex),
-    });
+    const value = getValue(partType, partIndex);
+    demands.push({ partIndex, partType, remaining, value, priority: value });
   });
   return demands;
 }
 
-export function getQuantities(task: Task): Map<number, number> {
+/** Counts the pieces of `task` that are not on `sheets`, by part index. */
+export function countMissingPieces(
+  task: Task,
+  sheets: Sheet[],
+): Map<number, number> {
+  const placedCounts = countPieces(sheets);
   return new Map(
-    task.partTypes.map(({ quantity }, index) => [index, quantity]),
+    task.partTypes.map(({ quantity }, index) => [
+      index,
+      quantity - (placedCounts.get(index) ?? 0),
+    ]),
   );
 }
 
-function compareValues(first: Demand, second: Demand): number {
-  return second.value - first.value || first.partIndex - second.partIndex;
+/** Takes `pieces` from their demands, unless too few remain. */
+export function takePieces(pieces: Demand[]): boolean {
+  for (const demand of pieces) demand.remaining--;
+  if (pieces.every((demand) => demand.remaining >= 0)) return true;
+  for (const demand of pieces) demand.remaining++;
+  return false;
 }
 
-function listOrientations(demands: Demand[], isAlongX: boolean): Orientation[] {
-  const orientations: Orientation[] = [];
-  for (const demand of demands) {
-    const { width, height, canRotate } = demand.partType;
-    const mainSize = isAlongX ? width : height;
-    const crossSize = isAlongX ? height : width;
-    orientations.push({ demand, mainSize, crossSize });
-    if (canRotate)
-      orientations.push({ demand, mainSize: crossSize, crossSize: mainSize });
-  }
-  return orientations.sort(
-    (first, second) =>
-      first.mainSize - second.mainSize ||
-      first.demand.partIndex - second.demand.partIndex,
+export function sumRemainingArea(demands: Demand[]): number {
+  return sumBy(demands, (demand) => demand.remaining * demand.partType.area);
+}
+
+/** Creates demands with default values for the pieces that `sheets` lack. */
+export function createMissingDemands(task: Task, sheets: Sheet[]): Demand[] {
+  return createDemands(task, countMissingPieces(task, sheets), (partType) =>
+    computePartValue(task, partType, GENERATOR.sizeExponent),
   );
-}
-
-/** Drops satisfied demands and, when few are left, reveals hidden ones. */
-export function refreshWindow(
-  window: DemandWindow,
-  clock: Clock,
-): DemandWindow {
-  const visible = window.visible.filter((demand) => demand.remaining > 0);
-  clock.workUnits += 8 * window.visible.length;
-  if (
-    window.hidden.length === 0 ||
-    visible.length >= GENERATOR.windowRefillSize
-  ) {
-    const isOpen = ({ demand }: Orientation) => demand.remaining > 0;
-    return {
-      visible,
-      hidden: window.hidden,
-      alongX: window.alongX.filter(isOpen),
-      alongY: window.alongY.filter(isOpen),
-    };
-  }
-  const addedCount = GENERATOR.windowSize - visible.length;
-  visible.push(...window.hidden.slice(0, addedCount));
-  clock.workUnits += 5 * WORK.sortedEntry * visible.length;
-  return {
-    visible: visible.sort(compareValues),
-    hidden: window.hidden.slice(addedCount),
-    alongX: listOrientations(visible, true),
-    alongY: listOrientations(visible, false),
-  };
-}
-
-/** Queues `demands` in stride order, so that the window holds all sizes. */
-export function createWindow(demands: Demand[], clock: Clock): DemandWindow {
-  const sorted = [...demands].sort(compareValues);
-  const stride = Math.ceil((2 * sorted.length) / GENERATOR.windowSize);
-  const hidden: Demand[] = [];
-  for (let offset = 0; offset < stride; offset++) {
-    for (let index = offset; index < sorted.length; index += stride)
-      hidden.push(sorted[index]);
-  }
-  return refreshWindow({ visible: [], hidden, alongX: [], alongY: [] }, clock);
 }

@@ -9,16 +9,18 @@ import {
   type StripNode,
 } from "../model/sheet";
 import { GENERATOR, MAX_STAGE_COUNT } from "../parameters";
+import { isExpired } from "../search/clock";
 import type { SearchContext } from "../search/context";
-import { type Demand, type DemandWindow, refreshWindow } from "./demand";
-import { buildStrip, type Strip } from "./strip";
+import type { Demand } from "./demand";
+import type { Strip } from "./strip";
+import { type StripOptions, selectStrip } from "./stripSelection";
+import { type DemandWindow, refreshWindow } from "./window";
 
-export interface GeneratorOptions {
-  typeIndex: number;
+interface GeneratorOptions extends StripOptions {
   /** Applies unless the cut mode fixes the direction. */
   isRootAlongX: boolean;
-  initialPartCount: number;
-  knapsackNodeLimit: number;
+  /** The pattern is left incomplete at this time or on a stop; null for never. */
+  deadlineMs: number | null;
 }
 
 export interface GeneratedPattern {
@@ -29,64 +31,55 @@ export interface GeneratedPattern {
   value: number;
 }
 
-/** Returns the best strip for the offcut of `region`, or null if nothing fits. */
-function selectStrip(
-  { random, clock }: SearchContext,
+/** Selects a strip across the offcut of `region` or, a stage deeper, along it. */
+function selectNextStrip(
+  context: SearchContext,
   window: DemandWindow,
-  region: StripNode,
-  canTurn: boolean,
-  options: GeneratorOptions,
-): Strip | null {
-  let bestStrip: Strip | null = null;
-  let bestScore = 0;
-  for (let turnCount = 0; turnCount <= (canTurn ? 1 : 0); turnCount++) {
-    const isTurned = turnCount === 1;
-    const isAlongX = region.isAlongX === isTurned;
-    const length = isTurned ? region.freeLength : region.stripWidth;
-    const maxWidth = isTurned ? region.stripWidth : region.freeLength;
-    const minWidth = (isAlongX ? window.alongY : window.alongX)[0].mainSize;
-    let initialPartCount = 0;
-    for (const demand of window.visible) {
-      clock.workUnits += 4;
-      if (demand.remaining === 0) continue;
-      const { width, height, canRotate } = demand.partType;
-      let fits = false;
-      for (let rotation = 0; rotation <= (canRotate ? 1 : 0); rotation++) {
-        const mainSize = isAlongX === (rotation === 0) ? width : height;
-        const crossSize = width + height - mainSize;
-        if (mainSize > length || crossSize > maxWidth) continue;
-        fits = true;
-        const root = {
-          parentIndex: NO_INDEX,
-          stripWidth: crossSize,
-          freeLength: length,
-          partIndex: NO_INDEX,
-          depth: region.depth + 1 + turnCount,
-          isAlongX,
-        };
-        const strip = buildStrip(
-          root,
-          { demand, mainSize, crossSize },
-          window,
-          options.knapsackNodeLimit,
-          clock,
-        );
-        const remainder = maxWidth % crossSize;
-        const chargedWidth =
-          remainder < minWidth
-            ? maxWidth / Math.floor(maxWidth / crossSize)
-            : crossSize;
-        const score =
-          (strip.value / (chargedWidth * length)) *
-          (1 + GENERATOR.stripNoise * random());
-        if (score <= bestScore) continue;
-        bestStrip = strip;
-        bestScore = score;
-      }
-      if (fits && ++initialPartCount === options.initialPartCount) break;
-    }
+  { freeLength, stripWidth, depth, isAlongX }: StripNode,
+  isFirstStrip: boolean,
+  options: StripOptions,
+): Strip | undefined {
+  const space = {
+    length: stripWidth,
+    maxWidth: freeLength,
+    depth: depth + 1,
+    isAlongX: !isAlongX,
+  };
+  const straight = selectStrip(context, window, space, options);
+  if (!straight || isFirstStrip || depth + 3 > MAX_STAGE_COUNT)
+    return straight?.strip;
+  const turnedSpace = {
+    length: freeLength,
+    maxWidth: stripWidth,
+    depth: depth + 2,
+    isAlongX,
+  };
+  const turned = selectStrip(context, window, turnedSpace, options);
+  return turned && turned.score > straight.score
+    ? turned.strip
+    : straight.strip;
+}
+
+/** Moves the nodes of `strip` into `nodes`, and returns the index of its parent. */
+function attachStrip(
+  nodes: StripNode[],
+  regionIndex: number,
+  strip: Strip,
+): number {
+  const region = nodes[regionIndex];
+  const stripRoot = strip.nodes[0];
+  const isTurned = stripRoot.isAlongX === region.isAlongX;
+  const parentIndex = isTurned
+    ? appendNode(nodes, regionIndex, region.freeLength, NO_INDEX, 0)
+    : regionIndex;
+  const offset = nodes.length;
+  for (const node of strip.nodes) {
+    node.parentIndex =
+      node === stripRoot ? parentIndex : node.parentIndex + offset;
+    nodes.push(node);
   }
-  return bestStrip;
+  nodes[parentIndex].freeLength -= stripRoot.stripWidth;
+  return parentIndex;
 }
 
 /** Fills one sheet strip by strip. The demands are unchanged on return. */
@@ -95,8 +88,9 @@ export function generatePattern(
   initialWindow: DemandWindow,
   options: GeneratorOptions,
 ): GeneratedPattern {
-  const { task, weights, clock } = context;
-  const sheetType = task.sheetTypes[options.typeIndex];
+  const { task, clock } = context;
+  const { typeIndex, deadlineMs } = options;
+  const sheetType = task.sheetTypes[typeIndex];
   const nodes = [
     createRoot(sheetType, sheetType.isRootAlongX ?? options.isRootAlongX),
   ];
@@ -104,42 +98,25 @@ export function generatePattern(
   let window = initialWindow;
   let regionIndex = 0;
   let value = 0;
-  while (true) {
-    const region = nodes[regionIndex];
-    const canTurn = pieces.length > 0 && region.depth + 3 <= MAX_STAGE_COUNT;
-    const strip = selectStrip(context, window, region, canTurn, options);
+  while (deadlineMs === null || !isExpired(clock, deadlineMs)) {
+    const strip = selectNextStrip(
+      context,
+      window,
+      nodes[regionIndex],
+      pieces.length === 0,
+      options,
+    );
     if (!strip) break;
-    const stripRoot = strip.nodes[0];
-    if (stripRoot.isAlongX === region.isAlongX)
-      regionIndex = appendNode(
-        nodes,
-        regionIndex,
-        region.freeLength,
-        NO_INDEX,
-        0,
-      );
-    const offset = nodes.length;
-    for (const node of strip.nodes) {
-      node.parentIndex += offset;
-      nodes.push(node);
-    }
-    stripRoot.parentIndex = regionIndex;
-    nodes[regionIndex].freeLength -= stripRoot.stripWidth;
+    regionIndex = attachStrip(nodes, regionIndex, strip);
+    value += strip.value;
     for (const demand of strip.pieces) {
       demand.remaining--;
       pieces.push(demand);
     }
-    value += strip.value;
-    if (
-      window.hidden.length > 0 &&
-      pieces.length > GENERATOR.windowRefillSize / 2
-    )
+    // A sheet of very small pieces can use up a whole window.
+    if (window.hidden.length > 0 && pieces.length > GENERATOR.windowSize / 2)
       window = refreshWindow(window, clock);
   }
   for (const demand of pieces) demand.remaining++;
-  return {
-    sheet: createSheet(task, weights, options.typeIndex, nodes),
-    pieces,
-    value,
-  };
+  return { sheet: createSheet(context, typeIndex, nodes), pieces, value };
 }

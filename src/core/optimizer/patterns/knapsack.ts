@@ -1,8 +1,8 @@
 "worklet";
 
-import { GENERATOR } from "../parameters";
+import { GENERATOR, WORK } from "../parameters";
 import type { Clock } from "../search/clock";
-import type { Orientation } from "./demand";
+import type { Orientation } from "./window";
 
 /** Pieces of one orientation stacked across a strip. */
 export interface Column {
@@ -29,17 +29,19 @@ export function listBestColumns(
     if (orientation.mainSize > length) break;
     if (orientation.crossSize > width) continue;
     const { remaining, value } = orientation.demand;
-    const capacity = canStack ? (width / orientation.crossSize) | 0 : 1;
-    const pieceCount = capacity < remaining ? capacity : remaining;
+    let pieceCount = canStack ? (width / orientation.crossSize) | 0 : 1;
+    if (pieceCount > remaining) pieceCount = remaining;
     const density = (pieceCount * value) / orientation.mainSize;
     if (density <= minDensity) continue;
-    let rank = columns.length < lastRank ? columns.length : lastRank;
+    let rank = columns.length;
+    if (rank > lastRank) rank = lastRank;
     for (; rank > 0 && columns[rank - 1].density < density; rank--)
       columns[rank] = columns[rank - 1];
     columns[rank] = { orientation, pieceCount, density };
     if (columns.length > lastRank) minDensity = columns[lastRank].density;
   }
-  clock.workUnits += 3 * index + 15 * columns.length;
+  clock.workUnits +=
+    WORK.scannedColumn * index + WORK.sortedEntry * columns.length;
   return columns;
 }
 
@@ -96,6 +98,6 @@ export function solveKnapsack(
   }
 
   branch(0, length, 0);
-  clock.workUnits += 12 * nodeCount;
+  clock.workUnits += WORK.knapsackNode * nodeCount;
   return bestCopyCounts;
 }

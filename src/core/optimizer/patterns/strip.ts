@@ -3,8 +3,9 @@
 import { appendNode, NO_INDEX, type StripNode } from "../model/sheet";
 import { MAX_STAGE_COUNT, WORK } from "../parameters";
 import type { Clock } from "../search/clock";
-import type { Demand, DemandWindow, Orientation } from "./demand";
+import type { Demand } from "./demand";
 import { listBestColumns, solveKnapsack } from "./knapsack";
+import type { DemandWindow, Orientation } from "./window";
 
 /** A filled strip that is not part of a sheet yet. */
 export interface Strip {
@@ -64,8 +65,8 @@ function fillOffcut(
       if (orientation.mainSize > freeLength) break;
       if (orientation.crossSize > stripWidth) continue;
       const { remaining, value } = orientation.demand;
-      const capacity = canStack ? (stripWidth / orientation.crossSize) | 0 : 1;
-      const pieceCount = capacity < remaining ? capacity : remaining;
+      let pieceCount = canStack ? (stripWidth / orientation.crossSize) | 0 : 1;
+      if (pieceCount > remaining) pieceCount = remaining;
       if (pieceCount * value <= bestValue) continue;
       best = orientation;
       bestPieceCount = pieceCount;

@@ -1,20 +1,21 @@
 "worklet";
 
-import type { ObjectiveWeights } from "../model/objective";
-import { compareScores, type Solution } from "../model/solution";
-import type { Task } from "../model/task";
+import type { Valuation } from "../model/objective";
+import { compareScores, type Score, type Solution } from "../model/solution";
+import { AREA_TOLERANCE } from "../parameters";
 import type { Random } from "../random";
 import type { Clock } from "./clock";
 
-export interface SearchContext {
-  task: Task;
-  weights: ObjectiveWeights;
+export interface SearchContext extends Valuation {
   random: Random;
   clock: Clock;
 }
 
 export interface TaskSearch extends SearchContext {
+  taskIndex: number;
   best: Solution;
+  /** The search ends at a complete solution with this stock area. */
+  minStockArea: number;
 }
 
 /** Does a short slice of a phase. Returns false when the phase has no more. */
@@ -24,4 +25,15 @@ export type Step = () => boolean;
 export function offerSolution(search: TaskSearch, solution: Solution): void {
   if (compareScores(solution.score, search.best.score) <= 0)
     search.best = solution;
+}
+
+export function isStockOptimal(
+  { minStockArea }: TaskSearch,
+  score: Score,
+): boolean {
+  const { unplacedArea, newStockArea, remnantStockArea } = score;
+  return (
+    unplacedArea === 0 &&
+    newStockArea + remnantStockArea < minStockArea + AREA_TOLERANCE
+  );
 }

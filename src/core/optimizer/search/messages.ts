@@ -1,4 +1,3 @@
-import type { Pattern } from "../model/pattern";
 import type { Score } from "../model/solution";
 import type { Task } from "../model/task";
 
@@ -10,7 +9,9 @@ export type Goal = "stock" | Objective | "runner-ups";
 
 /** Identical sheets, which a shop can cut as one stack. */
 export interface PatternStack {
-  pattern: Pattern;
+  /** A `Pattern` as JSON text, which the JS thread parses only to build a layout. */
+  patternJson: string;
+  hash: number;
   count: number;
 }
 
@@ -18,6 +19,8 @@ export interface TaskResult {
   taskIndex: number;
   stacks: PatternStack[];
   score: Score;
+  /** Equal for mirror images, reordered strips and reordered sheets. */
+  hash: number;
   /** True when no solution can use less stock. */
   isStockOptimal: boolean;
 }

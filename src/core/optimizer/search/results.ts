@@ -1,50 +1,93 @@
 "worklet";
 
-import { groupBy } from "@/core/collections";
+import { groupBy, sumBy } from "@/core/collections";
 import { arrangeSheet } from "../model/arrangement";
-import { createSheet } from "../model/objective";
-import { computePatternKey, convertPatternToNodes } from "../model/pattern";
+import { createSheet, type Valuation } from "../model/objective";
+import { convertPatternToNodes, type Pattern } from "../model/pattern";
+import { computePatternHash } from "../model/patternHash";
 import type { Sheet } from "../model/sheet";
 import { createSolution, type Solution } from "../model/solution";
 import type { Task } from "../model/task";
-import type { SearchContext } from "./context";
+import { isStockOptimal, type TaskSearch } from "./context";
 import type { PatternStack, TaskResult } from "./messages";
 
-/** Stacks identical sheets. Remnants come first, then the fullest new sheets. */
-export function stackSheets(task: Task, sheets: Sheet[]): PatternStack[] {
-  const getRank = ({ typeIndex }: Sheet) =>
-    task.sheetTypes[typeIndex].isRemnant ? typeIndex : task.sheetTypes.length;
-  const sortedSheets = [...sheets].sort(
-    (first, second) =>
-      getRank(first) - getRank(second) || first.freeArea - second.freeArea,
+type EncodedSheet = Omit<PatternStack, "count">;
+
+/** Converts between solutions and messages, and arranges each sheet only once. */
+export interface ResultCodec {
+  encodeSheet(task: Task, sheet: Sheet): EncodedSheet;
+  encodeResult(search: TaskSearch, solution: Solution): TaskResult;
+  decodeResult(valuation: Valuation, result: TaskResult): Solution;
+}
+
+/** Remnants come first, smallest first, and then new sheets, fullest first. */
+function stackSheets(
+  task: Task,
+  sheets: Sheet[],
+  encodeSheet: ResultCodec["encodeSheet"],
+): PatternStack[] {
+  const entries = [...groupBy(sheets, (sheet) => sheet).values()].map(
+    (copies) => {
+      const sheet = copies[0];
+      const { typeIndex, freeArea } = sheet;
+      const { patternJson, hash } = encodeSheet(task, sheet);
+      const stockRank = task.sheetTypes[typeIndex].isRemnant
+        ? typeIndex
+        : task.sheetTypes.length;
+      return { patternJson, hash, count: copies.length, stockRank, freeArea };
+    },
   );
-  const stacks = new Map<string, PatternStack>();
-  for (const [sheet, copies] of groupBy(sortedSheets, (sheet) => sheet)) {
-    const pattern = arrangeSheet(sheet);
-    const key = computePatternKey(task, pattern);
-    const stack = stacks.get(key) ?? { pattern, count: 0 };
-    stack.count += copies.length;
-    stacks.set(key, stack);
+  entries.sort(
+    (first, second) =>
+      first.stockRank - second.stockRank ||
+      first.freeArea - second.freeArea ||
+      first.hash - second.hash,
+  );
+  return [...groupBy(entries, (entry) => entry.patternJson).values()].map(
+    (group) => ({
+      patternJson: group[0].patternJson,
+      hash: group[0].hash,
+      count: sumBy(group, (entry) => entry.count),
+    }),
+  );
+}
+
+export function createResultCodec(): ResultCodec {
+  const cache = new WeakMap<Sheet, EncodedSheet>();
+
+  function encodeSheet(task: Task, sheet: Sheet): EncodedSheet {
+    const cached = cache.get(sheet);
+    if (cached) return cached;
+    const pattern = arrangeSheet(task, sheet);
+    const encoded = {
+      patternJson: JSON.stringify(pattern),
+      hash: computePatternHash(task, pattern),
+    };
+    cache.set(sheet, encoded);
+    return encoded;
   }
-  return [...stacks.values()];
-}
 
-/** Equal for mirror images, reordered strips and reordered sheets. */
-export function computeStacksKey(task: Task, stacks: PatternStack[]): string {
-  return stacks
-    .map(({ pattern, count }) => `${count}x${computePatternKey(task, pattern)}`)
-    .sort()
-    .join("|");
-}
-
-export function restoreSolution(
-  { task, weights }: SearchContext,
-  result: TaskResult,
-): Solution {
-  const sheets = result.stacks.flatMap(({ pattern, count }) => {
-    const nodes = convertPatternToNodes(task, pattern);
-    const sheet = createSheet(task, weights, pattern.typeIndex, nodes);
-    return new Array<Sheet>(count).fill(sheet);
-  });
-  return createSolution(task, sheets, result.score.unplacedArea);
+  return {
+    encodeSheet,
+    encodeResult: (search, { sheets, score }) => {
+      const stacks = stackSheets(search.task, sheets, encodeSheet);
+      return {
+        taskIndex: search.taskIndex,
+        stacks,
+        score,
+        hash: sumBy(stacks, (stack) => stack.count * stack.hash),
+        isStockOptimal: isStockOptimal(search, score),
+      };
+    },
+    decodeResult: (valuation, { stacks, score }) => {
+      const sheets = stacks.flatMap((stack) => {
+        const pattern: Pattern = JSON.parse(stack.patternJson);
+        const nodes = convertPatternToNodes(valuation.task, pattern);
+        const sheet = createSheet(valuation, pattern.typeIndex, nodes);
+        cache.set(sheet, stack);
+        return new Array<Sheet>(stack.count).fill(sheet);
+      });
+      return createSolution(valuation, sheets, score.unplacedArea);
+    },
+  };
 }

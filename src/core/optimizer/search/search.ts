@@ -1,107 +1,75 @@
 "worklet";
 
-import { compareScores, type Solution } from "../model/solution";
-import {
-  GENERATOR,
-  OBJECTIVE_WEIGHTS,
-  REPACKING,
-  REPORTING,
-  RUNNER_UPS,
-} from "../parameters";
-import { createDemands, getQuantities } from "../patterns/demand";
-import { runPass } from "../patterns/pass";
+import { sumBy } from "@/core/collections";
+import { computeMinStockArea } from "../model/lowerBound";
+import { OBJECTIVE_WEIGHTS } from "../parameters";
+import { runFirstPass } from "../patterns/firstPass";
 import { createRandom } from "../random";
-import { createClock, getElapsedMs, isExpired } from "./clock";
-import { offerSolution, type SearchContext, type Step } from "./context";
-import type { SearchHost, SearchRequest, TaskResult } from "./messages";
-import { computeStacksKey, restoreSolution, stackSheets } from "./results";
+import { type Clock, createClock, getElapsedMs, isExpired } from "./clock";
+import type { Step, TaskSearch } from "./context";
+import type { SearchHost, SearchRequest } from "./messages";
+import { createReporter, sendResults } from "./reporter";
+import { createResultCodec, type ResultCodec } from "./results";
+import { findRunnerUps } from "./runnerUps";
+import { startSchedule } from "./schedule";
 
-function runRandomPass(
-  context: SearchContext,
-  deadlineMs: number | null,
-): Solution {
-  const { task, random } = context;
-  const demands = createDemands(
-    task,
-    getQuantities(task),
-    ({ area }) =>
-      area *
-      (area / task.meanPieceArea) ** GENERATOR.sizeExponent *
-      (1 + REPACKING.valueNoise * random()),
-  );
-  return runPass(context, demands, {
-    keptSheets: [],
-    rootDirections: [random() < 0.5],
-    deadlineMs,
+function createTaskSearches(
+  request: SearchRequest,
+  clock: Clock,
+  codec: ResultCodec,
+): TaskSearch[] {
+  const { goal, initialResults } = request;
+  const random = createRandom(request.seed);
+  const weights = OBJECTIVE_WEIGHTS[goal === "runner-ups" ? "waste" : goal];
+  return request.tasks.map((task, taskIndex) => {
+    const context = { task, weights, random, clock };
+    const best = initialResults
+      ? codec.decodeResult(context, initialResults[taskIndex])
+      : runFirstPass(context, request.workerIndex);
+    const minStockArea = goal === "stock" ? computeMinStockArea(task) : 0;
+    return { task, weights, random, clock, taskIndex, best, minStockArea };
   });
+}
+
+/**
+ * Tasks share the time in proportion to their pieces. Small ones run first, so
+ * that the time they leave unused goes to the large ones.
+ */
+function startTaskQueue(request: SearchRequest, searches: TaskSearch[]): Step {
+  const queue = [...searches].sort(
+    (first, second) => first.task.pieceCount - second.task.pieceCount,
+  );
+  let queuedPieceCount = sumBy(queue, ({ task }) => task.pieceCount);
+  let runStep: Step | null = null;
+  return () => {
+    if (runStep?.()) return true;
+    const search = queue.shift();
+    if (!search) return false;
+    const timeShare = search.task.pieceCount / queuedPieceCount;
+    queuedPieceCount -= search.task.pieceCount;
+    const elapsedMs = getElapsedMs(search.clock);
+    const deadlineMs = elapsedMs + timeShare * (request.timeoutMs - elapsedMs);
+    runStep = startSchedule(search, request, deadlineMs);
+    return true;
+  };
 }
 
 /** Returns a step function; call it until it returns false. */
 export function startSearch(request: SearchRequest, host: SearchHost): Step {
-  const { goal, timeoutMs, initialResults } = request;
   const clock = createClock(host);
-  const random = createRandom(request.seed);
-  const weights =
-    OBJECTIVE_WEIGHTS[
-      goal === "stock" || goal === "runner-ups" ? "waste" : goal
-    ];
-  const searches = request.tasks.map((task, taskIndex) => {
-    const context = { task, weights, random, clock };
-    const best = initialResults
-      ? restoreSolution(context, initialResults[taskIndex])
-      : runRandomPass(context, null);
-    return {
-      ...context,
-      best,
-      taskIndex,
-      runnerUps: new Map<string, Solution>(),
-    };
-  });
-  let nextReportMs = 0;
+  const codec = createResultCodec();
+  const searches = createTaskSearches(request, clock, codec);
+  if (request.goal === "runner-ups") {
+    sendResults(clock, findRunnerUps(searches, codec, request.timeoutMs));
+    return () => false;
+  }
+  const reportProgress = createReporter(clock, searches, codec);
+  const runStep = startTaskQueue(request, searches);
+  reportProgress(false);
   return () => {
-    const isDone = isExpired(clock, timeoutMs);
-    const elapsedMs = getElapsedMs(clock);
-    if (isDone || elapsedMs >= nextReportMs) {
-      const results = searches.flatMap(({ task, taskIndex, best, runnerUps }) =>
-        [
-          best,
-          ...[...runnerUps.values()]
-            .sort((a, b) => compareScores(a.score, b.score))
-            .slice(0, RUNNER_UPS.count),
-        ].map(
-          ({ sheets, score }): TaskResult => ({
-            taskIndex,
-            stacks: stackSheets(task, sheets),
-            score,
-            isStockOptimal: false,
-          }),
-        ),
-      );
-      host.sendReport({
-        elapsedMs,
-        iterationCount: clock.iterationCount,
-        results,
-      });
-      clock.iterationCount = 0;
-      nextReportMs = elapsedMs + REPORTING.intervalMs;
-    }
-    if (isDone) return false;
-    for (const search of searches) {
-      const solution = runRandomPass(
-        search,
-        goal === "runner-ups" && random() < 0.5 ? null : timeoutMs,
-      );
-      if (goal !== "runner-ups") offerSolution(search, solution);
-      else if (solution.score.unplacedArea <= search.best.score.unplacedArea)
-        search.runnerUps.set(
-          computeStacksKey(
-            search.task,
-            stackSheets(search.task, solution.sheets),
-          ),
-          solution,
-        );
-    }
-    return true;
+    const isRunning = !isExpired(clock, request.timeoutMs) && runStep();
+    reportProgress(!isRunning);
+    return isRunning;
   };
 }
 
