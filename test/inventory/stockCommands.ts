@@ -77,10 +77,11 @@ export function insertModelProject(database: Database): ModelProject {
 /** Each command changes the database through a repository, and the model directly. */
 export const STOCK_COMMANDS = {
   addItem({ database, model, count }) {
-    const id = insertStockItem(database, { count });
+    const kind = count === 1 ? "remnant" : "sheet";
+    const id = insertStockItem(database, { kind, count });
     model.items.set(id, {
       id,
-      kind: "sheet",
+      kind,
       widthMm: 2800,
       totalCount: count,
       source: null,

@@ -1,4 +1,5 @@
-import { and, eq, gt, ne, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, ne, sql } from "drizzle-orm";
+import { indexById } from "@/core/collections";
 import type { AvailableStockItem } from "@/core/model/stock";
 import type { Database } from "@/db/database";
 import { locations, reservations, stockItems } from "@/db/schema";
@@ -23,13 +24,17 @@ export function listAvailableStock(
     );
   const availableCount = sql<number>`${stockItems.count} - ${reservedByOthers}`;
   const hasOtherSource = sql`${stockItems.sourceProjectId} is not ${projectId}`;
+  const locationsById = indexById(orm.select().from(locations).all());
 
   return orm
-    .select({ item: stockItems, location: locations, availableCount })
+    .select({ ...getTableColumns(stockItems), availableCount })
     .from(stockItems)
-    .leftJoin(locations, eq(locations.id, stockItems.locationId))
     .where(and(gt(availableCount, 0), hasOtherSource))
     .orderBy(sql`${stockItems.widthMm} * ${stockItems.heightMm}`)
     .all()
-    .map(({ item, ...availability }) => ({ ...item, ...availability }));
+    .map((item) =>
+      Object.assign(item, {
+        location: locationsById.get(item.locationId ?? "") ?? null,
+      }),
+    );
 }

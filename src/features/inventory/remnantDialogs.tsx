@@ -1,12 +1,11 @@
 import type { UnsavedRemnant } from "@/core/inventory/layoutRemnants";
-import { formatCatalogName, formatLocation } from "@/core/model/displayNames";
+import { formatLocation } from "@/core/model/displayNames";
 import type { InventoryItem } from "@/core/model/stock";
 import { formatCount } from "@/core/units/formatNumber";
 import {
   type Confirmation,
   requestConfirmation,
 } from "@/lib/confirmationStore";
-import { useSettingsStore } from "@/lib/settingsStore";
 import {
   RemnantChecklist,
   type RemnantChoice,
@@ -46,13 +45,12 @@ export async function confirmRemnantsToSave(
   confirmation: Confirmation,
   remnants: UnsavedRemnant[],
 ): Promise<Set<number>> {
-  const { unit } = useSettingsStore.getState();
   const rows = remnants.map((remnant) => ({
     id: String(remnant.number),
     stock: remnant,
     material: remnant.material,
     tag: `R${remnant.number}`,
-    description: formatCatalogName(remnant.material, unit),
+    description: remnant.material.name,
   }));
   const checkedIds = await confirmWithChecklist(confirmation, {
     verb: "Save",
@@ -73,7 +71,7 @@ export async function confirmRemnantsToRemove(
   const message =
     remnants.length === 0
       ? confirmation.message
-      : `${confirmation.message}\n\nTick the saved remnants to remove from your inventory. The others stay as ordinary stock.`;
+      : `${confirmation.message}\n\nTicked remnants leave your inventory. The others stay as ordinary stock.`;
   const unassigned = remnants.filter(({ location }) => location === null);
   const checkedIds = await confirmWithChecklist(
     { ...confirmation, message },

@@ -14,7 +14,7 @@ interface LayoutChange<Result> {
 
 const REMNANTS_CONFIRMATION: Confirmation = {
   title: "Remove the saved remnants?",
-  message: "They come from the layout that you are replacing.",
+  message: "You are replacing their layout.",
   confirmLabel: "Continue",
   isDestructive: false,
 };

@@ -60,7 +60,7 @@ export function FilterBar({ items, filter, onChange }: FilterBarProps) {
   const { material, thicknessMm, minimumSize } = filter;
 
   return (
-    <View className="pt-3">
+    <View className="pt-3 pb-1.5">
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"

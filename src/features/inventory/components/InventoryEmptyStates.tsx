@@ -10,7 +10,7 @@ export function NoStockYet() {
     <EmptyState
       icon={WarehouseIcon}
       title="Add your first sheet or remnant"
-      message="Projects fill your remnants before new sheets, and each map says where to find them."
+      message="Projects use your remnants first, and tell you where to find them."
     >
       <Button
         label="Add stock"

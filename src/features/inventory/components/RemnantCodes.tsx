@@ -1,7 +1,6 @@
 import { View } from "react-native";
 import { Row } from "@/components/Row";
 import { Text } from "@/components/Text";
-import { formatCatalogName } from "@/core/model/displayNames";
 import type { InventoryItem } from "@/core/model/stock";
 import { formatSize } from "@/core/units/formatLength";
 import { useUnit } from "@/lib/settingsStore";
@@ -29,7 +28,7 @@ export function RemnantCodes({ remnants }: { remnants: InventoryItem[] }) {
           <Row
             key={remnant.id}
             label={`R${remnant.sourceRemnantNumber} · ${formatSize(remnant, unit)}`}
-            description={formatCatalogName(remnant.material, unit)}
+            description={remnant.material.name}
             trailing={<CodeLabel code={remnant.code} />}
           />
         )}

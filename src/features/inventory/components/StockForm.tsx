@@ -13,6 +13,7 @@ import {
 } from "@/core/inventory/stockDraft";
 import type { Material } from "@/core/model/catalog";
 import {
+  type InventoryItem,
   type Location,
   type StockItem,
   stockItemInputSchema,
@@ -43,6 +44,13 @@ function createNewDraft(
   };
 }
 
+function createEditDraft(item: InventoryItem): StockDraft {
+  const draft = stockItemInputSchema.parse(item);
+  // A remnant keeps the direction of the sheet that it was cut from.
+  const followsLongerSide = item.kind === "sheet" && !item.material.hasGrain;
+  return followsLongerSide ? { ...draft, grainAlongWidth: null } : draft;
+}
+
 function announceAddedItem({ kind, count, code }: StockItem): void {
   const advice = code === null ? "" : `. Its code is ${code}`;
   showToast({ message: `Added ${formatCount(count, kind)}${advice}` });
@@ -59,7 +67,7 @@ function announceGrainError({
 
 interface StockFormProps {
   /** Null for a new item. */
-  item: StockItem | null;
+  item: InventoryItem | null;
   materials: Material[];
   locations: Location[];
   initialMaterialId: string | undefined;
@@ -73,7 +81,7 @@ export function StockForm({
   const form = useForm<StockDraft>({
     resolver: zodResolver(createStockDraftSchema(options.materials)),
     defaultValues: item
-      ? stockItemInputSchema.parse(item)
+      ? createEditDraft(item)
       : createNewDraft(options.materials, initialMaterialId),
   });
   const closeForm = useUnsavedChangesGuard(form.formState.isDirty);

@@ -29,7 +29,7 @@ function createCutConfirmation({ requirements }: ProjectStock): Confirmation {
     title: "Mark as cut?",
     message:
       requirements.length > 0
-        ? `This takes ${formatRequiredStock(requirements)} out of your inventory and makes the project read-only.`
+        ? `This takes ${formatRequiredStock(requirements)} out of your inventory. The project then becomes read-only.`
         : "This makes the project read-only, with today’s prices.",
     confirmLabel: "Mark as cut",
   };

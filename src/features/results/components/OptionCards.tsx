@@ -112,7 +112,10 @@ function OptionCard({
 
 interface OptionCardsProps {
   summaries: LayoutOptionSummary[];
-  selectedIndex: number;
+  /** Carries the check mark. */
+  selectedIndex: number | null;
+  /** Is outlined; it differs from `selectedIndex` during a preview. */
+  visibleIndex: number;
   disabled: boolean;
   onSelect(optionIndex: number): void;
 }
@@ -120,6 +123,7 @@ interface OptionCardsProps {
 export function OptionCards({
   summaries,
   selectedIndex,
+  visibleIndex,
   disabled,
   onSelect,
 }: OptionCardsProps) {
@@ -138,10 +142,10 @@ export function OptionCards({
           <OptionCard
             title={titles[index]}
             option={option}
-            isSelected={option.index === selectedIndex}
+            isSelected={option.index === visibleIndex}
             disabled={disabled}
             onPress={() => {
-              if (option.index !== selectedIndex) onSelect(option.index);
+              if (option.index !== visibleIndex) onSelect(option.index);
             }}
           />
           {option.index === selectedIndex && (

@@ -79,7 +79,8 @@ export function OptionResults({
       <ScrollContent gap={10}>
         <OptionCards
           summaries={summaries}
-          selectedIndex={option.index}
+          selectedIndex={project.selectedOptionIndex}
+          visibleIndex={option.index}
           disabled={project.cutAt !== null}
           onSelect={isLinkedToStock ? onPreview : selectOption.mutate}
         />

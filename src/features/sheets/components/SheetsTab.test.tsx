@@ -5,12 +5,14 @@ import {
   rejectWrites,
 } from "@test/database";
 import { fillField, pressButton, pressControl } from "@test/interactions";
+import { insertProjectOnStock, insertStockItem } from "@test/inventory/stock";
 import { renderApp } from "@test/renderApp";
 import { screen } from "@testing-library/react-native";
 import type { Database } from "@/db/database";
 import { updateProjectRow } from "@/db/repositories/invalidation";
 import { getProjectDetails } from "@/db/repositories/projectDetails";
 import { createProject } from "@/db/repositories/projects";
+import { deleteStockItems } from "@/db/repositories/stockItems";
 
 const insertPlywoodProject = (database: Database) =>
   insertProject(database, [{ materialId: "plywood", quantity: 10 }]);
@@ -87,6 +89,66 @@ describe("Sheets tab", () => {
     expect(screen.getByRole("switch")).toBeDisabled();
     expect(screen.getByRole("button", { name: /^2800 × 2070/ })).toBeDisabled();
     expect(screen.queryByText("New size")).not.toBeOnTheScreen();
+  });
+});
+
+describe("Inventory on the Sheets tab", () => {
+  it("replaces the standard sheet with a picked stack", async () => {
+    const { readDetails } = await renderSheetsTab((database) => {
+      insertStockItem(database, { widthMm: 2750, count: 4 });
+      return insertProject(database);
+    });
+
+    await pressButton(/^From inventory/);
+    await pressControl("checkbox", /^2750 × 2070/);
+    await pressButton("Add to project");
+
+    expect(readDetails().sheets).toMatchObject([{ widthMm: 2750, count: 4 }]);
+  });
+
+  it("stops the count at what is available", async () => {
+    await renderSheetsTab((database) =>
+      insertProjectOnStock(database, insertStockItem(database)),
+    );
+
+    expect(
+      screen.getByLabelText("Increase count of 2800 × 2070"),
+    ).toBeDisabled();
+  });
+
+  it("removes a picked sheet that is no longer available", async () => {
+    const { readDetails } = await renderSheetsTab((database) => {
+      const itemId = insertStockItem(database);
+      const projectId = insertProjectOnStock(database, itemId);
+      deleteStockItems(database, [itemId]);
+      return projectId;
+    });
+
+    await pressButton(/No longer available in inventory/);
+    await pressButton("Remove from project");
+    await pressButton("Discard layouts");
+
+    expect(readDetails().sheets).toEqual([]);
+  });
+
+  it("lists the remnants that take part, smallest first", async () => {
+    await renderSheetsTab((database) => {
+      for (const widthMm of [900, 600, 800, 700]) {
+        insertStockItem(database, {
+          kind: "remnant",
+          widthMm,
+          heightMm: 500,
+          count: 1,
+        });
+      }
+      return insertProject(database);
+    });
+
+    expect(
+      screen
+        .getAllByText(/× 500$|more remnant/)
+        .map((text) => text.props.children),
+    ).toEqual(["600 × 500", "700 × 500", "800 × 500", "Show 1 more remnant"]);
   });
 });
 
