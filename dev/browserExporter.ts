@@ -1,4 +1,11 @@
+import { Asset } from "expo-asset";
+import { embedFonts } from "@/core/documents/page/html";
+import { FONT_ASSETS, FONT_FAMILIES } from "@/lib/fonts";
 import type { Exporter } from "@/platform/services";
+
+function getFontUrl(fontFamily: string): string {
+  return Asset.fromModule(FONT_ASSETS[fontFamily]).uri;
+}
 
 /** Opens the browser's print dialog for a PDF, and downloads any other file. */
 export const browserExporter: Exporter = {
@@ -7,7 +14,10 @@ export const browserExporter: Exporter = {
     const frame = Object.assign(document.createElement("iframe"), {
       id: "print",
       title: fileName,
-      srcdoc: html,
+      srcdoc: embedFonts(html, {
+        regular: getFontUrl(FONT_FAMILIES.regular),
+        bold: getFontUrl(FONT_FAMILIES.semibold),
+      }),
       hidden: true,
     });
     await new Promise((resolve) => {

@@ -1,6 +1,9 @@
+import { Asset } from "expo-asset";
 import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { embedFonts } from "@/core/documents/page/html";
+import { FONT_ASSETS, FONT_FAMILIES } from "@/lib/fonts";
 import type { Exporter } from "./services";
 
 const getExportDirectory = () => new Directory(Paths.cache, "exports");
@@ -14,34 +17,57 @@ export function deleteExportedFiles(): void {
   if (directory.exists) directory.delete();
 }
 
-function prepareExportFile(fileName: string): File {
+async function shareNewFile(
+  fileName: string,
+  mimeType: string,
+  writeFile: (file: File) => Promise<void> | void,
+): Promise<void> {
   deleteExportedFiles();
   const directory = getExportDirectory();
   directory.create();
-  return new File(directory, fileName);
+  const file = new File(directory, fileName);
+  try {
+    await writeFile(file);
+    await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+  } catch (error) {
+    deleteExportedFiles();
+    throw error;
+  }
+}
+
+/** The web view that prints cannot read the app's files. */
+async function readFontDataUrl(fontFamily: string): Promise<string> {
+  const [{ localUri }] = await Asset.loadAsync(FONT_ASSETS[fontFamily]);
+  if (localUri === null)
+    throw new Error(`Font ${fontFamily} has no local file`);
+  return `data:font/otf;base64,${await new File(localUri).base64()}`;
 }
 
 export const phoneExporter: Exporter = {
-  async sharePdf({ fileName, html, pageWidthPt, pageHeightPt }) {
-    const file = prepareExportFile(fileName);
-    const { uri } = await printToFileAsync({
-      html,
-      width: pageWidthPt,
-      height: pageHeightPt,
-      margins: { top: 0, right: 0, bottom: 0, left: 0 },
-      textZoom: 100,
-    });
-    await new File(uri).move(file);
-    await shareAsync(file.uri, {
-      mimeType: "application/pdf",
-      dialogTitle: fileName,
-    });
-  },
+  sharePdf: ({ fileName, html, pageWidthPt, pageHeightPt }) =>
+    shareNewFile(fileName, "application/pdf", async (file) => {
+      const { uri } = await printToFileAsync({
+        html: embedFonts(html, {
+          regular: await readFontDataUrl(FONT_FAMILIES.regular),
+          bold: await readFontDataUrl(FONT_FAMILIES.semibold),
+        }),
+        width: pageWidthPt,
+        height: pageHeightPt,
+        margins: { top: 0, right: 0, bottom: 0, left: 0 },
+        textZoom: 100,
+      });
+      const printedFile = new File(uri);
+      try {
+        await printedFile.move(file);
+      } catch (error) {
+        printedFile.delete();
+        throw error;
+      }
+    }),
 
-  async shareFile({ fileName, content, mimeType }) {
-    const file = prepareExportFile(fileName);
-    file.create();
-    file.write(content);
-    await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
-  },
+  shareFile: ({ fileName, content, mimeType }) =>
+    shareNewFile(fileName, mimeType, (file) => {
+      file.create();
+      file.write(content);
+    }),
 };

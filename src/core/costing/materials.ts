@@ -22,7 +22,7 @@ export interface SheetPurchase extends Size {
 }
 
 /** A price per sheet refers to the standard sheet; other sizes cost in proportion to area. */
-function computeMaterialCost(
+export function computeMaterialCost(
   material: Material,
   areaM2: number,
 ): number | null {

@@ -1,4 +1,5 @@
 import { sumBy } from "@/core/collections";
+import { formatMoney } from "@/core/units/formatNumber";
 
 /** Rounds half up to cents. `toFixed` drops the binary error that would round 1.005 down. */
 export function roundMoney(amount: number): number {
@@ -8,4 +9,22 @@ export function roundMoney(amount: number): number {
 /** Sums the lines that have a price. */
 export function sumCosts(lines: { cost: number | null }[]): number {
   return roundMoney(sumBy(lines, (line) => line.cost ?? 0));
+}
+
+export function formatCost(
+  cost: number | null,
+  currencySymbol: string,
+): string {
+  return cost === null ? "No price" : formatMoney(cost, currencySymbol);
+}
+
+/** A total of 0 with missing prices reads "No price". */
+export function formatTotalCost(
+  { totalCost, isComplete }: { totalCost: number; isComplete: boolean },
+  currencySymbol: string,
+): string {
+  return formatCost(
+    isComplete || totalCost > 0 ? totalCost : null,
+    currencySymbol,
+  );
 }

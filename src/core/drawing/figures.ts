@@ -45,6 +45,21 @@ export function getCenter(box: Box): Point {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+export function centerBox(center: Point, { width, height }: Extent): Box {
+  return { x: center.x - width / 2, y: center.y - height / 2, width, height };
+}
+
+export function uniteBoxes(first: Box, second: Box): Box {
+  const x = Math.min(first.x, second.x);
+  const y = Math.min(first.y, second.y);
+  return {
+    x,
+    y,
+    width: Math.max(first.x + first.width, second.x + second.width) - x,
+    height: Math.max(first.y + first.height, second.y + second.height) - y,
+  };
+}
+
 export function insetBox(box: Box, maxInset: number): Box {
   const inset = Math.min(
     maxInset,

@@ -1,5 +1,5 @@
 import { sumBy } from "@/core/collections";
-import { getCenter, type Outline, type Point } from "./figures";
+import { type Extent, getCenter, type Outline, type Point } from "./figures";
 import type { LabelForm, LabelText } from "./labelForms";
 import { estimateTextWidth } from "./textWidth";
 
@@ -32,7 +32,20 @@ export const SCREEN_LABEL_METRICS: LabelMetrics = {
   padding: { alongText: 9, alongNumber: 2, acrossText: 2.5 },
 };
 
-const CAP_HEIGHT_EM = 0.73;
+/** Returns metrics with one font size for every line, for paper and CAD. */
+export function createUniformMetrics(fontSize: number): LabelMetrics {
+  const font = { fontSize, lineHeight: 1.22 * fontSize };
+  return {
+    fonts: { number: font, name: font, size: font },
+    padding: {
+      alongText: 0.4 * fontSize,
+      alongNumber: 0.2 * fontSize,
+      acrossText: 0,
+    },
+  };
+}
+
+export const CAP_HEIGHT_EM = 0.73;
 /** Digits have no descenders, so a lone number fits a strip narrower than its line. */
 const NUMBER_HEIGHT_EM = 0.85;
 
@@ -99,14 +112,29 @@ function findBlockCenter(
 }
 
 /** Positions the first of `forms` that fits `outline`, horizontal before vertical. */
+export function fitForm<Form extends Extent>(
+  forms: Iterable<Form>,
+  outline: Outline,
+): (Pick<Label, "center" | "isVertical"> & { form: Form }) | null {
+  for (const form of forms) {
+    const { width, height } = form;
+    const horizontalCenter = findBlockCenter(outline, width, height);
+    const center = horizontalCenter ?? findBlockCenter(outline, height, width);
+    if (center) return { center, isVertical: !horizontalCenter, form };
+  }
+  return null;
+}
+
 export function fitLabel(
   forms: MeasuredForm[],
   outline: Outline,
 ): Label | null {
-  for (const { lines, width, height } of forms) {
-    const horizontalCenter = findBlockCenter(outline, width, height);
-    const center = horizontalCenter ?? findBlockCenter(outline, height, width);
-    if (center) return { center, isVertical: !horizontalCenter, lines };
-  }
-  return null;
+  const fit = fitForm(forms, outline);
+  return (
+    fit && {
+      center: fit.center,
+      isVertical: fit.isVertical,
+      lines: fit.form.lines,
+    }
+  );
 }

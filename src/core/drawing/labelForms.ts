@@ -21,10 +21,13 @@ export function formatShapeSize(shape: Shape, size: Size, unit: Unit): string {
 }
 
 /** A size with fractions is long, so it keeps its spaces and may break before "×". */
-function listSizeVariants(sizeText: string): LabelText[][] {
+function listSizeVariants(
+  sizeText: string,
+  sizeSeparator: string,
+): LabelText[][] {
   const variants = sizeText.includes("/")
     ? [[sizeText], sizeText.split(/ (?=×)/)]
-    : [[sizeText.replace(" × ", "×")]];
+    : [[sizeText.replace(" × ", sizeSeparator)]];
   return variants.map((lines) => lines.map((text) => ({ role: "size", text })));
 }
 
@@ -33,9 +36,10 @@ function listForms(
   numberText: string,
   nameVariants: string[][],
   sizeText: string,
+  sizeSeparator: string,
 ): LabelForm[] {
   const number: LabelText = { role: "number", text: numberText };
-  const sizeVariants = listSizeVariants(sizeText);
+  const sizeVariants = listSizeVariants(sizeText, sizeSeparator);
   const numberedForms = [...nameVariants, []].flatMap((names) => {
     const nameLines = names
       .filter(Boolean)
@@ -54,6 +58,7 @@ export function listPieceLabelForms(
   part: ResolvedPart,
   scale: number,
   unit: Unit,
+  sizeSeparator = "×",
 ): LabelForm[] {
   const nameVariants =
     scale === 1 ? [[part.name]] : [[part.name, "Resized"], ["Resized"]];
@@ -62,16 +67,18 @@ export function listPieceLabelForms(
     computeCutSize(part, scale),
     unit,
   );
-  return listForms(String(part.number), nameVariants, sizeText);
+  return listForms(String(part.number), nameVariants, sizeText, sizeSeparator);
 }
 
 export function listRemnantLabelForms(
   remnant: Remnant,
   unit: Unit,
+  sizeSeparator = "×",
 ): LabelForm[] {
   return listForms(
     `R${remnant.number}`,
     [["Remnant"]],
     formatSize(remnant, unit),
+    sizeSeparator,
   );
 }

@@ -1,6 +1,6 @@
 import type { Box, Figure, Point } from "./figures";
 
-function roundCoordinate(value: number): number {
+export function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
@@ -13,7 +13,7 @@ function formatRect(box: Box): string {
   return `M${formatPoint(box)}h${width}v${roundCoordinate(box.height)}h${-width}z`;
 }
 
-function formatRoundedRect(box: Box, radius: number): string {
+export function formatRoundedRect(box: Box, radius: number): string {
   const start = formatPoint({ x: box.x + radius, y: box.y });
   const width = roundCoordinate(box.width - 2 * radius);
   const height = roundCoordinate(box.height - 2 * radius);

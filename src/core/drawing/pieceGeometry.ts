@@ -13,6 +13,7 @@ import {
   getCenter,
   type Line,
   type Outline,
+  uniteBoxes,
 } from "./figures";
 import { type Projection, projectRect } from "./projection";
 
@@ -91,4 +92,26 @@ export function computeGrooveCenterLine(
     orientSide(groove.side, placement.rotated),
     distanceMm * projection.scale,
   );
+}
+
+/** Returns the area between the groove's two walls, within the cut piece. */
+export function computeGrooveOutline(
+  groove: Groove,
+  part: ResolvedPart,
+  placement: Placement,
+  projection: Projection,
+): Outline {
+  const [nearWall, farWall] = [
+    groove.offsetMm,
+    groove.offsetMm + groove.widthMm,
+  ].map((offsetMm) => {
+    const { from, to } = computeGrooveCenterLine(
+      { ...groove, offsetMm, widthMm: 0 },
+      part,
+      placement,
+      projection,
+    );
+    return { ...from, width: to.x - from.x, height: to.y - from.y };
+  });
+  return { kind: "rect", box: uniteBoxes(nearWall, farWall) };
 }

@@ -1,0 +1,116 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMemo } from "react";
+import { useController, useForm } from "react-hook-form";
+import { Keyboard, View } from "react-native";
+import { BottomSheet } from "@/components/BottomSheet";
+import { NumberField } from "@/components/fields/NumberField";
+import { TextField } from "@/components/fields/TextField";
+import {
+  useNumberFieldProps,
+  useTextFieldProps,
+} from "@/components/fields/useFieldProps";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import {
+  computeQuote,
+  DEFAULT_QUOTE_TERMS,
+  listQuoteLines,
+  type QuoteTerms,
+  quoteTermsSchema,
+} from "@/core/costing/quote";
+import type { DocumentSource } from "@/core/documents/documentSource";
+import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
+import { useExport } from "../hooks/useExport";
+import { QuoteSummary } from "./QuoteSummary";
+import { ShareButton } from "./ShareButton";
+
+const BASIS_OPTIONS = [
+  { value: "sheets", label: "Whole sheets" },
+  { value: "area", label: "Parts area" },
+] as const;
+
+export function QuoteSheet({
+  source,
+  onClose,
+}: {
+  source: DocumentSource;
+  onClose(): void;
+}) {
+  const { option, details, settings } = source;
+  const { control, formState, handleSubmit, reset, setFocus } =
+    useForm<QuoteTerms>({
+      resolver: zodResolver(quoteTermsSchema),
+      defaultValues: DEFAULT_QUOTE_TERMS,
+      mode: "onChange",
+    });
+  const { dirtyFields } = formState;
+  const customerProps = useTextFieldProps(control, "customerName");
+  const markupProps = useNumberFieldProps(control, "markupPct");
+  const { field: basis } = useController({ control, name: "materialBasis" });
+  const documentExport = useExport();
+
+  const costLines = useMemo(
+    () => listQuoteLines(option, details, settings, basis.value),
+    [option, details, settings, basis.value],
+  );
+  const validMarkupPct = quoteTermsSchema.shape.markupPct
+    .catch(null)
+    .parse(markupProps.value);
+
+  const handleShare = handleSubmit((terms) => {
+    Keyboard.dismiss();
+    documentExport.mutate(
+      { kind: "quote", source, terms },
+      { onSuccess: () => reset(terms, { keepValues: true }) },
+    );
+  });
+
+  async function handleClose() {
+    const hasUnsharedText = dirtyFields.customerName || dirtyFields.markupPct;
+    if (!hasUnsharedText || (await confirmDiscardChanges())) onClose();
+  }
+
+  return (
+    <BottomSheet
+      title="Quote"
+      subtitle="Your markup goes into each line, so the customer doesn’t see it."
+      onClose={handleClose}
+      footer={
+        <ShareButton
+          label="Share quote"
+          status={documentExport}
+          onPress={handleShare}
+        />
+      }
+    >
+      <View className="flex-row gap-2">
+        <TextField
+          {...customerProps}
+          label="Customer"
+          placeholder="Optional"
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          className="flex-[2]"
+          onSubmitEditing={() => setFocus("markupPct")}
+        />
+        <NumberField
+          {...markupProps}
+          label="Markup"
+          suffix="%"
+          placeholder="0"
+          className="flex-1"
+        />
+      </View>
+      <SegmentedControl
+        label="Charge material by"
+        options={BASIS_OPTIONS}
+        value={basis.value}
+        onChange={basis.onChange}
+      />
+      <QuoteSummary
+        quote={computeQuote(costLines, validMarkupPct)}
+        currencySymbol={settings.currencySymbol}
+      />
+    </BottomSheet>
+  );
+}
