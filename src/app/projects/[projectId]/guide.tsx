@@ -1,0 +1,1 @@
+export { GuideScreen as default } from "@/features/cutting-guide/components/GuideScreen";

@@ -1,0 +1,33 @@
+import clsx from "clsx";
+import { View } from "react-native";
+import type { Size } from "@/core/model/layout";
+
+export const GLYPH_SIZE = 40;
+const SIDE_LENGTH = { min: 5, max: GLYPH_SIZE - 4 };
+
+const VARIANT_CLASS_NAMES = {
+  current: "border-2 border-selection bg-selection-tint",
+  unfinished: "border border-gray-8 bg-gray-4",
+  remnant: "border border-success border-dashed bg-success-tint",
+  waste: "border border-gray-7 border-dashed",
+};
+
+/** A rectangle in the proportions and orientation that `size` has on the map. */
+export function WorkpieceGlyph({
+  size: { widthMm, heightMm },
+  variant,
+}: {
+  size: Size;
+  variant: keyof typeof VARIANT_CLASS_NAMES;
+}) {
+  const scale = SIDE_LENGTH.max / Math.max(widthMm, heightMm);
+  return (
+    <View
+      className={clsx("rounded-[2px]", VARIANT_CLASS_NAMES[variant])}
+      style={{
+        width: Math.max(SIDE_LENGTH.min, widthMm * scale),
+        height: Math.max(SIDE_LENGTH.min, heightMm * scale),
+      }}
+    />
+  );
+}
