@@ -17,13 +17,14 @@ interface Step {
 
 const PROJECT_INDEXES = [0, 1, 2];
 
-/** All projects compete for one stack, and the last two for one remnant too. */
+/** One project is cut, and the others compete for its remnant and for one stack. */
 const SETUP_STEPS: Step[] = [
   { name: "addItem", projectIndex: 0, itemIndex: 0, count: 4 },
-  { name: "calculateLayouts", projectIndex: 0, itemIndex: 0, count: 3 },
-  { name: "addItem", projectIndex: 0, itemIndex: 0, count: 1 },
+  { name: "calculateLayouts", projectIndex: 0, itemIndex: 0, count: 1 },
+  { name: "saveRemnants", projectIndex: 0, itemIndex: 0, count: 1 },
+  { name: "markAsCut", projectIndex: 0, itemIndex: 0, count: 1 },
   { name: "calculateLayouts", projectIndex: 1, itemIndex: 0, count: 3 },
-  { name: "calculateLayouts", projectIndex: 2, itemIndex: 0, count: 2 },
+  { name: "calculateLayouts", projectIndex: 2, itemIndex: 0, count: 4 },
 ];
 
 const stepArbitrary = fc.record<Step>({
@@ -88,7 +89,7 @@ function assertMatchesModel(database: Database, model: StockModel): void {
 describe("Stock under random actions of several projects", () => {
   it("is never negative, duplicated, lost or used twice", async () => {
     const stepsArbitrary = fc.array(stepArbitrary, {
-      maxLength: 80,
+      maxLength: 60,
       size: "max",
     });
     await fc.assert(
@@ -103,7 +104,7 @@ describe("Stock under random actions of several projects", () => {
           assertMatchesModel(database, model);
         }
       }),
-      { numRuns: 30 },
+      { numRuns: 40 },
     );
   }, 120_000);
 });

@@ -44,6 +44,13 @@ test("inventory filters", async ({ page }) => {
   await captureScreen(page, "inventory-no-match");
 });
 
+test("inventory in inches", async ({ page }) => {
+  await openPreview(page, "/settings");
+  await chooseOption(page, "inches");
+  await openInventory(page);
+  await captureScreen(page, "inventory-inches");
+});
+
 test("first stock item", async ({ page }) => {
   await openPreview(page, "/inventory");
   await captureScreen(page, "inventory-empty");

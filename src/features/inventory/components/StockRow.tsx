@@ -40,7 +40,7 @@ function formatQuantity({ kind, count }: Quantity): string {
 function QuantityLabel({ quantity }: { quantity: Quantity }) {
   const label = formatQuantity(quantity);
   return (
-    <View className="ml-auto">
+    <View className="max-w-[45%]">
       {quantity.kind === "remnant" ? (
         <Badge label={label} tone="success" />
       ) : (
@@ -77,13 +77,15 @@ export function StockRow({
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       <StockGlyph stock={stock} material={material} />
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="title">{sizeText}</Text>
-          {tag ? (
-            <Text variant="caption" weight="mono" tone="secondary">
-              {tag}
-            </Text>
-          ) : null}
+        <View className="flex-row items-start gap-1.5">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+            <Text variant="title">{sizeText}</Text>
+            {tag ? (
+              <Text variant="caption" weight="mono" tone="secondary">
+                {tag}
+              </Text>
+            ) : null}
+          </View>
           {quantity && <QuantityLabel quantity={quantity} />}
         </View>
         <Text variant="caption" tone="secondary" numberOfLines={2}>
