@@ -16,7 +16,7 @@ export function PreviewFooter({
     <Footer>
       <Text variant="caption" tone="secondary" className="text-center">
         {hasReservations
-          ? "Preview only. Switching releases your reserved stock."
+          ? "Preview only. Switching releases your stock."
           : "Preview only. You saved another option’s remnants."}
       </Text>
       <Button label="Use this option" icon={CheckIcon} onPress={onSelect} />
