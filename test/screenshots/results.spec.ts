@@ -46,7 +46,7 @@ test("results", async ({ page }) => {
   await clickButton(page, "Parts on this sheet");
   await captureScreen(page, "results-sheet-parts");
   await clickButton(page, "Close");
-  await clickButton(page, "Explain efficiency");
+  await clickButton(page, /^Efficiency/);
   await captureScreen(page, "results-efficiency");
   await clickButton(page, "Close");
   await scrollToHeading(page, "Edge banding");

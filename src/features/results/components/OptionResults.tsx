@@ -1,6 +1,6 @@
-import { InfoIcon } from "phosphor-react-native/src/icons/Info";
 import { useMemo, useState } from "react";
-import { IconButton } from "@/components/IconButton";
+import { View } from "react-native";
+import { Footer } from "@/components/Footer";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
 import { sumBy } from "@/core/collections";
@@ -8,6 +8,10 @@ import { computeLayoutCosts } from "@/core/costing/layoutCosts";
 import type { LayoutOption } from "@/core/model/layoutOption";
 import { formatCount, formatNumber } from "@/core/units/formatNumber";
 import type { ResultsWithStock } from "@/db/repositories/projectResults";
+import { StartGuideButton } from "@/features/cutting-guide/components/StartGuideButton";
+import { EditLayoutButton } from "@/features/editor/components/EditLayoutButton";
+import { ExportMenuButton } from "@/features/export/components/ExportMenuButton";
+import { ExportPdfButton } from "@/features/export/components/ExportPdfButton";
 import { StockActions } from "@/features/inventory/components/StockActions";
 import { useSettingsStore } from "@/lib/settingsStore";
 import { useSelectOption } from "../hooks/useSelectOption";
@@ -69,11 +73,7 @@ export function OptionResults({
       title="Results"
       subtitle={`${project.name} · ${formatPlacedCount(option)}`}
       trailing={
-        <IconButton
-          icon={InfoIcon}
-          label="Explain efficiency"
-          onPress={explainEfficiency}
-        />
+        !isPreview && <ExportMenuButton details={details} option={option} />
       }
     >
       <ScrollContent gap={10}>
@@ -91,6 +91,18 @@ export function OptionResults({
           sheets={option.sheets}
           requirements={requirements}
         />
+        {!isPreview && (
+          <View className="flex-row gap-2">
+            {project.cutAt === null && (
+              <EditLayoutButton projectId={project.id} className="flex-1" />
+            )}
+            <ExportPdfButton
+              details={details}
+              option={option}
+              className="flex-1"
+            />
+          </View>
+        )}
         <AreaCard metrics={option} onExplainEfficiency={explainEfficiency} />
         <EdgeBandingCard
           lines={costs.bandLines}
@@ -102,7 +114,7 @@ export function OptionResults({
         <CostCard costs={costs} project={project} />
         {!isPreview && <StockActions project={project} stock={stock} />}
       </ScrollContent>
-      {isPreview && (
+      {isPreview ? (
         <PreviewFooter
           hasReservations={reservedCount > 0}
           onSelect={() =>
@@ -111,6 +123,10 @@ export function OptionResults({
             })
           }
         />
+      ) : (
+        <Footer>
+          <StartGuideButton option={option} />
+        </Footer>
       )}
       {isEfficiencyOpen && (
         <EfficiencySheet

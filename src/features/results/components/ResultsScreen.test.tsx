@@ -95,7 +95,7 @@ describe("Results options", () => {
   it("explains efficiency with the option's own areas", async () => {
     await renderResults();
 
-    await pressButton("Explain efficiency");
+    await pressButton(/^Efficiency/);
 
     expect(
       screen.getByText("0.24 m² of parts ÷ 5.80 m² of stock"),
