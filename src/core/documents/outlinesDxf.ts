@@ -14,7 +14,7 @@ import {
   type Label,
   measureForm,
 } from "@/core/drawing/labelFit";
-import { listPieceLabelForms } from "@/core/drawing/labelForms";
+import { hasNumber, listPieceLabelForms } from "@/core/drawing/labelForms";
 import {
   computeGrooveOutline,
   computeOutline,
@@ -113,7 +113,7 @@ function addPieces(
   unit: Unit,
 ): void {
   const forms = listPieceLabelForms(part, scale, unit)
-    .filter(([first]) => first.role === "number")
+    .filter(hasNumber)
     .flatMap((form) =>
       LABEL_FONT_SIZES_MM.map((sizeMm) =>
         measureForm(form, createUniformMetrics(sizeMm * projection.scale)),

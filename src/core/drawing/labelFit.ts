@@ -113,7 +113,7 @@ function findBlockCenter(
 
 /** Positions the first of `forms` that fits `outline`, horizontal before vertical. */
 export function fitForm<Form extends Extent>(
-  forms: Iterable<Form>,
+  forms: Form[],
   outline: Outline,
 ): (Pick<Label, "center" | "isVertical"> & { form: Form }) | null {
   for (const form of forms) {

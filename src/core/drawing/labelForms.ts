@@ -82,3 +82,8 @@ export function listRemnantLabelForms(
     sizeSeparator,
   );
 }
+
+/** Paper and CAD labels always keep the number, which refers to the parts table. */
+export function hasNumber([firstLine]: LabelForm): boolean {
+  return firstLine.role === "number";
+}

@@ -1,7 +1,8 @@
-import type { Extent, Point } from "@/core/drawing/figures";
+import type { Extent, Outline, Point } from "@/core/drawing/figures";
 import {
   CAP_HEIGHT_EM,
   createUniformMetrics,
+  fitForm,
   measureForm,
 } from "@/core/drawing/labelFit";
 import type { LabelForm, LabelText } from "@/core/drawing/labelForms";
@@ -32,7 +33,7 @@ function arrangeForm(
 ): BalloonForm[] {
   const balloon = hasBalloon ? measureBalloon(number.text, fontSize) : null;
   const head = balloon ?? {
-    width: estimateTextWidth(number.text, fontSize),
+    width: Math.max(fontSize, estimateTextWidth(number.text, fontSize)),
     height: fontSize,
   };
   if (details.length === 0) {
@@ -89,12 +90,30 @@ function arrangeForm(
   return [stackedForm, inlineForm];
 }
 
-/** Yields the numbered `forms` in every arrangement, fullest and largest first. */
-export function* generateBalloonForms(
-  forms: LabelForm[],
-): Generator<BalloonForm> {
+/** Joins the lines after the number, for a long and narrow piece. */
+export function joinDetails([number, ...details]: LabelForm): LabelForm {
+  if (details.length < 2) return [number, ...details];
+  const text = details
+    .map((line) => line.text)
+    .join(" · ")
+    .replace(" · ×", " ×");
+  return [number, { role: "size", text }];
+}
+
+/** Fits the fullest of the numbered `forms` into `outline`, as large as possible. */
+export function fitBalloonForm(forms: LabelForm[], outline: Outline) {
   for (const form of forms) {
-    if (form[0].role !== "number") continue;
-    for (const variant of VARIANTS) yield* arrangeForm(form, variant);
+    for (const lines of form.length > 2 ? [form, joinDetails(form)] : [form]) {
+      for (const variant of VARIANTS) {
+        const arrangements = arrangeForm(lines, variant);
+        const fit = fitForm(arrangements, outline);
+        // Turned text reads better after its number than beside it.
+        if (fit)
+          return fit.isVertical
+            ? fitForm(arrangements.reverse(), outline)
+            : fit;
+      }
+    }
   }
+  return null;
 }

@@ -18,6 +18,7 @@ import {
   type PathStyle,
 } from "../page/graphics";
 import { getTextBox } from "../page/textLayout";
+import { joinDetails } from "./balloonForms";
 import { formatRepeated } from "./dimensions";
 import { createLeaderPlacer, type Leader } from "./leaderPlacement";
 import { type LabelTarget, orientExtent } from "./mapLabels";
@@ -25,7 +26,8 @@ import { type LabelTarget, orientExtent } from "./mapLabels";
 const FONT_SIZE = 6.5;
 /** More leaders than this cannot be followed by eye. */
 const MAX_LEADER_COUNT = 120;
-const MIN_STRIP_LENGTH = 60;
+/** A balloon may lie on a piece this long, which stays visible around it. */
+const MIN_COVERABLE_LENGTH = 60;
 /** Also covers the balloon around a label's number. */
 const TEXT_CLEARANCE = 2.5;
 const BLOCK_LINE: PathStyle = { lineWidth: 1.1 };
@@ -40,6 +42,7 @@ interface CalloutSpace {
   area: Box;
   /** The labels and dimensions that are already on the page. */
   annotations: Graphic[];
+  pieceBoxes: Box[];
   /** The widest gap between two pieces of one block. */
   maxGap: number;
 }
@@ -48,14 +51,11 @@ function listCallouts(
   { forms, boxes }: LabelTarget,
   maxGap: number,
 ): Callout[] {
-  const texts = forms
-    .filter(([first]) => first.role === "number")
-    .map((form) =>
-      form
-        .map(({ text }) => text)
-        .join(" · ")
-        .replace(" · ×", " ×"),
-    );
+  const texts = forms.map((form) =>
+    joinDetails(form)
+      .map(({ text }) => text)
+      .join(" · "),
+  );
   return listPieceBlocks(boxes, maxGap).map((block) => ({
     ...block,
     texts: texts.map((text) => formatRepeated(text, block.pieceCount)),
@@ -113,7 +113,7 @@ function drawLeader({ anchor, balloonBox }: Leader): Graphic {
  */
 export function drawCallouts(
   targets: LabelTarget[],
-  { area, annotations, maxGap }: CalloutSpace,
+  { area, annotations, pieceBoxes, maxGap }: CalloutSpace,
 ) {
   if (targets.length === 0) return { graphics: [], remainderCount: 0 };
   const callouts = targets
@@ -130,10 +130,9 @@ export function drawCallouts(
   const placeLeader = createLeaderPlacer(
     area,
     [...listTextBoxes(annotations), ...balloons.map(({ box }) => box)],
-    // A balloon may lie across a long strip, which stays visible on both sides.
-    outerCallouts
-      .map(({ box }) => box)
-      .filter((box) => Math.max(box.width, box.height) < MIN_STRIP_LENGTH),
+    pieceBoxes.filter(
+      (box) => Math.max(box.width, box.height) < MIN_COVERABLE_LENGTH,
+    ),
   );
 
   const lines: Graphic[] = callouts

@@ -13,6 +13,7 @@ import {
 } from "@/core/drawing/figures";
 import { type Projection, projectSheet } from "@/core/drawing/projection";
 import { estimateTextWidth } from "@/core/drawing/textWidth";
+import { getBottomMm, getRightMm } from "@/core/layout/rect";
 import { SIDES, type Side } from "@/core/model/part";
 import { formatLength } from "@/core/units/formatLength";
 import type { Unit } from "@/core/units/unit";
@@ -164,17 +165,17 @@ export function drawDimensions(
   const rects = [...sheet.placements, ...remnants];
   const top = listChainDimensions(rects, "top");
   const left = listChainDimensions(rects, "left");
+  const lowerPieces = sheet.placements.filter(
+    (piece) => getBottomMm(piece) > sheet.heightMm / 2,
+  );
+  const rightPieces = sheet.placements.filter(
+    (piece) => getRightMm(piece) > sheet.widthMm / 2,
+  );
   const chains = {
     top,
     left,
-    bottom: omitIfRedundant(
-      listChainDimensions(sheet.placements, "bottom"),
-      top,
-    ),
-    right: omitIfRedundant(
-      listChainDimensions(sheet.placements, "right"),
-      left,
-    ),
+    bottom: omitIfRedundant(listChainDimensions(lowerPieces, "bottom"), top),
+    right: omitIfRedundant(listChainDimensions(rightPieces, "right"), left),
   };
   const isTooShort = (dimension: Dimension) =>
     !measureText(dimension, frame).isFitting;

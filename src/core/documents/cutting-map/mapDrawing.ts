@@ -1,5 +1,6 @@
 import type { Box } from "@/core/drawing/figures";
 import { drawPieces } from "@/core/drawing/sheetDrawing";
+import { MIN_DIMENSION_MM } from "@/core/model/limits";
 import { formatCount } from "@/core/units/formatNumber";
 import type { SheetSource } from "../documentSource";
 import {
@@ -18,8 +19,6 @@ import { createScaledView } from "./mapView";
 
 const FOOTER = { height: 28, padding: 12, fontSize: 7 };
 const GRAIN_NOTE = { arrowLength: 48, width: 130 };
-/** Absorbs floating-point error in the gap between adjacent pieces. */
-const GAP_TOLERANCE = 0.01;
 
 function drawGrainNote(left: number, y: number): Graphic[] {
   const { arrowLength } = GRAIN_NOTE;
@@ -97,7 +96,9 @@ export function drawMap(source: SheetSource, area: Box, paper: Paper) {
     {
       area: drawingArea,
       annotations,
-      maxGap: option.kerfMm * view.scale + GAP_TOLERANCE,
+      pieceBoxes: pieces.map(({ box }) => box),
+      // No other piece fits into a gap this narrow.
+      maxGap: (2 * option.kerfMm + MIN_DIMENSION_MM / 2) * view.scale,
     },
   );
 

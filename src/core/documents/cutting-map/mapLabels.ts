@@ -7,8 +7,9 @@ import {
   type Outline,
   type Point,
 } from "@/core/drawing/figures";
-import { fitForm } from "@/core/drawing/labelFit";
+
 import {
+  hasNumber,
   type LabelForm,
   listPieceLabelForms,
   listRemnantLabelForms,
@@ -28,7 +29,7 @@ import {
   type Graphic,
 } from "../page/graphics";
 import { truncateText } from "../page/textLayout";
-import { type BalloonForm, generateBalloonForms } from "./balloonForms";
+import { type BalloonForm, fitBalloonForm } from "./balloonForms";
 import { MARK_INSET } from "./mapShapes";
 
 const SIZE_SEPARATOR = " × ";
@@ -63,7 +64,7 @@ function createPieceTarget(pieces: DrawnPiece[], unit: Unit): LabelTarget {
       placement.scale,
       unit,
       SIZE_SEPARATOR,
-    ),
+    ).filter(hasNumber),
     boxes: pieces.map((piece) => piece.box),
     outline: computeOutline(
       part.shape,
@@ -93,7 +94,9 @@ export function listLabelTargets(
     ...remnants.map((remnant): LabelTarget => {
       const box = projectRect(remnant, projection);
       return {
-        forms: listRemnantLabelForms(remnant, unit, SIZE_SEPARATOR),
+        forms: listRemnantLabelForms(remnant, unit, SIZE_SEPARATOR).filter(
+          hasNumber,
+        ),
         boxes: [box],
         outline: { kind: "rect", box: insetBox(box, LABEL_INSET.marked) },
       };
@@ -113,6 +116,7 @@ function drawForm(
   center: Point,
   isVertical: boolean,
 ): Graphic[] {
+  const isNumberUpright = balloon !== null && balloon.width === balloon.height;
   const texts = lines.map(({ role, text, offset }) =>
     drawText(
       text,
@@ -122,7 +126,7 @@ function drawForm(
         fontSize,
         anchor: "middle",
         isBold: role !== "size",
-        isVertical,
+        isVertical: isVertical && !(role === "number" && isNumberUpright),
       },
     ),
   );
@@ -150,7 +154,7 @@ export function drawLabels({
   hasGrainArrow,
   backdropColor,
 }: LabelTarget): Graphic[] | null {
-  const fit = fitForm(generateBalloonForms(forms), outline);
+  const fit = fitBalloonForm(forms, outline);
   if (!fit) return null;
   const extent = orientExtent(fit.form, fit.isVertical);
   const arrowHeight =

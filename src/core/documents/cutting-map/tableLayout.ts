@@ -14,20 +14,33 @@ import {
 interface Density extends Omit<TableStyle, "width"> {
   columnCount: number;
   minWidth: number;
+  /** Kept free for the shop record. */
+  reservedHeight: number;
 }
 
 const COMPACT: Density = {
   columnCount: 1,
   minWidth: 190,
+  reservedHeight: 0,
   fontSize: 6.5,
   rowHeight: 10,
   gap: 4,
   maxLineCount: 2,
 };
 
+const SPACIOUS: Density = {
+  ...COMPACT,
+  reservedHeight: 60,
+  fontSize: 7.5,
+  rowHeight: 17,
+  gap: 5,
+  maxLineCount: 4,
+};
+
 /** In order of preference; a second column takes its width from the drawing. */
 const DENSITIES: Density[] = [
-  { ...COMPACT, fontSize: 7.5, rowHeight: 17, gap: 5, maxLineCount: 4 },
+  SPACIOUS,
+  { ...SPACIOUS, rowHeight: 15 },
   { ...COMPACT, fontSize: 7, rowHeight: 13, gap: 5, maxLineCount: 3 },
   COMPACT,
   { ...COMPACT, columnCount: 2, minWidth: 150, rowHeight: 12 },
@@ -75,10 +88,10 @@ export function layOutTables(
   }
 
   for (const density of DENSITIES) {
-    if (rowCount * density.rowHeight > density.columnCount * columnHeight)
-      continue;
+    const height = columnHeight - density.reservedHeight;
+    if (rowCount * density.rowHeight > density.columnCount * height) continue;
     const { table, parts, summary } = createSections(density);
-    const columns = splitIntoColumns([parts, ...summary], columnHeight);
+    const columns = splitIntoColumns([parts, ...summary], height);
     if (columns.length <= density.columnCount)
       return { table, sideColumns: columns, extraColumns: [] };
   }

@@ -28,8 +28,8 @@ import type { LabelFormat } from "./labelFormats";
 const GAP = 4;
 /** Band marks lie outside the diagram, where they stay apart on a narrow part. */
 const BAND_OFFSET = 2;
-const MIN_DIAGRAM_SIDE = 8;
-const GRAIN_ARROW_LENGTH = 16;
+const GRAIN_ARROW_LENGTH = 14;
+const MIN_DIAGRAM_SIDE = GRAIN_ARROW_LENGTH + 4;
 
 /** Draws the upright part with its banded sides and its grain. */
 function drawDiagram(
@@ -46,6 +46,10 @@ function drawDiagram(
   });
   // A rotated placement is the one that shows its part upright.
   const rotated = true;
+  const centroid =
+    part?.shape === "triangle"
+      ? { x: box.x + box.width / 3, y: box.y + (2 * box.height) / 3 }
+      : center;
   return [
     drawFigures([computeOutline(part?.shape ?? "rect", box, rotated)], {
       ...THIN_LINE,
@@ -58,7 +62,7 @@ function drawDiagram(
         )
       : []),
     ...(grainAxis
-      ? [drawGrainArrow(center, GRAIN_ARROW_LENGTH, grainAxis === "height")]
+      ? [drawGrainArrow(centroid, GRAIN_ARROW_LENGTH, grainAxis === "height")]
       : []),
   ];
 }
