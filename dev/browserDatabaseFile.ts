@@ -27,13 +27,20 @@ export const browserDatabaseFile: DatabaseFile = {
   async openConnection() {
     const connection = await openSqlJsConnection(await readBytes());
     let saveTimer: ReturnType<typeof setTimeout> | undefined;
+    let isInTransaction = false;
+
+    function saveDatabase() {
+      // Exporting would roll back an open transaction.
+      if (!isInTransaction) writeDatabaseBytes(connection.exportBytes());
+    }
+
     return {
       executeStatement(source, parameters) {
+        if (["begin", "commit", "rollback"].includes(source))
+          isInTransaction = source === "begin";
         if (!source.startsWith("select")) {
           clearTimeout(saveTimer);
-          saveTimer = setTimeout(() =>
-            writeDatabaseBytes(connection.exportBytes()),
-          );
+          saveTimer = setTimeout(saveDatabase);
         }
         return connection.executeStatement(source, parameters);
       },

@@ -1,11 +1,11 @@
 import "./preview.css";
 import { registerRootComponent } from "expo";
 import { App } from "@/App";
-import type { Services } from "@/platform/services";
 import { createBackHandler } from "./backHandler";
 import { browserDatabaseFile } from "./browserDatabaseFile";
 import { browserExporter } from "./browserExporter";
 import { pickBrowserFile } from "./browserFilePicker";
+import { injectRequestedFault } from "./faults";
 import { createInlineWorkers } from "./inlineWorkers";
 import { loadRequestedSample } from "./samples/loadRequestedSample";
 
@@ -16,7 +16,7 @@ window.addEventListener("keyup", (event) => {
   if (event.key === "Escape") backHandler.pressBack();
 });
 
-const services: Services = {
+const services = injectRequestedFault({
   databaseFile: {
     ...browserDatabaseFile,
     openConnection: () => sampleLoad.then(browserDatabaseFile.openConnection),
@@ -26,6 +26,6 @@ const services: Services = {
   exporter: browserExporter,
   pickFile: pickBrowserFile,
   backHandler,
-};
+});
 
 registerRootComponent(() => <App services={services} />);

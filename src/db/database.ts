@@ -23,7 +23,15 @@ export interface Database {
    * be synchronous: the driver does not roll back an asynchronous callback.
    */
   runTransaction<Result>(write: () => Result): Result;
+  /**
+   * Keeps a transaction open until `write` settles. Every statement on the
+   * connection joins it meanwhile, so the caller must block other input.
+   */
+  runAsyncTransaction(write: () => Promise<void>): Promise<void>;
 }
+
+/** The database has a migration that this release does not know. */
+export class NewerDatabaseError extends Error {}
 
 /**
  * drizzle's driver never finalizes the statements that it prepares, so this
@@ -41,6 +49,20 @@ function createDriverClient(connection: SqliteConnection): SQLiteDatabase {
   return { prepareSync } as unknown as SQLiteDatabase;
 }
 
+function assertSchemaKnown(orm: ExpoSQLiteDatabase): void {
+  const [[appliedTimestamp]] = orm.values<[number]>(
+    sql`SELECT max(created_at) FROM __drizzle_migrations`,
+  );
+  const knownTimestamp = Math.max(
+    ...migrations.journal.entries.map((entry) => entry.when),
+  );
+  if (appliedTimestamp > knownTimestamp) {
+    throw new NewerDatabaseError(
+      `Applied migration ${appliedTimestamp} is newer than ${knownTimestamp}`,
+    );
+  }
+}
+
 export async function openDatabase(
   connection: SqliteConnection,
   createId: () => string,
@@ -50,6 +72,7 @@ export async function openDatabase(
   // With foreign keys on, a migration that rebuilds a table deletes child rows.
   orm.run(sql`PRAGMA foreign_keys = OFF`);
   await migrate(orm, migrations);
+  assertSchemaKnown(orm);
   orm.run(sql`PRAGMA foreign_keys = ON`);
 
   let isInTransaction = false;
@@ -63,5 +86,19 @@ export async function openDatabase(
     }
   }
 
-  return { orm, createId, runTransaction };
+  async function runAsyncTransaction(write: () => Promise<void>) {
+    orm.run(sql`begin`);
+    isInTransaction = true;
+    try {
+      await write();
+      orm.run(sql`commit`);
+    } catch (error) {
+      orm.run(sql`rollback`);
+      throw error;
+    } finally {
+      isInTransaction = false;
+    }
+  }
+
+  return { orm, createId, runTransaction, runAsyncTransaction };
 }

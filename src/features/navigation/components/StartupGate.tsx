@@ -2,12 +2,13 @@ import { useQuery } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { hideAsync } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
-import { QueryBoundary } from "@/components/QueryBoundary";
 import { openDatabase } from "@/db/database";
 import { DatabaseContext } from "@/lib/databaseHooks";
 import { FONT_ASSETS } from "@/lib/fonts";
 import { loadSettings } from "@/lib/settingsStore";
+import { hideToast, showToast } from "@/lib/toastStore";
 import { useServices } from "@/platform/services";
+import { RecoveryScreen } from "./RecoveryScreen";
 
 function useStartup() {
   const { databaseFile, createId } = useServices();
@@ -15,7 +16,13 @@ function useStartup() {
     queryKey: ["startup"],
     queryFn: async () => {
       await loadSettings();
-      return openDatabase(await databaseFile.openConnection(), createId);
+      try {
+        const connection = await databaseFile.openConnection();
+        return { database: await openDatabase(connection, createId) };
+      } catch (error) {
+        // As data, the error stays available while a retry runs.
+        return { error };
+      }
     },
     // A static query is exempt from invalidation.
     staleTime: "static",
@@ -32,12 +39,22 @@ export function StartupGate({ children }: { children: ReactNode }) {
     if (isSettled) hideAsync();
   }, [isSettled]);
 
+  async function retryStartup() {
+    hideToast();
+    const { data } = await startup.refetch();
+    if (!data?.database)
+      showToast({ message: "Your data still can’t be opened.", isError: true });
+  }
+
   if (!isSettled) return null;
-  return (
-    <QueryBoundary query={startup} header={{ title: "Sawmap", leading: null }}>
-      {(database) => (
-        <DatabaseContext value={database}>{children}</DatabaseContext>
-      )}
-    </QueryBoundary>
+  const { database, error } = startup.data ?? {};
+  return database ? (
+    <DatabaseContext value={database}>{children}</DatabaseContext>
+  ) : (
+    <RecoveryScreen
+      error={error}
+      isRetrying={startup.isFetching}
+      onRetry={retryStartup}
+    />
   );
 }

@@ -8,6 +8,7 @@ import { Section } from "@/components/SectionHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { kerfSchema } from "@/core/model/project";
 import { minRemnantSchema } from "@/core/model/settings";
+import { BackupSection } from "@/features/backup/components/BackupSection";
 import { DrawerButton } from "@/features/navigation/components/DrawerButton";
 import { useSettingsStore } from "@/lib/settingsStore";
 import { saveSettings } from "../saveSettings";
@@ -77,6 +78,7 @@ export function SettingsScreen() {
             <BandAllowanceRow allowancePct={settings.bandAllowancePct} />
           </RowGroup>
         </Section>
+        <BackupSection />
         <VersionFooter />
       </ScrollContent>
     </Screen>
