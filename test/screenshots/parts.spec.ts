@@ -74,7 +74,7 @@ test("add set", async ({ page }) => {
   await fillField(
     page,
     "Part list",
-    "600×400×2 Shelf of the tall cabinet beside the window\n1,200×400 Top\nHinges\n600×400×0\n600×400 2pcs",
+    "600×400×2 Shelf of the tall cabinet beside the window\n1,200×400 Top\nHinges\n600×400×0\n2x600x400",
   );
   await captureScreen(page, "parts-set-errors");
   const lines = Array.from(

@@ -137,13 +137,19 @@ export function createMaterialChanges(
  * edges. Wide and tall parts rotate in opposite directions, so a second swap
  * undoes the first.
  */
-export function swapDimensions(draft: PartDraft): PartDraft {
+export function swapDimensions<Draft extends PartDraft>(draft: Draft): Draft {
   const quarterTurnCount = (draft.widthMm ?? 0) > (draft.heightMm ?? 0) ? 1 : 3;
   const rotateSide = (side: Side) =>
     SIDES[(SIDES.indexOf(side) + quarterTurnCount) % SIDES.length];
 
-  const swappedDraft = {
+  const bandIds: Partial<BandIds> = {};
+  for (const side of SIDES) {
+    bandIds[BAND_FIELD_BY_EDGE[rotateSide(side)]] =
+      draft[BAND_FIELD_BY_EDGE[side]];
+  }
+  return {
     ...draft,
+    ...bandIds,
     widthMm: draft.heightMm,
     heightMm: draft.widthMm,
     grooves: draft.grooves.map((groove) => ({
@@ -151,9 +157,4 @@ export function swapDimensions(draft: PartDraft): PartDraft {
       side: rotateSide(groove.side),
     })),
   };
-  for (const side of SIDES) {
-    swappedDraft[BAND_FIELD_BY_EDGE[rotateSide(side)]] =
-      draft[BAND_FIELD_BY_EDGE[side]];
-  }
-  return swappedDraft;
 }

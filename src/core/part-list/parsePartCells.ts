@@ -1,63 +1,92 @@
-import type { z } from "zod";
-import { partFieldsSchema } from "@/core/model/part";
+import { materialInputSchema } from "@/core/model/catalog";
+import { MAX_THICKNESS_MM } from "@/core/model/limits";
+import {
+  hasSingleDimension,
+  partFieldsSchema,
+  type Shape,
+} from "@/core/model/part";
 import { convertRangeInMessage } from "@/core/units/formatLength";
 import { parseLength } from "@/core/units/parseLength";
 import { parseNumber } from "@/core/units/parseNumber";
-import type { Unit } from "@/core/units/unit";
-import type { LineResult, PartCells } from "./splitPartLine";
+import { indexKeywords, normalizeKeyword } from "./keywords";
+import { createCellFailure, createFailure, createSuccess } from "./lineResult";
+import { ANY_PIECES_WORD, TIMES } from "./patterns";
+import type { LineResult, ListUnit, PartCells, PartValues } from "./types";
 
-const partValuesSchema = partFieldsSchema.pick({
-  widthMm: true,
-  heightMm: true,
-  quantity: true,
-  name: true,
+const partValuesSchema = partFieldsSchema
+  .pick({ widthMm: true, heightMm: true, quantity: true, name: true })
+  .extend({ thicknessMm: materialInputSchema.shape.thicknessMm.optional() });
+
+const SHAPE_BY_KEYWORD = indexKeywords<Shape>({
+  rect: "rectangle, rect, rectangular, прямоугольник",
+  square: "square, квадрат",
+  triangle: "triangle, треугольник",
+  circle: "circle, round, круг",
 });
-export type PartValues = z.infer<typeof partValuesSchema>;
+const QUANTITY_MARK_PATTERN = new RegExp(
+  `^${TIMES} ?| ?(?:${ANY_PIECES_WORD}|${TIMES})$`,
+  "i",
+);
 
-const UNIT_SUFFIX_PATTERN = /[^\d¼-¾⅐-⅞]*$/;
-const FEET_SUFFIX_PATTERN = /^ ?(?:['′‘’]|ft|feet|foot)$/i;
-
-/**
- * In "70×50 cm" the unit applies to both lengths. Feet are the exception, since
- * "24×8'" mixes inches and feet.
- */
-function inheritUnit(lengthText: string, otherLengthText: string): string {
-  const getSuffix = (text: string) => UNIT_SUFFIX_PATTERN.exec(text)?.[0] ?? "";
-  const otherSuffix = getSuffix(otherLengthText);
-  return getSuffix(lengthText) === "" && !FEET_SUFFIX_PATTERN.test(otherSuffix)
-    ? lengthText + otherSuffix
-    : lengthText;
-}
-
-function createCellError(label: string, text: string, reason: string) {
-  const subject = reason.includes(text) ? label : `${label} “${text}”`;
-  return { success: false, message: `${subject}: ${reason}` } as const;
+/** A length that has a unit of its own keeps it. */
+export function appendUnit(length: string, unit: string | undefined): string {
+  return unit && /[\d¼-¾⅐-⅞]$/.test(length) ? `${length} ${unit}` : length;
 }
 
 export function parsePartCells(
   cells: PartCells,
-  unit: Unit,
+  unit: ListUnit,
 ): LineResult<PartValues> {
-  const width = parseLength(inheritUnit(cells.width, cells.height), unit);
+  const { shape: shapeText = "", thickness: thicknessText = "" } = cells;
+  const shape = shapeText
+    ? SHAPE_BY_KEYWORD.get(normalizeKeyword(shapeText))
+    : "rect";
+  if (!shape) {
+    return createCellFailure(
+      "Shape",
+      shapeText,
+      "Write Rectangle, Square, Triangle or Circle",
+    );
+  }
+  const width = parseLength(cells.width, unit);
   if (!width.success)
-    return createCellError("Width", cells.width, width.message);
-  const height = parseLength(inheritUnit(cells.height, cells.width), unit);
+    return createCellFailure("Width", cells.width, width.message);
+  const height =
+    cells.height === "" && hasSingleDimension(shape)
+      ? width
+      : parseLength(cells.height, unit);
   if (!height.success)
-    return createCellError("Height", cells.height, height.message);
-  const quantity = parseNumber(cells.quantity, { ambiguousMarks: ".," });
+    return createCellFailure("Height", cells.height, height.message);
+  const quantity =
+    cells.quantity === ""
+      ? createSuccess(1)
+      : parseNumber(cells.quantity.replace(QUANTITY_MARK_PATTERN, ""), {
+          ambiguousMarks: ".,",
+        });
   if (!quantity.success)
-    return createCellError("Quantity", cells.quantity, quantity.message);
+    return createCellFailure("Quantity", cells.quantity, quantity.message);
+  const thickness = thicknessText
+    ? parseLength(thicknessText, unit, MAX_THICKNESS_MM)
+    : createSuccess(undefined);
+  if (!thickness.success)
+    return createCellFailure("Thickness", thicknessText, thickness.message);
 
   const { data, error } = partValuesSchema.safeParse({
     widthMm: width.value,
     heightMm: height.value,
     quantity: quantity.value,
     name: cells.name,
+    thicknessMm: thickness.value,
   });
-  return error
-    ? {
-        success: false,
-        message: convertRangeInMessage(error.issues[0].message, unit),
-      }
-    : { success: true, value: data };
+  if (error) {
+    const { message } = error.issues[0];
+    return createFailure(
+      convertRangeInMessage(message, unit === "in" ? "in" : "mm"),
+    );
+  }
+  return createSuccess({
+    ...data,
+    shape,
+    isQuantityPositional: cells.isQuantityPositional,
+  });
 }

@@ -21,6 +21,12 @@ function formatInchFraction(stepCount: number): string {
   return whole === 0 ? fraction : `${whole} ${fraction}`;
 }
 
+/** "1.234" could be read as 1234 mm, so it becomes "1.2340". */
+function formatMillimetres(stepCount: number): string {
+  const text = String(stepCount / 1000);
+  return /^[1-9]\.\d{3}$/.test(text) ? `${text}0` : text;
+}
+
 /** Formats without a unit: "412.5" or "23 1/2". "≈" marks a rounded value. */
 export function formatLength(lengthMm: number, unit: Unit): string {
   const ticks = convertMmToTicks(lengthMm);
@@ -28,7 +34,9 @@ export function formatLength(lengthMm: number, unit: Unit): string {
   const roundingMark = ticks % TICKS_PER_STEP[unit] === 0 ? "" : "≈";
   const sign = ticks < 0 ? "−" : "";
   const magnitude =
-    unit === "mm" ? String(stepCount / 1000) : formatInchFraction(stepCount);
+    unit === "mm"
+      ? formatMillimetres(stepCount)
+      : formatInchFraction(stepCount);
   return `${roundingMark}${sign}${magnitude}`;
 }
 

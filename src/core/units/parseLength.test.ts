@@ -13,6 +13,7 @@ describe("parseLength", () => {
     ["1 200", 1200],
     ["1\u00a0200,5", 1200.5],
     ["1,200.5", 1200.5],
+    ["1'200", 1200],
     ["295.275", 295.275],
     ["600mm", 600],
     ["600 мм", 600],
@@ -63,12 +64,27 @@ describe("parseLength", () => {
     expect(parseLength("23 1/2", "mm").success).toBe(false);
   });
 
-  it.each(["", "abc", "-5", "1/0", "1e3", "12 34", "1.2.3"])(
+  it.each(["", "abc", "-5", "1/0", "1e3", "12 34", "1.2.3", "231/2"])(
     "rejects %j",
     (text) => {
       expect(parseLength(text, "in").success).toBe(false);
     },
   );
+
+  it("reads back every formatted multiple of 0.001 mm", () => {
+    const stepCountArbitrary = fc.oneof(fc.nat(10_000), fc.nat(10_000_000));
+    fc.assert(
+      fc.property(stepCountArbitrary, (stepCount) => {
+        const lengthMm = stepCount / 1000;
+
+        expect(parseLength(formatLength(lengthMm, "mm"), "mm")).toEqual({
+          success: true,
+          value: lengthMm,
+        });
+      }),
+      { examples: [[1234]] },
+    );
+  });
 
   it("reads back every formatted multiple of 1/64 in", () => {
     fc.assert(

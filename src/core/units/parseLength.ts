@@ -1,10 +1,16 @@
 import { MAX_DIMENSION_MM } from "@/core/model/limits";
-import { type ParseResult, parseNumber } from "./parseNumber";
+import {
+  INTEGER_PATTERN,
+  NOT_A_NUMBER,
+  type ParseResult,
+  parseNumber,
+} from "./parseNumber";
 import { roundToTick } from "./ticks";
-import { MM_PER_INCH, type Unit } from "./unit";
+import { MM_PER_INCH } from "./unit";
 
 const MM_PER_UNIT = { mm: 1, cm: 10, m: 1000, in: MM_PER_INCH, ft: 304.8 };
-type InputUnit = keyof typeof MM_PER_UNIT;
+/** A unit that input can have; output has only the two of `Unit`. */
+export type InputUnit = keyof typeof MM_PER_UNIT;
 
 const UNIT_SUFFIXES: [InputUnit, RegExp][] = [
   ["mm", / ?(?:mm|мм)\.?$/],
@@ -13,6 +19,10 @@ const UNIT_SUFFIXES: [InputUnit, RegExp][] = [
   ["in", / ?(?:"|in\.?|inch|inches)$/],
 ];
 const FEET_PATTERN = /^([^']+?) ?(?:'|ft\.?|feet|foot)[ -]*(.*)$/;
+/** The Swiss "1'200" is 1200, since no length has 200 inches after its feet. */
+const APOSTROPHE_GROUPED_PATTERN = /^\d{1,2}'\d{3}(?!\d)/;
+/** Bounds the time that the patterns can spend on pasted text. */
+const MAX_TEXT_LENGTH = 100;
 const FRACTION_PATTERN = /^(?:(\d+)(?: ?- ?| ))?(\d+) ?\/ ?(0*[1-9]\d*)$/;
 
 /** Maps vulgar fractions, typographic quotes and Unicode spaces to ASCII. */
@@ -21,6 +31,7 @@ function normalizeLengthText(text: string): string {
     .replace(/[¼-¾⅐-⅞]/g, " $&")
     .normalize("NFKC")
     .replaceAll("⁄", "/")
+    .replace(/[‐-–]/g, "-")
     .replace(/[′‘’]/g, "'")
     .replace(/''|[“”]/g, '"')
     .replace(/\s+/g, " ")
@@ -48,6 +59,13 @@ function parseAmount(
     };
   }
   const [, whole = "0", numerator, denominator] = fraction;
+  // "231/2" is a mistyped "23 1/2", whereas "5/4" is a lumber thickness.
+  if (numerator.length > 1 && Number(numerator) >= Number(denominator)) {
+    return {
+      success: false,
+      message: `${text} is ambiguous. Put a space before the fraction`,
+    };
+  }
   return {
     success: true,
     value: Number(whole) + Number(numerator) / Number(denominator),
@@ -77,12 +95,23 @@ function parseTerm(
  */
 export function parseLength(
   text: string,
-  unit: Unit,
+  unit: InputUnit,
   maxMm = MAX_DIMENSION_MM,
 ): ParseResult {
+  if (text.length > MAX_TEXT_LENGTH) return NOT_A_NUMBER;
+  // Most lengths in a long list are plain integers.
+  if (INTEGER_PATTERN.test(text)) {
+    return {
+      success: true,
+      value: roundToTick(Number(text) * MM_PER_UNIT[unit]),
+    };
+  }
   const normalizedText = normalizeLengthText(text);
   const feetMatch = FEET_PATTERN.exec(normalizedText);
   if (!feetMatch) return parseTerm(normalizedText, unit, maxMm);
+  if (APOSTROPHE_GROUPED_PATTERN.test(normalizedText)) {
+    return parseTerm(normalizedText.replace("'", ""), unit, maxMm);
+  }
 
   const feet = parseTerm(feetMatch[1], "ft", maxMm);
   if (!feet.success) return feet;

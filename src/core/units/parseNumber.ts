@@ -1,7 +1,13 @@
 export type ParseResult =
   { success: true; value: number } | { success: false; message: string };
 
-const DECIMAL_PATTERN = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
+export const NOT_A_NUMBER: ParseResult = {
+  success: false,
+  message: "Enter a number",
+};
+
+export const INTEGER_PATTERN = /^\d+$/;
+const DECIMAL_PATTERN = /^(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
 const SPACE_GROUPED_PATTERN = /^\d{1,3}(?: \d{3})+(?:[.,]\d+)?$/;
 const COMMA_GROUPED_PATTERN = /^\d{1,3}(?:,\d{3})+\.\d+$/;
 const POINT_GROUPED_PATTERN = /^\d{1,3}(?:\.\d{3})+,\d+$/;
@@ -29,10 +35,9 @@ export function parseNumber(
     maxGroupedValue = Number.POSITIVE_INFINITY,
   }: ParseNumberOptions = {},
 ): ParseResult {
+  if (INTEGER_PATTERN.test(text)) return { success: true, value: Number(text) };
   const digits = removeDigitGrouping(text.normalize("NFKC").trim());
-  if (!DECIMAL_PATTERN.test(digits)) {
-    return { success: false, message: "Enter a number" };
-  }
+  if (!DECIMAL_PATTERN.test(digits)) return NOT_A_NUMBER;
 
   const value = Number(digits.replace(",", "."));
   const match = AMBIGUOUS_PATTERN.exec(digits);

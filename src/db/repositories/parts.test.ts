@@ -6,7 +6,7 @@ import {
   type TestDatabase,
 } from "@test/database";
 import { listLayoutOptionSummaries } from "./layoutReads";
-import { addParts, deleteParts, updateParts } from "./parts";
+import { addParts, deleteParts, restoreParts, updateParts } from "./parts";
 import { getProject, listParts, listProjectSheets } from "./projectDetails";
 
 let database: TestDatabase;
@@ -79,5 +79,29 @@ describe("deleteParts", () => {
     deleteParts(database, projectId, [listParts(database, projectId)[0].id]);
 
     expect(listProjectSheets(database, projectId)).toEqual([]);
+  });
+});
+
+describe("restoreParts", () => {
+  it("puts parts back in their positions, before a part that was added since", () => {
+    const projectId = insertProject(
+      database,
+      [..."ABCD"].map((name) => ({ name })),
+    );
+    const deletedParts = listParts(database, projectId).filter(
+      ({ name }) => name !== "B",
+    );
+    deleteParts(
+      database,
+      projectId,
+      deletedParts.map(({ id }) => id),
+    );
+    addParts(database, projectId, [buildPartInput({ name: "E" })]);
+
+    restoreParts(database, projectId, deletedParts);
+
+    expect(listParts(database, projectId).map(({ name }) => name)).toEqual([
+      ..."ABCDE",
+    ]);
   });
 });

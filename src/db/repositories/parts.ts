@@ -1,16 +1,15 @@
-import { and, count, eq, inArray, max, sum } from "drizzle-orm";
+import { and, count, eq, gte, inArray, max, sql, sum } from "drizzle-orm";
 import { formatPartName } from "@/core/model/displayNames";
-import { MAX_PART_COUNT, MAX_PIECE_COUNT } from "@/core/model/limits";
-import type { PartInput } from "@/core/model/part";
+import type { Part, PartInput } from "@/core/model/part";
+import { findPartLimitMessage } from "@/core/model/partLimits";
 import { createPartInputSchema } from "@/core/model/partValidation";
 import { UserError } from "@/core/model/UserError";
-import { formatNumber } from "@/core/units/formatNumber";
 import type { Database } from "@/db/database";
 import { insertRows } from "@/db/insertRows";
 import { parts } from "@/db/schema";
 import { getCatalog } from "./catalog";
 import { discardLayouts } from "./invalidation";
-import { getProject, getProjectDetails } from "./projectDetails";
+import { getProject, getProjectDetails, listParts } from "./projectDetails";
 import {
   addAutomaticSheets,
   deleteUnusedAutomaticSheets,
@@ -26,16 +25,8 @@ function assertWithinLimits({ orm }: Database, projectId: string): void {
     .from(parts)
     .where(eq(parts.projectId, projectId))
     .all();
-  if (totals.partCount > MAX_PART_COUNT) {
-    throw new UserError(
-      `A project can have up to ${formatNumber(MAX_PART_COUNT)} parts.`,
-    );
-  }
-  if (totals.pieceCount > MAX_PIECE_COUNT) {
-    throw new UserError(
-      `A project can have up to ${formatNumber(MAX_PIECE_COUNT)} pieces.`,
-    );
-  }
+  const message = findPartLimitMessage(totals);
+  if (message) throw new UserError(message);
 }
 
 /** Throws if a change to the catalog or the settings made a part invalid. */
@@ -136,5 +127,36 @@ export function deleteParts(
       .delete(parts)
       .where(and(inArray(parts.id, partIds), eq(parts.projectId, projectId)))
       .run();
+  });
+}
+
+/** Undoes `deleteParts`. `deletedParts` are in list order and regain their positions. */
+export function restoreParts(
+  database: Database,
+  projectId: string,
+  deletedParts: Part[],
+): void {
+  changeParts(database, projectId, () => {
+    // A part that was added since may have the sort order of a deleted one.
+    const sortOrders = new Set(deletedParts.map((part) => part.sortOrder));
+    const conflict = listParts(database, projectId).find((part) =>
+      sortOrders.has(part.sortOrder),
+    );
+    if (conflict) {
+      database.orm
+        .update(parts)
+        .set({
+          sortOrder: sql`${parts.sortOrder} + ${Math.max(...sortOrders)}`,
+        })
+        .where(
+          and(
+            eq(parts.projectId, projectId),
+            gte(parts.sortOrder, conflict.sortOrder),
+          ),
+        )
+        .run();
+    }
+    insertRows(database, parts, deletedParts);
+    assertPartsValid(database, projectId);
   });
 }

@@ -1,3 +1,4 @@
+import { calculateProject, startProject } from "@test/acceptance/steps";
 import { insertProject, openTestDatabase, rejectWrites } from "@test/database";
 import {
   fillField,
@@ -7,7 +8,11 @@ import {
 } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { getStringAsync } from "expo-clipboard";
+import { getCatalog } from "@/db/repositories/catalog";
 import { listParts } from "@/db/repositories/projectDetails";
+
+jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
 const MIXED_LIST = "600×400×2 Shelf\n764×30000×8 Wall shelf\n564x100 Rail";
 
@@ -20,7 +25,124 @@ async function renderAddSet(text: string) {
   return { database, readParts: () => listParts(database, projectId) };
 }
 
+function pasteText(text: string): Promise<void> {
+  jest.mocked(getStringAsync).mockResolvedValue(text);
+  return pressButton("Paste");
+}
+
+describe("Paste", () => {
+  it("takes a 120-part order in three materials to Results in five taps", async () => {
+    const materials = ["Plywood", "MDF 16 mm", "Hardboard 3 mm"];
+    const rows = Array.from(
+      { length: 120 },
+      (_, index) =>
+        `Panel ${index}\t${200 + 5 * index}\t300\t1\t${materials[index % 3]}`,
+    );
+    const press = jest.spyOn(fireEvent, "press");
+
+    await startProject();
+    await pressButton("Add set");
+    await pasteText(["Name\tLength\tWidth\tQty\tMaterial", ...rows].join("\n"));
+    await pressButton("Add 120 parts");
+    await calculateProject();
+
+    expect(press).toHaveBeenCalledTimes(5);
+    press.mockRestore();
+  });
+
+  it("keeps the lines that were typed", async () => {
+    await renderAddSet("600×400");
+
+    await pasteText("300×200");
+
+    expect(screen.getByLabelText("Part list")).toHaveDisplayValue(
+      "600×400\n300×200",
+    );
+  });
+
+  it.each([
+    ["an empty clipboard", "", /^Nothing to paste/],
+    ["more than 1 MB", "1".repeat(1_100_000), /up to 1 MB/],
+  ])("refuses %s", async (_description, text, message) => {
+    await renderAddSet("");
+
+    await pasteText(text);
+
+    expect(screen.getByRole("alert")).toHaveTextContent(message);
+  });
+});
+
+describe("Names in the list", () => {
+  it("maps an unknown material to one of the catalog", async () => {
+    const { readParts } = await renderAddSet("W;H;Material\n600;400;Birch");
+    await pressButton("Birch, new material");
+    await pressControl("radio", "Plywood 18 mm");
+
+    await pressButton("Add 1 part");
+
+    expect(readParts()).toMatchObject([{ materialId: "plywood" }]);
+  });
+
+  it("creates an unknown band with the thickness that the user enters", async () => {
+    const { database, readParts } = await renderAddSet(
+      "W;H;Top band\n600;400;Oak",
+    );
+    await pressButton(/^Oak, Which band/);
+    await pressControl("radio", "New band");
+    await fillField("Thickness", "0.6");
+    await pressButton("Save");
+
+    await pressButton("Add 1 part");
+
+    expect(getCatalog(database).edgeBandTypes).toContainEqual(
+      expect.objectContaining({
+        id: readParts()[0].edgeTop,
+        name: "Oak",
+        thicknessMm: 0.6,
+      }),
+    );
+  });
+});
+
 describe("Add set", () => {
+  it("sets unit, lock, bands and swap for the whole set", async () => {
+    const { readParts } = await renderAddSet("60×40");
+    await pressButton(/^Unit/);
+    await pressControl("radio", "Centimetres");
+    await pressButton(/^Grain/);
+    await pressControl("radio", "Lock grain");
+    await pressButton(/^Bands/);
+    await pressButton(/^Top band/);
+    await pressControl("radio", "ABS 2 mm");
+    await pressButton("Done");
+    await pressControl("switch", "Swap width and height");
+
+    await pressButton("Add 1 part");
+
+    expect(readParts()).toMatchObject([
+      { widthMm: 400, heightMm: 600, grainLocked: true, edgeTop: "abs-2" },
+    ]);
+  });
+
+  it("asks about a third number that equals the material's thickness", async () => {
+    await renderAddSet("600×400×18");
+    expect(screen.queryByRole("button", { name: /^Add/ })).toBeNull();
+
+    await pressButton("Thickness");
+
+    expect(screen.getByRole("button", { name: "Add 1 part" })).toBeEnabled();
+  });
+
+  it("leaves an invalid row in the field below its header", async () => {
+    await renderAddSet("Qty;W;H\n1;600;400\n1;600;0");
+
+    await pressButton("Add 1 part");
+
+    expect(screen.getByLabelText("Part list")).toHaveDisplayValue(
+      "Qty;W;H\n1;600;0",
+    );
+  });
+
   it("shows the reason for an invalid line", async () => {
     await renderAddSet(MIXED_LIST);
 
@@ -82,8 +204,6 @@ describe("Add set", () => {
 
   it("names the limit when the list has too many parts", async () => {
     await renderAddSet("600×400\n".repeat(2001));
-
-    await pressButton("Add 2,001 parts");
 
     expect(screen.getByRole("alert")).toHaveTextContent(
       "A project can have up to 2,000 parts.",

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
-import type { LineError } from "@/core/part-list/parsePartList";
+import type { LineMessage } from "@/core/part-list/types";
 import { FONT_FAMILIES } from "@/lib/fonts";
 
 const LINE_HEIGHT = 28;
@@ -54,7 +54,7 @@ export function LineBackdrop({
   errors,
 }: {
   lines: string[];
-  errors: LineError[];
+  errors: LineMessage[];
 }) {
   const invalidLineNumbers = new Set(errors.map((error) => error.lineNumber));
   const numberedLines = lines.map((text, index) => ({

@@ -10,9 +10,9 @@ import {
 import { TextInput } from "@/components/fields/TextInput";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { type LineError, splitLines } from "@/core/part-list/parsePartList";
+import { splitLines } from "@/core/part-list/rows";
+import type { LineMessage, ListUnit } from "@/core/part-list/types";
 import { formatNumber } from "@/core/units/formatNumber";
-import type { Unit } from "@/core/units/unit";
 import { LINE_STYLE, LineBackdrop, VERTICAL_PADDING } from "./LineBackdrop";
 
 /** A longer text has no backdrop and scrolls inside the native input. */
@@ -22,12 +22,13 @@ const MAX_LISTED_ERROR_COUNT = 3;
 /** Keeps the whole field above the keyboard of a small phone. */
 const WINDOW_HEIGHT_RATIO = 0.23;
 
-const PLACEHOLDERS: Record<Unit, string> = {
+const PLACEHOLDERS: Record<ListUnit, string> = {
   mm: "600×400×2 Shelf\n564x100x10 Rail",
+  cm: "60×40×2 Shelf\n56.4x10x10 Rail",
   in: "23 1/2×12×2 Shelf\n22x3 3/4x10 Rail",
 };
 
-function ErrorList({ errors }: { errors: LineError[] }) {
+function ErrorList({ errors }: { errors: LineMessage[] }) {
   const unlistedCount = errors.length - MAX_LISTED_ERROR_COUNT;
   return (
     <View
@@ -62,8 +63,8 @@ function ErrorList({ errors }: { errors: LineError[] }) {
 
 interface PartListFieldProps {
   text: string;
-  unit: Unit;
-  errors: LineError[];
+  unit: ListUnit;
+  errors: LineMessage[];
   onChangeText(text: string): void;
   onBlur(): void;
 }

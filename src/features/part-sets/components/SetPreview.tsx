@@ -1,51 +1,49 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { GroupedList } from "@/components/GroupedList";
 import { SectionHeader } from "@/components/SectionHeader";
 import { Text } from "@/components/Text";
-import type { ParsedPartList } from "@/core/part-list/parsePartList";
-import { listPreviewLines, type SetOptions } from "@/core/part-list/partSet";
+import type { PartSet } from "@/core/part-list/set/createPartSet";
+import { listPreviewLines } from "@/core/part-list/set/previewLines";
 import { formatCount, formatNumber } from "@/core/units/formatNumber";
-import type { Unit } from "@/core/units/unit";
 import { PreviewRow } from "./PreviewRow";
 
-function FormatHelp({ unit }: { unit: Unit }) {
+function FormatHelp({ children }: { children: ReactNode }) {
   return (
-    <View className="items-center gap-1 rounded-card border border-gray-6 border-dashed px-5 py-6">
+    <View className="items-center gap-1 rounded-card border border-gray-6 border-dashed px-5 pt-5 pb-3">
       <Text weight="semibold" className="text-center">
         Type or paste your list
       </Text>
       <Text tone="secondary" className="text-center">
-        {`Width and height in ${unit === "mm" ? "millimetres" : "inches"}, then quantity and name. The letter x works as ×.`}
+        A chat message, cells from a spreadsheet, or the CSV of another cutting
+        program.
       </Text>
+      {children}
     </View>
   );
 }
 
 interface SetPreviewProps {
-  parsedList: ParsedPartList;
-  options: SetOptions;
-  unit: Unit;
+  partSet: PartSet;
   firstPartNumber: number;
   /** The form, which scrolls with the list. */
   header: ReactElement;
+  /** Offered while the list is empty. */
+  emptyAction: ReactNode;
 }
 
 export function SetPreview({
-  parsedList,
-  options,
-  unit,
+  partSet,
   firstPartNumber,
   header,
+  emptyAction,
 }: SetPreviewProps) {
+  const { parts, errors } = partSet;
   const sections = useMemo(
     () => [
-      {
-        key: "preview",
-        items: listPreviewLines(parsedList, options, firstPartNumber),
-      },
+      { key: "preview", items: listPreviewLines(partSet, firstPartNumber) },
     ],
-    [parsedList, options, firstPartNumber],
+    [partSet, firstPartNumber],
   );
   return (
     <GroupedList
@@ -53,11 +51,11 @@ export function SetPreview({
       sections={sections}
       renderSectionHeader={({ items }) =>
         items.length === 0 ? (
-          <FormatHelp unit={unit} />
+          <FormatHelp>{emptyAction}</FormatHelp>
         ) : (
           <SectionHeader
             title="Preview"
-            detail={`${formatNumber(parsedList.parts.length)} of ${formatCount(items.length, "line")} ready`}
+            detail={`${formatNumber(parts.length)} of ${formatCount(parts.length + errors.length, "line")} ready`}
           />
         )
       }

@@ -1,7 +1,9 @@
 import { useEffect, useMemo, useState } from "react";
 import { parsePartList } from "@/core/part-list/parsePartList";
-import { findTypedLineNumber } from "@/core/part-list/partSet";
-import type { Unit } from "@/core/units/unit";
+import { findTypedLineNumber } from "@/core/part-list/textEdits";
+import { findTextLimitMessage } from "@/core/part-list/textLimits";
+import type { ListUnit } from "@/core/part-list/types";
+import { showToast } from "@/lib/toastStore";
 
 interface TextState {
   text: string;
@@ -28,30 +30,43 @@ function useDebouncedState(state: TextState): TextState {
 }
 
 /** Holds the text of a part list; `parsedList` follows it after a delay. */
-export function usePartListText(unit: Unit) {
+export function usePartListText(unit: ListUnit) {
   const [state, setState] = useState<TextState>({
     text: "",
     typedLineNumber: null,
   });
   const { text, typedLineNumber } = useDebouncedState(state);
-  const parsedList = useMemo(() => {
-    const { parts, errors } = parsePartList(text, unit);
-    return {
-      parts,
-      errors: errors.filter((error) => error.lineNumber !== typedLineNumber),
-    };
-  }, [text, typedLineNumber, unit]);
+  const completeList = useMemo(() => parsePartList(text, unit), [text, unit]);
+  const parsedList = useMemo(
+    () => ({
+      ...completeList,
+      errors: completeList.errors.filter(
+        (error) => error.lineNumber !== typedLineNumber,
+      ),
+    }),
+    [completeList, typedLineNumber],
+  );
+
+  /** A text past a limit is refused, and the previous text stays. */
+  function changeState(nextState: TextState) {
+    const message = findTextLimitMessage(nextState.text);
+    if (message) showToast({ message, isError: true });
+    else setState(nextState);
+  }
 
   return {
     text: state.text,
     parsedList,
+    /** Does not wait for the delay, and reports the line being typed too. */
+    parseCurrentText: () =>
+      state.text === text ? completeList : parsePartList(state.text, unit),
     editText: (nextText: string) =>
-      setState((previous) => ({
+      changeState({
         text: nextText,
-        typedLineNumber: findTypedLineNumber(previous.text, nextText),
-      })),
+        typedLineNumber: findTypedLineNumber(state.text, nextText),
+      }),
     replaceText: (nextText: string) =>
-      setState({ text: nextText, typedLineNumber: null }),
+      changeState({ text: nextText, typedLineNumber: null }),
     finishTyping: () =>
       setState((previous) => ({ ...previous, typedLineNumber: null })),
   };

@@ -29,7 +29,7 @@ interface BandDiagramProps {
   part: NumberedPart;
   bands: PartBands;
   onPressEdges(edges: readonly Edge[]): void;
-  onSwap(): void;
+  onSwap?(): void;
 }
 
 /** The part's drawing with a chip beside each edge that can have a band. */
@@ -93,7 +93,7 @@ export function BandDiagram({
         {renderChip("bottom")}
         {renderChip("perimeter")}
         <View className="flex-1 items-end">
-          {!hasSingleDimension(part.shape) && (
+          {onSwap && !hasSingleDimension(part.shape) && (
             <Button
               label="Swap"
               aria-label="Swap width and height"

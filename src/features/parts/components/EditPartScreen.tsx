@@ -13,9 +13,9 @@ import { NotFoundScreen } from "@/features/navigation/components/NotFoundScreen"
 import { useUnsavedChangesGuard } from "@/lib/useUnsavedChangesGuard";
 import { usePartForm } from "../hooks/usePartForm";
 import {
-  useDeletePart,
+  useDeleteParts,
   useRenamePart,
-  useUpdatePart,
+  useUpdateParts,
 } from "../hooks/usePartMutations";
 import { PartFields } from "./PartFields";
 
@@ -29,15 +29,15 @@ function EditPartForm({
   const { project } = details;
   const form = usePartForm(details, convertPartToDraft(part));
   const closeScreen = useUnsavedChangesGuard(form.isDirty);
-  const updatePart = useUpdatePart(project.id);
+  const updateParts = useUpdateParts(project.id);
   const renamePart = useRenamePart(project.id);
-  const deletePart = useDeletePart(project);
+  const deleteParts = useDeleteParts(project.id);
   const closeOnSuccess = { onSuccess: closeScreen };
 
   function savePart(input: PartInput) {
     const editedPart = { ...input, id: part.id };
     if (!hasSameGeometry(part, input))
-      updatePart.mutate(editedPart, closeOnSuccess);
+      updateParts.mutate([editedPart], closeOnSuccess);
     else if (input.name !== part.name)
       renamePart.mutate(editedPart, closeOnSuccess);
     else closeScreen();
@@ -52,7 +52,7 @@ function EditPartForm({
         <IconButton
           icon={TrashIcon}
           label="Delete"
-          onPress={() => deletePart.mutate(part, closeOnSuccess)}
+          onPress={() => deleteParts([part], closeScreen)}
         />
       }
     >

@@ -1,13 +1,17 @@
-import { memo, useMemo } from "react";
+import { useMemo } from "react";
 import { GroupedList } from "@/components/GroupedList";
 import { MaterialIcon } from "@/components/MaterialIcon";
 import { SectionHeader } from "@/components/SectionHeader";
-import { getRequired, groupBy, indexById, sumBy } from "@/core/collections";
-import { formatCatalogName } from "@/core/model/displayNames";
+import { SwipeToDelete } from "@/components/SwipeToDelete";
+import { getRequired, groupBy, indexById } from "@/core/collections";
+import { formatCatalogName, formatPartName } from "@/core/model/displayNames";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import { formatCount } from "@/core/units/formatNumber";
+import type { ResolvedPart } from "@/core/model/resolvedPart";
 import { useUnit } from "@/lib/settingsStore";
-import { useDeletePart } from "../hooks/usePartMutations";
+import type { Selection } from "@/lib/useSelection";
+import { formatPieceCount } from "../formatPieceCount";
+import { useDeleteParts } from "../hooks/usePartMutations";
+import { openPartForm } from "../partRoutes";
 import { PartRow } from "./PartRow";
 
 function groupByMaterial({ parts, catalog }: ProjectDetails) {
@@ -16,38 +20,59 @@ function groupByMaterial({ parts, catalog }: ProjectDetails) {
   return [...groups].map(([materialId, items]) => ({
     key: materialId,
     material: getRequired(materialsById, materialId),
-    pieceCount: sumBy(items, (part) => part.quantity),
     items,
   }));
 }
 
-/** Memoized, so that it does not render in a hidden tab; see `useFocusedValue`. */
-export const PartList = memo(function PartList({
-  details,
-}: {
+interface PartListProps {
   details: ProjectDetails;
-}) {
+  selection: Selection;
+}
+
+export function PartList({ details, selection }: PartListProps) {
   const unit = useUnit();
   const sections = useMemo(() => groupByMaterial(details), [details]);
-  const deletePart = useDeletePart(details.project);
+  const deleteParts = useDeleteParts(details.project.id);
+
+  function renderPart(part: ResolvedPart) {
+    if (details.project.cutAt !== null) return <PartRow part={part} />;
+    const { isActive, selectedIds } = selection;
+    const togglePart = () => selection.toggle(part.id);
+    return (
+      <SwipeToDelete
+        key={part.id}
+        itemName={formatPartName(part)}
+        disabled={isActive}
+        onDelete={() => deleteParts([part])}
+      >
+        {(isSwiped) => (
+          <PartRow
+            part={part}
+            isChecked={isActive ? selectedIds.has(part.id) : undefined}
+            disabled={isSwiped && !isActive}
+            onPress={
+              isActive
+                ? togglePart
+                : () => openPartForm(part.projectId, part.id)
+            }
+            onLongPress={togglePart}
+          />
+        )}
+      </SwipeToDelete>
+    );
+  }
 
   return (
     <GroupedList
       sections={sections}
-      renderSectionHeader={({ material, pieceCount }) => (
+      renderSectionHeader={({ material, items }) => (
         <SectionHeader
           title={formatCatalogName(material, unit)}
           leading={<MaterialIcon color={material.color} />}
-          detail={formatCount(pieceCount, "part")}
+          detail={formatPieceCount(items)}
         />
       )}
-      renderItem={(part) => (
-        <PartRow
-          part={part}
-          isReadOnly={details.project.cutAt !== null}
-          onDelete={() => deletePart.mutate(part)}
-        />
-      )}
+      renderItem={renderPart}
     />
   );
-});
+}

@@ -1,20 +1,25 @@
-import { Pressable, View } from "react-native";
-import { SwipeToDelete } from "@/components/SwipeToDelete";
-import { formatPartName } from "@/core/model/displayNames";
+import { Pressable, type PressableProps, View } from "react-native";
+import { CheckMark } from "@/components/CheckMark";
 import type { ResolvedPart } from "@/core/model/resolvedPart";
 import { useUnit } from "@/lib/settingsStore";
-import { openPartForm } from "../partRoutes";
 import { describePart, PartSummary } from "./PartSummary";
 
-interface PartRowProps {
+interface PartRowProps
+  extends Pick<PressableProps, "onPress" | "onLongPress" | "disabled"> {
   part: ResolvedPart;
-  isReadOnly: boolean;
-  onDelete(): void;
+  caption?: string;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
 }
 
-export function PartRow({ part, isReadOnly, onDelete }: PartRowProps) {
+export function PartRow({
+  part,
+  caption,
+  isChecked,
+  ...pressableProps
+}: PartRowProps) {
   const description = describePart(part, useUnit());
-  if (isReadOnly) {
+  if (!pressableProps.onPress) {
     return (
       <View accessible role="group" aria-label={description}>
         <PartSummary part={part} />
@@ -22,22 +27,19 @@ export function PartRow({ part, isReadOnly, onDelete }: PartRowProps) {
     );
   }
   return (
-    <SwipeToDelete
-      key={part.id}
-      itemName={formatPartName(part)}
-      onDelete={onDelete}
+    <Pressable
+      role={isChecked === undefined ? "button" : "checkbox"}
+      aria-checked={isChecked}
+      aria-label={description}
+      accessibilityHint={caption}
+      className="active:bg-gray-2"
+      {...pressableProps}
     >
-      {(isSwiped) => (
-        <Pressable
-          role="button"
-          aria-label={description}
-          disabled={isSwiped}
-          onPress={() => openPartForm(part.projectId, part.id)}
-          className="active:bg-gray-2"
-        >
-          <PartSummary part={part} />
-        </Pressable>
-      )}
-    </SwipeToDelete>
+      <PartSummary
+        part={part}
+        caption={caption}
+        leading={isChecked !== undefined && <CheckMark isChecked={isChecked} />}
+      />
+    </Pressable>
   );
 }

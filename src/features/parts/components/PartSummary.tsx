@@ -48,6 +48,9 @@ export function describePart(part: NumberedPart, unit: Unit): string {
 interface PartSummaryProps {
   part: NumberedPart;
   isNumberVisible?: boolean;
+  /** A line below the size, for a list that is not grouped by material. */
+  caption?: string;
+  leading?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -55,11 +58,14 @@ interface PartSummaryProps {
 export function PartSummary({
   part,
   isNumberVisible,
+  caption,
+  leading,
   trailing,
 }: PartSummaryProps) {
   const unit = useUnit();
   return (
     <View className="min-h-[62px] flex-row items-center gap-3 py-2 pr-4 pl-3">
+      {leading}
       <PartGlyph part={part} isNumberVisible={isNumberVisible} />
       <View className="flex-1 gap-0.5">
         <Text variant="title" numberOfLines={1}>
@@ -73,6 +79,11 @@ export function PartSummary({
             <Badge key={badge.label} {...badge} />
           ))}
         </View>
+        {caption !== undefined && (
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {caption}
+          </Text>
+        )}
       </View>
       <Text variant="title">{`×${part.quantity}`}</Text>
       {trailing}

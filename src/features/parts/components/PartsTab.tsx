@@ -1,13 +1,18 @@
+import { useIsFocused } from "expo-router";
+import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
 import { ListPlusIcon } from "phosphor-react-native/src/icons/ListPlus";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { IconButton } from "@/components/IconButton";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import { useScreenInsets } from "@/lib/useScreenInsets";
-import { useFocusedValue } from "../hooks/useFocusedValue";
+import { useSelection } from "@/lib/useSelection";
 import { openAddSet, openPartForm } from "../partRoutes";
+import { CopyPartsButton } from "./CopyPartsButton";
 import { PartList } from "./PartList";
+import { PartSelectionBar } from "./PartSelectionBar";
 import { PartsIllustration } from "./PartsIllustration";
 
 function AddButtons({
@@ -24,7 +29,7 @@ function AddButtons({
         icon={PlusIcon}
         variant={isMainAction ? "primary" : "secondary"}
         size="small"
-        className="min-w-36 grow"
+        className="min-w-32 grow"
         onPress={() => openPartForm(projectId)}
       />
       <Button
@@ -32,17 +37,20 @@ function AddButtons({
         icon={ListPlusIcon}
         variant="secondary"
         size="small"
-        className="min-w-36 grow"
+        className="min-w-32 grow"
         onPress={() => openAddSet(projectId)}
       />
     </View>
   );
 }
 
-export function PartsTab(props: { details: ProjectDetails }) {
-  const details = useFocusedValue(props.details);
+export function PartsTab({ details }: { details: ProjectDetails }) {
+  const selection = useSelection();
+  // A mounted selection bar would take Android's back button from the screen above.
+  const isSelecting = useIsFocused() && selection.isActive;
   const { horizontal } = useScreenInsets();
   const { project, parts } = details;
+  const isEditable = project.cutAt === null;
 
   if (parts.length === 0) {
     return (
@@ -52,18 +60,29 @@ export function PartsTab(props: { details: ProjectDetails }) {
         message="Add parts one by one, or paste a whole list."
       >
         <AddButtons projectId={project.id} isMainAction />
+        <CopyPartsButton projectId={project.id} />
       </EmptyState>
     );
   }
   return (
     <View className="flex-1">
-      <PartList details={details} />
-      {project.cutAt === null && (
+      <PartList details={details} selection={selection} />
+      {isEditable && isSelecting && (
+        <PartSelectionBar details={details} selection={selection} />
+      )}
+      {isEditable && !isSelecting && (
         <View
-          className="border-gray-4 border-t pt-3"
+          className="flex-row items-center gap-2 border-gray-4 border-t pt-3"
           style={{ paddingHorizontal: horizontal }}
         >
-          <AddButtons projectId={project.id} />
+          <View className="flex-1">
+            <AddButtons projectId={project.id} />
+          </View>
+          <IconButton
+            icon={ListChecksIcon}
+            label="Select parts"
+            onPress={() => selection.select([])}
+          />
         </View>
       )}
     </View>

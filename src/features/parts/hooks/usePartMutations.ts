@@ -1,20 +1,19 @@
 import { formatPartName } from "@/core/model/displayNames";
-import type { PartInput } from "@/core/model/part";
-import type { Project } from "@/core/model/project";
+import type { Part, PartInput } from "@/core/model/part";
 import type { ResolvedPart } from "@/core/model/resolvedPart";
 import { renamePart } from "@/db/repositories/partNames";
-import { addParts, deleteParts, updateParts } from "@/db/repositories/parts";
-import { confirmLayoutChange } from "@/features/projects/confirmLayoutChange";
+import {
+  addParts,
+  deleteParts,
+  restoreParts,
+  updateParts,
+} from "@/db/repositories/parts";
 import { useGeometryMutation } from "@/features/projects/hooks/useGeometryMutation";
 import { useDatabaseMutation } from "@/lib/databaseHooks";
+import { showToast } from "@/lib/toastStore";
+import { formatPieceCount } from "../formatPieceCount";
 
 type EditedPart = PartInput & { id: string };
-
-const DELETION_MESSAGES: Record<Project["status"], string> = {
-  draft: "The part is removed from this project.",
-  calculated: "This also discards the calculated layouts.",
-  edited: "This also discards the calculated layouts and your manual edits.",
-};
 
 export function useAddParts(projectId: string) {
   return useGeometryMutation(projectId, (database, parts: PartInput[]) =>
@@ -22,9 +21,9 @@ export function useAddParts(projectId: string) {
   );
 }
 
-export function useUpdatePart(projectId: string) {
-  return useGeometryMutation(projectId, (database, part: EditedPart) =>
-    updateParts(database, projectId, [part]),
+export function useUpdateParts(projectId: string) {
+  return useGeometryMutation(projectId, (database, parts: EditedPart[]) =>
+    updateParts(database, projectId, parts),
   );
 }
 
@@ -34,16 +33,28 @@ export function useRenamePart(projectId: string) {
   );
 }
 
-export function useDeletePart(project: Project) {
-  return useDatabaseMutation((database, part: ResolvedPart) =>
-    confirmLayoutChange(database, {
-      projectIds: [project.id],
-      confirmation: {
-        title: `Delete “${formatPartName(part)}”?`,
-        message: DELETION_MESSAGES[project.status],
-        confirmLabel: "Delete part",
-      },
-      write: () => deleteParts(database, project.id, [part.id]),
-    }),
+/** Returns a function that deletes parts and then offers to undo that. */
+export function useDeleteParts(projectId: string) {
+  const deletion = useGeometryMutation(projectId, (database, parts: Part[]) =>
+    deleteParts(
+      database,
+      projectId,
+      parts.map(({ id }) => id),
+    ),
   );
+  const restoration = useGeometryMutation(
+    projectId,
+    (database, parts: Part[]) => restoreParts(database, projectId, parts),
+  );
+
+  return (parts: ResolvedPart[], onDeleted?: () => void) =>
+    deletion.mutate(parts, {
+      onSuccess: () => {
+        onDeleted?.();
+        showToast({
+          message: `Deleted ${parts.length === 1 ? `“${formatPartName(parts[0])}”` : formatPieceCount(parts)}`,
+          action: { label: "Undo", onPress: () => restoration.mutate(parts) },
+        });
+      },
+    });
 }

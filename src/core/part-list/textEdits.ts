@@ -1,0 +1,39 @@
+import { splitLines, splitRows } from "./rows";
+import type { ParsedPartList } from "./types";
+
+/** Keeps the invalid lines of `text`, each below its header so that it still parses. */
+export function extractInvalidLines(
+  text: string,
+  { errors, headers }: Pick<ParsedPartList, "errors" | "headers">,
+): string {
+  const errorLineNumbers = new Set(errors.map((error) => error.lineNumber));
+  const headerLineNumbers = new Set(headers.map((header) => header.lineNumber));
+  const rows = splitRows(text).filter(
+    ({ lineNumber }) =>
+      errorLineNumbers.has(lineNumber) || headerLineNumbers.has(lineNumber),
+  );
+  const isInvalid = (index: number) =>
+    errorLineNumbers.has(rows[index]?.lineNumber);
+  return rows
+    .filter((_, index) => isInvalid(index) || isInvalid(index + 1))
+    .map((row) => row.text)
+    .join("\n");
+}
+
+/** Starts `addedText` on a line of its own. */
+export function appendLines(text: string, addedText: string): string {
+  return text.trim() === "" ? addedText : `${text.trimEnd()}\n${addedText}`;
+}
+
+/**
+ * Returns the number of the last line if one keystroke at its end turned
+ * `previousText` into `text`, and null after any other edit, such as a paste.
+ */
+export function findTypedLineNumber(
+  previousText: string,
+  text: string,
+): number | null {
+  const isKeystroke =
+    text.slice(0, -1) === previousText || previousText.slice(0, -1) === text;
+  return isKeystroke ? splitLines(text).length : null;
+}

@@ -1,0 +1,48 @@
+import { parseLength } from "@/core/units/parseLength";
+import { createFailure, createSuccess } from "../lineResult";
+import { appendUnit } from "../parsePartCells";
+import type { LineResult, ListUnit, PartCells } from "../types";
+
+const UNIT_SUFFIX_PATTERN = /[^\d¼-¾⅐-⅞]+$/;
+const FEET_SUFFIX_PATTERN = /^(?:['′‘’]|ft\.?|feet|foot)$/i;
+
+/** Feet are never shared, since "24×8'" mixes inches and feet. */
+function findSharedUnit(length = ""): string | undefined {
+  const suffix = UNIT_SUFFIX_PATTERN.exec(length)?.[0].trim();
+  return suffix && !FEET_SUFFIX_PATTERN.test(suffix) ? suffix : undefined;
+}
+
+/**
+ * Shares the unit of "70×50 cm" between the lengths. Of three lengths, the
+ * smallest is the thickness, which comes last or, as in "3/4×12×36", first.
+ */
+export function assignLengths(
+  cells: PartCells,
+  unit: ListUnit,
+): LineResult<PartCells> {
+  const sharedUnit =
+    findSharedUnit(cells.height) ??
+    findSharedUnit(cells.width) ??
+    findSharedUnit(cells.thickness);
+  const first = appendUnit(cells.width, sharedUnit);
+  const second = appendUnit(cells.height, sharedUnit);
+  if (!cells.thickness)
+    return createSuccess({ ...cells, width: first, height: second });
+
+  const third = appendUnit(cells.thickness, sharedUnit);
+  // An invalid length fails both comparisons, and `parsePartCells` reports it.
+  const [firstMm, secondMm, thirdMm] = [first, second, third].map((text) => {
+    const result = parseLength(text, unit);
+    return result.success ? result.value : Number.NaN;
+  });
+  if (secondMm < Math.min(firstMm, thirdMm)) {
+    return createFailure(
+      "This size has three lengths. Put the thickness last, or leave it out",
+    );
+  }
+  return createSuccess(
+    firstMm < thirdMm
+      ? { ...cells, thickness: first, width: second, height: third }
+      : { ...cells, width: first, height: second, thickness: third },
+  );
+}

@@ -1,0 +1,43 @@
+import { createFailure } from "../lineResult";
+import { LENGTH, LETTER } from "../patterns";
+import { collapseWhitespace } from "../rows";
+import type { LineResult, ListUnit, PartCells } from "../types";
+import { describeUnclearQuantity, findSizeAmbiguity } from "./ambiguities";
+import { assignLengths } from "./assignLengths";
+import { findSize, findSpacedSize } from "./findSize";
+import { markLeadingCount } from "./markedQuantity";
+import { readQuantity } from "./readQuantity";
+
+const DIAMETER_PATTERN = new RegExp(`(?<!${LETTER})[ø⌀∅] ?(${LENGTH})`, "i");
+/** A program that writes "1 200" uses a no-break or thin space, which nobody types. */
+const THOUSANDS_SPACE_PATTERN =
+  /(?<!\S)(\d)[\u00a0\u2009\u202f](?=\d{3}(?![\d\u00a0]))/g;
+/** Numbers with an empty cell between them are not a size. */
+const EMPTY_CELL_PATTERN = /\d\t{2,9}\d/;
+
+/** Splits free text: a size, with a quantity and a name on either side of it. */
+export function splitTypedLine(
+  line: string,
+  unit: ListUnit,
+): LineResult<PartCells> {
+  const text = collapseWhitespace(
+    line.replace(THOUSANDS_SPACE_PATTERN, "$1"),
+  ).replace(/^"([^"]+)"$/, "$1");
+  const markedText = markLeadingCount(text.replace(DIAMETER_PATTERN, "$1×$1"));
+  if (markedText === null) {
+    return createFailure(
+      describeUnclearQuantity("the first number", "the last"),
+    );
+  }
+  const size =
+    findSize(markedText) ??
+    (EMPTY_CELL_PATTERN.test(line) ? null : findSpacedSize(markedText));
+  if (!size) return createFailure("No size found. Write it as 600×400");
+  const ambiguity = findSizeAmbiguity(size, unit);
+  if (ambiguity) return createFailure(ambiguity);
+
+  const cells = readQuantity(size, unit);
+  if (!cells.success) return cells;
+  const shape = DIAMETER_PATTERN.test(text) ? "circle" : undefined;
+  return assignLengths({ ...cells.value, shape }, unit);
+}
