@@ -9,6 +9,7 @@ import { renderQuote } from "@/core/documents/quotePages";
 import { MARKUP_NAME } from "../documents/builders";
 import { PRINT_JOBS } from "../documents/jobs";
 import { listOverlaps } from "../documents/textOverlaps";
+import { clickButton, openPreview } from "./preview";
 
 function readFontDataUrl(name: string): string {
   return `data:font/otf;base64,${readFileSync(`assets/fonts/${name}.otf`, "base64")}`;
@@ -20,7 +21,10 @@ const FONT_URLS = {
 };
 
 /** Prints into the test's output directory, and reads the PDF back with poppler. */
-async function printDocument(page: Page, { html }: PrintDocument) {
+async function printDocument(
+  page: Page,
+  { html }: Pick<PrintDocument, "html">,
+) {
   const path = test.info().outputPath("document.pdf");
   await page.setContent(embedFonts(html, FONT_URLS));
   await page.pdf({ path, preferCSSPageSize: true });
@@ -158,5 +162,26 @@ test("a quote prints with its customer on one page", async ({ page }) => {
   expect(pdf).toMatchObject({
     pageCount: 1,
     text: expect.stringContaining("For Anna Berg"),
+  });
+});
+
+test("the app's Export PDF prints a sheet range of a large job", async ({
+  page,
+}) => {
+  await openPreview(page, "/?sample=largeOrder");
+  await clickButton(page, /^Hotel partitions/);
+  await clickButton(page, "View results");
+  await clickButton(page, "Export PDF");
+  await page.getByRole("radio", { name: "Sheets 501–520" }).click();
+  await clickButton(page, "Share sheets 501–520");
+  const html = await page
+    .locator("iframe#print")
+    .evaluate((frame: HTMLIFrameElement) => frame.srcdoc);
+
+  const pdf = await printDocument(await page.context().newPage(), { html });
+
+  expect(pdf).toMatchObject({
+    pageCount: 20,
+    text: expect.stringContaining("520 of 520"),
   });
 });

@@ -57,13 +57,11 @@ const part = fc.oneof(
     grooves: fc.array(groove, { maxLength: 1 }),
   }),
   fc.record({ ...sharedFields, shape: fc.constant("triangle" as const) }),
-  fc
-    .record(sharedFields)
-    .map((fields) => ({
-      ...fields,
-      shape: "circle" as const,
-      heightMm: fields.widthMm,
-    })),
+  fc.record(sharedFields).map((fields) => ({
+    ...fields,
+    shape: "circle" as const,
+    heightMm: fields.widthMm,
+  })),
 );
 
 const job = fc.noBias(

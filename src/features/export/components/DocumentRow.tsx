@@ -34,7 +34,7 @@ export function DocumentRow({
       <View
         className={clsx(
           "h-11 w-11 items-center justify-center rounded-field",
-          isSelected ? "bg-accent-4" : "bg-gray-2",
+          isSelected ? "bg-accent-4" : "bg-gray-3",
         )}
       >
         <Icon icon={icon} size={22} />
@@ -46,7 +46,9 @@ export function DocumentRow({
             {format}
           </Text>
         </View>
-        <Text tone="secondary">{description}</Text>
+        <Text variant="caption" tone="secondary">
+          {description}
+        </Text>
       </View>
       <CheckMark isChecked={isSelected} />
     </Pressable>

@@ -60,7 +60,7 @@ export function QuoteSheet({
     Keyboard.dismiss();
     documentExport.mutate(
       { kind: "quote", source, terms },
-      { onSuccess: () => reset(terms, { keepValues: true }) },
+      { onSuccess: () => reset(terms) },
     );
   });
 
