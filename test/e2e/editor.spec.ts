@@ -1,4 +1,5 @@
-import { expect, type Page, test } from "@playwright/test";
+import AxeBuilder from "@axe-core/playwright";
+import { expect, type Locator, type Page, test } from "@playwright/test";
 import {
   getCanvas,
   holdDrag,
@@ -10,6 +11,14 @@ import { clickButton, getButton } from "./preview";
 
 function getTab(page: Page, name: string) {
   return page.getByRole("tab", { name });
+}
+
+async function holdWallDoorOver(page: Page, target: Locator) {
+  await holdDrag(
+    page,
+    await locateSheetPoint(page, 1800, 200),
+    await locateCenter(target),
+  );
 }
 
 async function expectVisibleSheet(
@@ -28,11 +37,7 @@ test("a part dragged to another sheet is undone, redone and saved", async ({
 }) => {
   await openEditor(page);
 
-  await holdDrag(
-    page,
-    await locateSheetPoint(page, 1800, 200),
-    await locateCenter(getTab(page, "Sheet 2")),
-  );
+  await holdWallDoorOver(page, getTab(page, "Sheet 2"));
   await page.mouse.up();
   await expectVisibleSheet(page, "Sheet 2", "2 parts");
 
@@ -50,19 +55,20 @@ test("a part dragged to another sheet is undone, redone and saved", async ({
   );
 });
 
-test("a part dragged from the tray snaps one kerf from its neighbour", async ({
+test("a part dragged to the tray and back snaps one kerf from its neighbour", async ({
   page,
 }) => {
   await openEditor(page);
 
-  await holdDrag(
-    page,
-    await locateCenter(getButton(page, /^Place Top drawer/)),
-    await locateSheetPoint(page, 2260, 330),
-  );
+  const cardCenter = await locateCenter(getButton(page, /^Place Top drawer/));
+  await holdDrag(page, await locateSheetPoint(page, 2084, 1100), cardCenter);
+  await page.mouse.up();
+  await expectVisibleSheet(page, "Sheet 1", "13 parts");
+
+  await holdDrag(page, cardCenter, await locateSheetPoint(page, 2260, 330));
   await page.mouse.up();
 
-  await expectVisibleSheet(page, "Sheet 1", "15 parts");
+  await expectVisibleSheet(page, "Sheet 1", "14 parts");
   await expect(getButton(page, /^Top drawer X 2164 · Y 10/)).toBeVisible();
 });
 
@@ -71,11 +77,18 @@ test("holding a part at the end of the tabs scrolls to the last sheet", async ({
 }) => {
   await openEditor(page);
 
-  await holdDrag(
-    page,
-    await locateSheetPoint(page, 1800, 200),
-    await locateCenter(getButton(page, "Add sheet")),
-  );
+  await holdWallDoorOver(page, getButton(page, "Add sheet"));
 
   await expect(page.getByText("To sheet 4")).toBeVisible();
+});
+
+test("the editor meets the automated WCAG checks", async ({ page }) => {
+  await openEditor(page);
+
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(["wcag2a", "wcag2aa"])
+    .include("#root")
+    .analyze();
+
+  expect(violations.map(({ id }) => id)).toEqual([]);
 });

@@ -80,3 +80,14 @@ test("editor tools", async ({ page }) => {
   await clickButton(page, "Add sheet");
   await captureScreen(page, "editor-add-sheet");
 });
+
+test("editor with an empty tray", async ({ page }) => {
+  await openEditor(page);
+  await clickButton(page, /^Place Top drawer/);
+  await clickButton(page, /^Place Corner shelf/);
+  await clickButton(page, /^Place Rail/);
+  await captureScreen(page, "editor-refusal");
+  await page.getByRole("tab", { name: "Sheet 4" }).click();
+  await clickButton(page, /^Place Rail/);
+  await captureScreen(page, "editor-empty-tray");
+});

@@ -46,12 +46,10 @@ function findTargetOffSheet(
 ): DropTarget | null {
   if (pointer.y >= trayTop) return { kind: "tray" };
   if (pointer.y >= 0 || pointer.y < -TAB_ZONE_HEIGHT) return null;
-  const contentX =
-    Math.min(pointer.x, tabStrip.right - TAB_SCROLL_ZONE_WIDTH) +
-    tabScrollX -
-    tabStrip.left;
-  const sheetIndex = Math.max(0, Math.floor(contentX / tabStrip.pitch));
-  return sheetIndex < tabStrip.count ? { kind: "tab", sheetIndex } : null;
+  const { left, right, pitch, count } = tabStrip;
+  const x = Math.max(left, Math.min(pointer.x, right - TAB_SCROLL_ZONE_WIDTH));
+  const sheetIndex = Math.max(0, Math.floor((x - left + tabScrollX) / pitch));
+  return sheetIndex < count ? { kind: "tab", sheetIndex } : null;
 }
 
 /** Snaps and validates the dragged piece for one position of the pointer. */

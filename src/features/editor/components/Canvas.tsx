@@ -105,7 +105,11 @@ export const Canvas = memo(function Canvas({
             </View>
           </Animated.View>
           <Animated.View style={[styles.layer, rulerStyle]}>
-            <Ruler sheet={sheet} view={view} />
+            <Ruler
+              widthMm={sheet.widthMm}
+              heightMm={sheet.heightMm}
+              view={view}
+            />
           </Animated.View>
         </View>
       </GestureDetector>

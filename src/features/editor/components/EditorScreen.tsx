@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { LayoutIcon } from "phosphor-react-native/src/icons/Layout";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { type ComponentProps, useState } from "react";
@@ -7,7 +8,7 @@ import { QueryBoundary } from "@/components/QueryBoundary";
 import { CloseButton, Screen } from "@/components/Screen";
 import type { ProjectResults } from "@/db/repositories/projectResults";
 import { NotFoundScreen } from "@/features/navigation/components/NotFoundScreen";
-import { openProject, useProjectId } from "@/features/projects/projectRoutes";
+import { useProjectId } from "@/features/projects/projectRoutes";
 import { useProjectResults } from "@/features/results/hooks/useProjectResults";
 import { useUnit } from "@/lib/settingsStore";
 import {
@@ -26,7 +27,7 @@ function UnavailableScreen(stateProps: ComponentProps<typeof EmptyState>) {
       <EmptyState {...stateProps}>
         <Button
           label="Back to project"
-          onPress={() => openProject(projectId)}
+          onPress={() => router.dismissTo(`/projects/${projectId}/parts`)}
         />
       </EmptyState>
     </Screen>

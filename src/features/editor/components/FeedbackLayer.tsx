@@ -43,6 +43,9 @@ function useFeedback(sheet: DraftSheet) {
   }, [sheet, liftedPlacement]);
 
   const { issues, overlapAreas } = getValidation(restingSheet);
+  const overlappingPlacements =
+    getValidation(sheet).issues.find(({ kind }) => kind === "overlap")
+      ?.placements ?? [];
   return {
     liftedPlacement,
     selection: liftedPlacement ? null : selection,
@@ -53,9 +56,10 @@ function useFeedback(sheet: DraftSheet) {
         (index) => restingSheet.placements.at(index) ?? [],
       ),
     ]),
-    overlappingPlacements:
-      getValidation(sheet).issues.find(({ kind }) => kind === "overlap")
-        ?.placements ?? [],
+    // Redraws the selected piece above those that it overlaps, or those that it uncovers once lifted.
+    raisedPlacements: overlappingPlacements.filter((placement) =>
+      liftedPlacement ? placement !== liftedPlacement : placement === selection,
+    ),
   };
 }
 
@@ -73,7 +77,7 @@ export function FeedbackLayer({
     selection,
     overlapAreas,
     invalidPlacements,
-    overlappingPlacements,
+    raisedPlacements,
   } = useFeedback(sheet);
   const invalidOutlines = listOutlines([...invalidPlacements], view);
   const badgeBox = invalidOutlines.at(-1)?.box;
@@ -86,23 +90,15 @@ export function FeedbackLayer({
       style={StyleSheet.absoluteFill}
     >
       {liftedPlacement && (
-        <>
-          <Rect
-            {...projectRect(liftedPlacement, view)}
-            fill={colors.gray[2]}
-            stroke={colors.gray[7]}
-            strokeDasharray={[4, 3]}
-          />
-          <PieceLayers
-            placements={overlappingPlacements.filter(
-              (placement) => placement !== liftedPlacement,
-            )}
-            view={view}
-          />
-        </>
+        <Rect
+          {...projectRect(liftedPlacement, view)}
+          fill={colors.gray[2]}
+          stroke={colors.gray[7]}
+          strokeDasharray={[4, 3]}
+        />
       )}
-      {selection && overlappingPlacements.includes(selection) && (
-        <PieceLayers placements={[selection]} view={view} />
+      {raisedPlacements.length > 0 && (
+        <PieceLayers placements={raisedPlacements} view={view} />
       )}
       <Path
         d={formatPathData(listOutlines(overlapAreas, view))}

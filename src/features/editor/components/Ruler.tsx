@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Svg, { Path, Rect, Text } from "react-native-svg";
 import { createLine } from "@/core/drawing/figures";
 import { formatPathData } from "@/core/drawing/pathData";
@@ -13,7 +14,10 @@ const HEIGHT = CANVAS_PADDING.y - 2;
 const LABEL_BASELINE = 14;
 
 /** Runs along the sheet's top edge, or over the sheet once that edge is out of view. */
-export function Ruler({ sheet, view }: { sheet: Size; view: MapView }) {
+export const Ruler = memo(function Ruler({
+  view,
+  ...sheet
+}: Size & { view: MapView }) {
   const { gray } = useTheme().colors;
   const marks = listRulerMarks(sheet, view, useUnit());
   const top = Math.round(view.originY - CANVAS_PADDING.y);
@@ -47,4 +51,4 @@ export function Ruler({ sheet, view }: { sheet: Size; view: MapView }) {
       )}
     </Svg>
   );
-}
+});

@@ -112,8 +112,7 @@ export function ScaleSheet({
       </View>
       {isRounded && (
         <Text variant="caption" tone="secondary" className="px-1">
-          Rounded to {roundedPercentText}%, so that both sides can be set on a
-          saw.
+          Rounded to {roundedPercentText}%, a size that a saw can cut
         </Text>
       )}
       <RowGroup>

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { memo, useCallback, useEffect, useRef, useState } from "react";
 import { type FlatList, View } from "react-native";
@@ -6,6 +7,7 @@ import { IconButton } from "@/components/IconButton";
 import { computeEdgeScrollX } from "@/core/editor/dragFrame";
 import type { TabStrip } from "@/core/editor/dragScene";
 import type { DraftSheet } from "@/core/layout/draftSheet";
+import { useTheme } from "@/lib/theme";
 import { useEditorState } from "../hooks/useEditor";
 import type { PieceDrag } from "../hooks/usePieceDrag";
 import { TAB_GAP } from "../hooks/useTabStrip";
@@ -13,6 +15,7 @@ import { AddStockSheet } from "./AddStockSheet";
 import { SheetTab } from "./SheetTab";
 
 const EDGE_SCROLL_DELAY_MS = 450;
+const FADE_WIDTH = 20;
 
 interface SheetTabsProps {
   tabStrip: TabStrip;
@@ -25,6 +28,7 @@ export const SheetTabs = memo(function SheetTabs({
   drag: { setTabScrollX },
 }: SheetTabsProps) {
   const { left, right, pitch } = tabStrip;
+  const backgroundColor = useTheme().colors.gray[1];
   const sheets = useEditorState((state) => state.sheets);
   const sheetIndex = useEditorState((state) => state.sheetIndex);
   const edgeScrollX = useEditorState(
@@ -70,7 +74,10 @@ export const SheetTabs = memo(function SheetTabs({
         })}
         windowSize={5}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ paddingLeft: left }}
+        contentContainerStyle={{
+          paddingLeft: left,
+          paddingRight: FADE_WIDTH - TAB_GAP,
+        }}
         onScroll={handleScroll}
         onContentSizeChange={revealSelectedTab}
         renderItem={({ item, index }) => (
@@ -78,6 +85,19 @@ export const SheetTabs = memo(function SheetTabs({
             <SheetTab sheet={item} sheetIndex={index} />
           </View>
         )}
+      />
+      <LinearGradient
+        colors={[`${backgroundColor}00`, backgroundColor]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={{
+          position: "absolute",
+          top: 0,
+          bottom: 0,
+          left: right - FADE_WIDTH,
+          width: FADE_WIDTH,
+          pointerEvents: "none",
+        }}
       />
       <IconButton
         icon={PlusIcon}

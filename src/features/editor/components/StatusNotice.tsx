@@ -1,5 +1,5 @@
-import type { ComponentProps } from "react";
-import { useWindowDimensions } from "react-native";
+import { type ComponentProps, useEffect } from "react";
+import { AccessibilityInfo, useWindowDimensions } from "react-native";
 import { Notice } from "@/components/Notice";
 import type { LayoutStatus } from "@/core/editor/layoutStatus";
 import { isPlacementError } from "@/core/layout/validateSheet";
@@ -8,8 +8,8 @@ import { useUnit } from "@/lib/settingsStore";
 import { useEditorSession, useEditorState } from "../hooks/useEditor";
 import { describeIssue } from "../issueText";
 
-/** With larger text, the message would take the canvas's room. */
-const MAX_MESSAGE_FONT_SCALE = 1.3;
+/** With larger text, a hint would take the canvas's room. */
+const MAX_HINT_FONT_SCALE = 1.3;
 
 function useNoticeProps({
   issue,
@@ -18,6 +18,8 @@ function useNoticeProps({
 }: LayoutStatus): ComponentProps<typeof Notice> {
   const { option, partsById, store } = useEditorSession();
   const sheetIndex = useEditorState((state) => state.sheetIndex);
+  const hasHint = useWindowDimensions().fontScale <= MAX_HINT_FONT_SCALE;
+  const getHint = (text: string) => (hasHint ? text : undefined);
   const kerfText = formatLengthWithUnit(option.kerfMm, useUnit());
 
   if (issue) {
@@ -27,7 +29,7 @@ function useNoticeProps({
       title,
       message:
         issue.sheetIndex === sheetIndex
-          ? message
+          ? getHint(message)
           : `Tap to see it on sheet ${issue.sheetIndex + 1}`,
       onPress: () =>
         store.getState().showSheet(issue.sheetIndex, issue.placements[0]),
@@ -37,24 +39,27 @@ function useNoticeProps({
     return {
       tone: "error",
       title: "Can’t save: no part is placed",
-      message: "Drag a part back onto a sheet",
+      message: getHint("Drag a part back onto a sheet"),
     };
   }
   return isChanged
     ? {
         tone: "success",
         title: "Ready to save",
-        message: "Every placed part can be cut",
+        message: getHint("Every placed part can be cut"),
       }
     : {
         title: "Drag a part to move it",
-        message: "Pinch to zoom, double-tap to fit",
+        message: getHint("Pinch to zoom, double-tap to fit"),
       };
 }
 
 /** Always present, so that an error never moves the sheet under the finger. */
 export function StatusNotice({ status }: { status: LayoutStatus }) {
-  const { message, ...noticeProps } = useNoticeProps(status);
-  const hasMessage = useWindowDimensions().fontScale <= MAX_MESSAGE_FONT_SCALE;
-  return <Notice {...noticeProps} message={hasMessage ? message : undefined} />;
+  const noticeProps = useNoticeProps(status);
+  const announcement = status.isChanged ? noticeProps.title : null;
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+  return <Notice {...noticeProps} />;
 }

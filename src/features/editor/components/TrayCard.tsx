@@ -22,7 +22,6 @@ import type { PieceDrag } from "../hooks/usePieceDrag";
 export const MAX_TRAY_FONT_SCALE = 1.3;
 /** Below the touch slop of the tray's scroll view, so that a diagonal drag lifts the piece. */
 const LIFT_DISTANCE = 5;
-const SCROLL_DISTANCE = 16;
 
 interface TrayCardProps extends TrayEntry {
   drag: PieceDrag;
@@ -30,7 +29,7 @@ interface TrayCardProps extends TrayEntry {
   top: number;
 }
 
-/** An upward drag lifts a piece; a sideways one is left to the scroll view. */
+/** An upward drag lifts a piece; a sideways one starts the scroll view, which cancels it. */
 function useLiftGesture({ part, drag, top }: TrayCardProps) {
   const isDragging = useSharedValue(false);
   return useMemo(() => {
@@ -40,7 +39,7 @@ function useLiftGesture({ part, drag, top }: TrayCardProps) {
     return Gesture.Pan()
       .withTestId(`editor-tray-pan-${part.number}`)
       .activeOffsetY(-LIFT_DISTANCE)
-      .failOffsetX([-SCROLL_DISTANCE, SCROLL_DISTANCE])
+
       .onStart(({ absoluteX, y }) => {
         const grab = grabTrayPiece(scene.get(), size);
         isDragging.set(startDrag(grab, partId, { x: absoluteX, y: top + y }));
@@ -62,6 +61,8 @@ export const TrayCard = memo(function TrayCard(props: TrayCardProps) {
   const size = formatShapeSize(part.shape, computeCutSize(part), useUnit());
 
   function placeOnVisibleSheet() {
+    // The release that ends a drag is no tap.
+    if (props.drag.isSceneStale.get()) return;
     const { sheets, sheetIndex } = session.store.getState();
     applyMove(session, createTrayPiece(sheets, part), {
       kind: "tab",

@@ -28,8 +28,8 @@ export function useCanvasGesture(
   limits: ZoomLimits,
 ) {
   const { store } = useEditorSession();
-  /** The piece under the finger; null while the gesture pans. */
-  const grab = useSharedValue<Grab | null>(null);
+  const touchedPiece = useSharedValue<Grab | null>(null);
+  const isDragging = useSharedValue(false);
 
   return useMemo(() => {
     const { scene, startDrag, moveDrag, endDrag } = drag;
@@ -40,34 +40,40 @@ export function useCanvasGesture(
         selection: sheets[sheetIndex].placements[pieceIndex] ?? null,
       }));
 
+    /** The two fingers of a pinch seldom land or lift together, and must move no piece. */
+    function cancelDrag(): void {
+      "worklet";
+      if (isDragging.get()) endDrag(false);
+      isDragging.set(false);
+      touchedPiece.set(null);
+    }
+
     const pan = Gesture.Pan()
       .withTestId("editor-pan")
       .minDistance(MIN_DRAG_DISTANCE)
       .averageTouches(true)
       // By activation, the finger may have left a narrow piece.
-      .onBegin(({ x, y }) => grab.set(grabPlacedPiece(scene.get(), { x, y })))
+      .onBegin(({ x, y }) =>
+        touchedPiece.set(grabPlacedPiece(scene.get(), { x, y })),
+      )
       .onStart(({ x, y, numberOfPointers }) => {
-        const pieceGrab = numberOfPointers === 1 ? grab.get() : null;
-        if (!pieceGrab || !startDrag(pieceGrab, null, { x, y })) grab.set(null);
+        const grab = numberOfPointers === 1 ? touchedPiece.get() : null;
+        isDragging.set(grab !== null && startDrag(grab, null, { x, y }));
       })
       .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
-        // The two fingers of a pinch seldom land together.
-        if (grab.get() && numberOfPointers > 1) {
-          grab.set(null);
-          endDrag(false);
-        }
-        if (grab.get()) moveDrag({ x, y });
-        else
-          liveZoom.set(
-            applyPan(liveZoom.get(), { x: changeX, y: changeY }, limits),
-          );
+        if (numberOfPointers > 1) cancelDrag();
+        const delta = { x: changeX, y: changeY };
+        if (isDragging.get()) moveDrag({ x, y });
+        else liveZoom.set(applyPan(liveZoom.get(), delta, limits));
       })
       .onEnd((_event, isCompleted) => {
-        if (grab.get()) endDrag(isCompleted);
+        if (isDragging.get()) endDrag(isCompleted);
         else scheduleOnRN(settleZoom, liveZoom.get());
+        isDragging.set(false);
       });
     const pinch = Gesture.Pinch()
       .withTestId("editor-pinch")
+      .onStart(cancelDrag)
       .onChange(({ scaleChange, focalX, focalY }) => {
         const focus = {
           x: focalX - CANVAS_PADDING.x,
@@ -93,5 +99,5 @@ export function useCanvasGesture(
       Gesture.Simultaneous(pan, pinch),
       Gesture.Simultaneous(tap, doubleTap),
     );
-  }, [store, drag, grab, liveZoom, limits]);
+  }, [store, drag, touchedPiece, isDragging, liveZoom, limits]);
 }

@@ -21,9 +21,10 @@ export function useDragScene(
   const selection = useEditorState((state) => state.selection);
 
   const space = useMemo(() => createSheetSpace(sheet, kerfMm), [sheet, kerfMm]);
+  const { widthMm, heightMm } = sheet;
   const view = useMemo(
-    () => createCanvasView(sheet, { width, height }, zoom),
-    [sheet, width, height, zoom],
+    () => createCanvasView({ widthMm, heightMm }, { width, height }, zoom),
+    [widthMm, heightMm, width, height, zoom],
   );
   const selectedIndex = selection ? sheet.placements.indexOf(selection) : -1;
   return useMemo(() => {

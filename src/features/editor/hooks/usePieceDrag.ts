@@ -84,7 +84,15 @@ export function usePieceDrag(currentScene: DragScene) {
       if (pointer) moveDrag(pointer);
     }
 
-    return { scene, frame, startDrag, moveDrag, endDrag, setTabScrollX };
+    return {
+      scene,
+      isSceneStale,
+      frame,
+      startDrag,
+      moveDrag,
+      endDrag,
+      setTabScrollX,
+    };
   }, [session, scene, grab, frame, tabScrollX, isSceneStale]);
 }
 
