@@ -22,7 +22,7 @@ type RowResult = LineResult<PartValues> | { skipReason: string };
 
 /** Excel's "sep=;" line, a Markdown fence and a rule such as "|---|---|". */
 const FORMATTING_PATTERN =
-  /^\s*(?:"?sep=.?"?[\s,;]*|```[a-z]*\s*|[-=_+|:][-=_+|:\s]*)$/i;
+  /^\s*(?:"?sep=.?"?[\s,;]*|```[a-z]*\s*|[-=_+|:,;][-=_+|:,;\s]*)$/i;
 
 function parseRowWithoutHeader(text: string, unit: ListUnit): RowResult {
   const line = removeLineDecorations(text);

@@ -14,7 +14,7 @@ export const WORD_END = String.raw`(?:(?!${LETTER})|(?=${TIMES} ?\d))`;
 const UNIT = String.raw`(?:${INCH_MARK}| ?(?:mm|cm|m|мм|см|м|inches|inch|in)${WORD_END}\.?)`;
 const FEET = String.raw`(?:['′‘’]| ?(?:feet|foot|ft)\.?)`;
 /** The "1 " of "1 200", but not the "2 " of "Shelf x2 600×400". */
-const THOUSANDS = String.raw`(?=\d\d? \d)(?<=^|[ (]|(?:\d |\S)${TIMES})(?:[1-9] (?=\d{3}(?!\d))|10 (?=000))`;
+const THOUSANDS = String.raw`(?=\d\d? \d)(?<!qty:? )(?<=^|[ (]|(?:\d |\S)${TIMES})(?:[1-9] (?=\d{3}(?!\d))|10 (?=000))`;
 export const LENGTH = `(?:[≈~] ?)?(?:${THOUSANDS})?${AMOUNT}(?:${UNIT}|${FEET}(?:[ -]?${AMOUNT}${UNIT}?)?)?`;
 
 export const PIECES_WORD = String.raw`(?:pcs|pces?|pieces|pièces|штук[аи]?|шт|stück|stck|stk|stuks|szt|ks|pzas|pzs?|pezzi|piezas|uds?|kpl)(?!${LETTER})\.?`;

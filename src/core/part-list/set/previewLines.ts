@@ -4,7 +4,7 @@ import type { PartSet, SetPart } from "./createPartSet";
 export type MessageKind = "error" | "header" | "skipped";
 
 export type PreviewLine = { id: string; lineNumber: number } & (
-  | { kind: "part"; part: SetPart & { number: number } }
+  | { kind: "part"; part: SetPart & { number: number }; needsAnswer: boolean }
   | { kind: MessageKind; message: string }
 );
 
@@ -20,6 +20,7 @@ export function listPreviewLines(
       kind: "part" as const,
       lineNumber: part.lineNumber,
       part: { ...part, number: firstPartNumber + index },
+      needsAnswer: partSet.needsAnswer && part.doubtfulQuantity !== null,
     })),
     ...listMessages("error", partSet.errors),
     ...listMessages("header", partSet.headers),

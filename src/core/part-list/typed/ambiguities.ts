@@ -24,6 +24,10 @@ export function describeUnclearQuantity(first: string, second: string): string {
   return `Is the quantity ${first} or ${second}? Write “pcs” after it`;
 }
 
+export function describeStrayCount(count: string): string {
+  return `Is ${count} the quantity? Write the quantity with “pcs”`;
+}
+
 const checkMinusSign: Check = ({ prefix, width }) =>
   /^[-−]$/.test(prefix) && `Width “-${width}”: Remove the minus sign`;
 

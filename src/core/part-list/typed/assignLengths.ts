@@ -1,7 +1,9 @@
 import { parseLength } from "@/core/units/parseLength";
+import { INTEGER_PATTERN } from "@/core/units/parseNumber";
 import { createFailure, createSuccess } from "../lineResult";
 import { appendUnit } from "../parsePartCells";
 import type { LineResult, ListUnit, PartCells } from "../types";
+import { describeStrayCount } from "./ambiguities";
 
 const UNIT_SUFFIX_PATTERN = /[^\d¼-¾⅐-⅞]+$/;
 const FEET_SUFFIX_PATTERN = /^(?:['′‘’]|ft\.?|feet|foot)$/i;
@@ -39,6 +41,22 @@ export function assignLengths(
     return createFailure(
       "This size has three lengths. Put the thickness last, or leave it out",
     );
+  }
+  const mayStartWithQuantity =
+    firstMm < thirdMm &&
+    cells.quantity === "" &&
+    INTEGER_PATTERN.test(cells.width);
+  if (mayStartWithQuantity) {
+    // In "2 × 600 mm × 400 mm", the only number without a unit is the quantity.
+    return findSharedUnit(cells.height)
+      ? createSuccess({
+          width: second,
+          height: third,
+          quantity: cells.width,
+          name: cells.name,
+          isQuantityPositional: true,
+        })
+      : createFailure(describeStrayCount(cells.width));
   }
   return createSuccess(
     firstMm < thirdMm

@@ -3,6 +3,7 @@ import {
   ANY_PIECES_WORD,
   INCH_MARK,
   LENGTH,
+  LETTER,
   TIMES,
   WORD_END,
 } from "../patterns";
@@ -21,7 +22,8 @@ export interface SizeMatch {
 /** In "600×400×2 in oak", the word "in" belongs to the name. */
 const THIRD_NUMBER = `${AMOUNT}(?:${INCH_MARK}|(?: ?(?:mm|cm|мм|см|inches|inch)|in)${WORD_END}| in$)?`;
 const NUMBER_START = String.raw`(?=[\d.≈~¼-¾⅐-⅞])(?<!\d[.,/⁄]?)`;
-const NUMBER_END = String.raw`(?![.,/⁄]?\d)(?:${WORD_END}|(?=${ANY_PIECES_WORD}))`;
+/** A word may touch the size, but a letter or two, as in "40O", are a typo. */
+const NUMBER_END = String.raw`(?![.,/⁄]?\d)(?:${WORD_END}|(?=${ANY_PIECES_WORD}|${LETTER}{3}))`;
 
 function createSizePattern(separator: string): RegExp {
   return new RegExp(

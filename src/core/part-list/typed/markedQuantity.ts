@@ -9,7 +9,7 @@ const QUANTITY_LABEL =
 
 /** Matches "2 pcs", "2x", "2 @", "qty: 2" and "x2". */
 const MARKED_QUANTITY_PATTERN = new RegExp(
-  `${TOKEN_START}(?:${COUNT} ?(?:${ANY_PIECES_WORD}(?: of| по| @)?|${TIMES}${TOKEN_END}|@)|(?:${QUANTITY_LABEL}[.:= ]{0,3}|${TIMES} ?)${COUNT}(?: ?${ANY_PIECES_WORD}|${TOKEN_END}))`,
+  String.raw`${TOKEN_START}(?:${COUNT} ?(?:${ANY_PIECES_WORD}(?: of| по| @)?|${TIMES}${TOKEN_END}(?! \d)|@)|(?:${QUANTITY_LABEL}[.:= ]{0,3}|(?<!\d )${TIMES} ?)${COUNT}(?: ?${ANY_PIECES_WORD}|${TOKEN_END}))`,
   "gi",
 );
 /** "(2)" is a quantity only beside the size. */

@@ -1,8 +1,19 @@
+import { INTEGER_PATTERN } from "@/core/units/parseNumber";
 import { createFailure, createSuccess } from "../lineResult";
-import { ANY_PIECES_WORD, FRACTION, PIECES_WORD } from "../patterns";
+import {
+  ANY_PIECES_WORD,
+  FRACTION,
+  LETTER,
+  PIECES_WORD,
+  TIMES,
+} from "../patterns";
 import { collapseWhitespace } from "../rows";
 import type { LineResult, ListUnit, PartCells } from "../types";
-import { describeUnclearQuantity, findOrderAmbiguity } from "./ambiguities";
+import {
+  describeStrayCount,
+  describeUnclearQuantity,
+  findOrderAmbiguity,
+} from "./ambiguities";
 import type { SizeMatch } from "./findSize";
 import { extractMarkedQuantities } from "./markedQuantity";
 
@@ -23,8 +34,20 @@ const COUNT_AFTER_PATTERN = new RegExp(
 /** Matches the "2" of "2 Shelves 600×400", "Shelf 2 1200×400" and "Shelf, 2, 600×400". */
 const COUNT_BEFORE_PATTERN =
   /^\(?(\d{1,4})[-–—,;|) ]| (\d{1,4}) $|(?:[,;|]| [-–—]) ?(\d{1,4}) ?[-–—,;|] ?$/;
-/** Matches the "2" of "600×400 Shelf - 2" and "600×400 Shelf (2)". */
-const COUNT_AFTER_NAME_PATTERN = /(?:[,;:=|(]| [-–—]) ?(\d{1,3})\)?\.?$/;
+/** Matches the count in "Shelf - 2", "Shelf (2)", "2units" and "two pcs", but not "2nd". */
+const STRAY_COUNT_AFTER_PATTERN = new RegExp(
+  [
+    String.raw`(?:[,;:=|(]| [-–—]) ?(\d{1,3})\)?\.?$`,
+    String.raw`^${PUNCTUATION}{1,3}(\d{1,3})(?!st|nd|rd|th|mm|мм)${LETTER}{2}`,
+    `(${LETTER}{1,9}) (?:pcs|шт)\\.?$`,
+  ].join("|"),
+  "i",
+);
+/** In "600×400×4 Panel X2", the "X2" may be a quantity or part of the name. */
+const TIMES_IN_NAME_PATTERN = new RegExp(
+  String.raw`${LETTER}{3} (?:${TIMES} ?\d|\d{1,4} ?${TIMES})`,
+  "i",
+);
 const MIXED_NUMBER_PATTERN = new RegExp(`^\\d+ ${FRACTION}`);
 const PLAIN_NUMBER_PATTERN = /^[\d.,]+$/;
 /** Beside a marked quantity, a smaller third number is a second quantity. */
@@ -62,7 +85,7 @@ function readPositionalQuantity(size: SizeMatch, quantity: string) {
   const count = COUNT_AFTER_PATTERN.exec(suffix);
   if (
     count &&
-    (!/^ \d/.test(suffix) || text.endsWith(`${height} ${quantity}`))
+    (!/^ (?!000)\d/.test(suffix) || text.endsWith(`${height} ${quantity}`))
   ) {
     return createFailure(describeUnclearQuantity(quantity, count[1]));
   }
@@ -93,10 +116,10 @@ function readUnmarkedQuantity(size: SizeMatch) {
         );
   }
   const strayCount =
-    COUNT_BEFORE_PATTERN.exec(prefix) ?? COUNT_AFTER_NAME_PATTERN.exec(suffix);
+    COUNT_BEFORE_PATTERN.exec(prefix) ?? STRAY_COUNT_AFTER_PATTERN.exec(suffix);
   const count = strayCount?.slice(1).find(Boolean);
   return count
-    ? createFailure(`Is ${count} the quantity? Write the quantity with “pcs”`)
+    ? createFailure(describeStrayCount(count))
     : createCells(size, { quantity: "", thickness });
 }
 
@@ -113,10 +136,12 @@ export function readQuantity(
       : readUnmarkedQuantity(size);
   }
   const isThirdNumberCount =
-    /^\d+$/.test(thirdNumber) &&
-    (unit === "mm"
-      ? Number(thirdNumber) < MIN_PLAIN_THICKNESS_MM
-      : Number(thirdNumber) < Number.parseFloat(size.width));
+    INTEGER_PATTERN.test(thirdNumber) &&
+    (TIMES_IN_NAME_PATTERN.test(size.suffix) ||
+      Number(thirdNumber) <
+        (unit === "mm"
+          ? MIN_PLAIN_THICKNESS_MM
+          : Number.parseFloat(size.width)));
   const counts = isThirdNumberCount ? [thirdNumber, ...quantities] : quantities;
   if (counts.length > 1) {
     return createFailure(

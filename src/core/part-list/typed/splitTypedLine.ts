@@ -1,5 +1,5 @@
 import { createFailure } from "../lineResult";
-import { LENGTH, LETTER } from "../patterns";
+import { LENGTH, LETTER, TIMES } from "../patterns";
 import { collapseWhitespace } from "../rows";
 import type { LineResult, ListUnit, PartCells } from "../types";
 import { describeUnclearQuantity, findSizeAmbiguity } from "./ambiguities";
@@ -15,14 +15,26 @@ const THOUSANDS_SPACE_PATTERN =
 /** Numbers with an empty cell between them are not a size. */
 const EMPTY_CELL_PATTERN = /\d\t{2,9}\d/;
 
+/** In millimetres, "600×400/2" ends in a quantity rather than a fraction. */
+const SLASH_QUANTITY_PATTERN = new RegExp(
+  String.raw`(${TIMES} ?\d{3,5})/(?=\d)`,
+  "i",
+);
+
+function normalizeLine(line: string, unit: ListUnit): string {
+  const text = collapseWhitespace(line.replace(THOUSANDS_SPACE_PATTERN, "$1"));
+  const unquotedText = text.replace(/^"([^"]+)"$/, "$1");
+  return unit === "mm"
+    ? unquotedText.replace(SLASH_QUANTITY_PATTERN, "$1 / ")
+    : unquotedText;
+}
+
 /** Splits free text: a size, with a quantity and a name on either side of it. */
 export function splitTypedLine(
   line: string,
   unit: ListUnit,
 ): LineResult<PartCells> {
-  const text = collapseWhitespace(
-    line.replace(THOUSANDS_SPACE_PATTERN, "$1"),
-  ).replace(/^"([^"]+)"$/, "$1");
+  const text = normalizeLine(line, unit);
   const markedText = markLeadingCount(text.replace(DIAMETER_PATTERN, "$1×$1"));
   if (markedText === null) {
     return createFailure(

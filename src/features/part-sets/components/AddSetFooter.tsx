@@ -28,7 +28,7 @@ function describeSideEffects({ errors, newEntries }: PartSet): string {
     createdEntries.length > 0 && `Creates ${createdEntries.join(" and ")}`,
   ]
     .filter(Boolean)
-    .join("\n");
+    .join(" · ");
 }
 
 interface AddSetFooterProps {

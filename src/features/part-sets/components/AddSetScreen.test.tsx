@@ -205,7 +205,7 @@ describe("Add set", () => {
   it("names the limit when the list has too many parts", async () => {
     await renderAddSet("600×400\n".repeat(2001));
 
-    expect(screen.getByRole("alert")).toHaveTextContent(
+    expect(await screen.findByRole("alert")).toHaveTextContent(
       "A project can have up to 2,000 parts.",
     );
   });

@@ -63,7 +63,7 @@ function EntryFormSheet<Values extends MaterialInput | EdgeBandTypeInput>({
   return (
     <BottomSheet
       title={title}
-      subtitle="It joins your catalog when you add the parts."
+      subtitle="Created when you add the parts."
       onClose={handleClose}
       footer={<Button label="Save" onPress={() => handleSubmit(onSave)()} />}
     >

@@ -2,6 +2,7 @@ import clsx from "clsx";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { MinusCircleIcon } from "phosphor-react-native/src/icons/MinusCircle";
 import { TableIcon } from "phosphor-react-native/src/icons/Table";
+import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import { View } from "react-native";
 import { Icon } from "@/components/Icon";
@@ -74,7 +75,12 @@ export function PreviewRow({ line }: { line: PreviewLine }) {
           listedMaterial ? formatCatalogName(listedMaterial, unit) : undefined
         }
         trailing={
-          <Icon icon={CheckCircleIcon} tone="success" size={22} weight="fill" />
+          <Icon
+            icon={line.needsAnswer ? WarningIcon : CheckCircleIcon}
+            tone={line.needsAnswer ? "warning" : "success"}
+            size={22}
+            weight="fill"
+          />
         }
       />
     </View>

@@ -68,7 +68,7 @@ function BandsPill({
       {isOpen && (
         <BottomSheet
           title="Bands for every part"
-          subtitle="Other sides keep the band that their line names."
+          subtitle="Other sides stay as the list has them."
           onClose={closeSheet}
           footer={<Button label="Done" onPress={closeSheet} />}
         >

@@ -66,7 +66,7 @@ export function PartSelectionBar({
   }
 
   return (
-    <View className="border-gray-4 border-t pt-2">
+    <View className="border-gray-4 border-t py-2">
       {/* The toolbar floats above the safe area, which the project's footer already clears. */}
       <View
         style={{
