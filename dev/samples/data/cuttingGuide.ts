@@ -55,7 +55,10 @@ function insertProjectWithId(
  * without cuts), "tokens" (9,999 pieces on a sheet) and "draft".
  */
 export async function insertSample(database: Database): Promise<void> {
-  insertProjectWithId(database, "draft", SHOP_FITTINGS);
+  insertProjectWithId(database, "draft", {
+    ...SHOP_FITTINGS,
+    settings: { name: "Reception" },
+  });
   insertProjectWithId(database, "fittings", SHOP_FITTINGS);
   saveSampleLayout(database, "fittings", [
     REPEATED_SHEET,

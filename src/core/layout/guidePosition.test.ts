@@ -2,9 +2,9 @@ import { resolvePosition } from "./guidePosition";
 
 /** Three identical sheets, a sheet without steps, and a last sheet. */
 const STACKS = [
-  { sheetIndex: 0, stepCount: 5 },
-  { sheetIndex: 3, stepCount: 0 },
-  { sheetIndex: 4, stepCount: 2 },
+  { sheetIndex: 0, sheetCount: 3, stepCount: 5 },
+  { sheetIndex: 3, sheetCount: 1, stepCount: 0 },
+  { sheetIndex: 4, sheetCount: 1, stepCount: 2 },
 ];
 
 function createPosition([sheetIndex, stepIndex]: number[]) {
@@ -32,6 +32,16 @@ describe("resolvePosition", () => {
       });
     },
   );
+
+  it.each([
+    { position: [0, 4], expected: null },
+    { position: [0, 5], expected: [0, 0] },
+    { position: [4, 2], expected: null },
+  ])("repeats from $expected at $position", ({ position, expected }) => {
+    expect(resolveIndexes(position).repeatPosition).toEqual(
+      expected && createPosition(expected),
+    );
+  });
 
   it("clamps a position beyond the layout to the last step", () => {
     expect(resolveIndexes([9, 9])).toMatchObject({

@@ -16,13 +16,17 @@ interface ResolvedPosition<Stack> {
   stepIndex: number;
   previousPosition: GuidePosition | null;
   nextPosition: GuidePosition | null;
+  /** At the last cut of identical sheets, the start of the same steps. */
+  repeatPosition: GuidePosition | null;
 }
 
 /**
  * Clamps `position` to a step of `stacks`, which must not be empty, and finds
  * its neighbours. A stack of identical sheets is stepped through once.
  */
-export function resolvePosition<Stack extends { sheetIndex: number }>(
+export function resolvePosition<
+  Stack extends { sheetIndex: number; sheetCount: number },
+>(
   position: GuidePosition,
   stacks: Stack[],
   countSteps: (stack: Stack) => number,
@@ -50,10 +54,13 @@ export function resolvePosition<Stack extends { sheetIndex: number }>(
     return { sheetIndex: stacks[stackIndex + 1].sheetIndex, stepIndex: 0 };
   };
 
+  const canRepeat =
+    stack.sheetCount > 1 && stepCount > 0 && stepIndex === stepCount;
   return {
     stack,
     stepIndex,
     previousPosition: findPrevious(),
     nextPosition: findNext(),
+    repeatPosition: canRepeat ? { sheetIndex, stepIndex: 0 } : null,
   };
 }

@@ -7,16 +7,30 @@ import {
   type Point,
 } from "@/core/drawing/figures";
 import {
+  type Label,
+  measureForm,
+  SCREEN_LABEL_METRICS,
+} from "@/core/drawing/labelFit";
+import {
   createMapView,
   type MapView,
   projectRect,
 } from "@/core/drawing/projection";
+import { estimateTextWidth } from "@/core/drawing/textWidth";
 import type { CutStep } from "@/core/layout/cutSteps";
 import { getFenceEdge } from "@/core/layout/sheetGuide";
 import type { Size } from "@/core/model/layout";
+import { formatLength } from "@/core/units/formatLength";
+import type { Unit } from "@/core/units/unit";
 
 /** The space around the sheet that the cut and the outline may overhang. */
 export const MAP_MARGIN = 9;
+export const FENCE_LABEL = {
+  fontSize: 13,
+  height: 24,
+  padding: 16,
+  baselineOffset: 4.7,
+};
 const CUT_OVERHANG = 4;
 const TICK_HALF_LENGTH = 4;
 /** The distance that the dimension's label keeps from the workpiece and the cut. */
@@ -32,15 +46,6 @@ export function createGuideView(sheet: Size, viewport: Extent): MapView {
     { factor: 1, x: MAP_MARGIN, y: MAP_MARGIN },
   );
   return { ...view, ...viewport };
-}
-
-export function containsPoint(box: Box, { x, y }: Point): boolean {
-  return (
-    x >= box.x &&
-    x <= box.x + box.width &&
-    y >= box.y &&
-    y <= box.y + box.height
-  );
 }
 
 /** Returns the edge of the fence side that the blade runs along. */
@@ -127,10 +132,40 @@ function drawDimension(step: CutStep, view: MapView, label: Extent) {
   };
 }
 
-/** `label` is the extent of the fence setting's label. */
-export function drawStep(step: CutStep, view: MapView, label: Extent) {
+export function drawStep(step: CutStep, view: MapView, unit: Unit) {
+  const labelText = formatLength(step.fenceMm, unit);
+  const { fontSize, padding, height } = FENCE_LABEL;
+  const width = estimateTextWidth(labelText, fontSize) + padding;
   return {
+    workpieceBox: projectRect(step.workpiece, view),
     cutLine: drawCutLine(step, view, CUT_OVERHANG),
-    ...drawDimension(step, view, label),
+    labelText,
+    ...drawDimension(step, view, { width, height }),
   };
+}
+
+export type StepDrawing = ReturnType<typeof drawStep>;
+
+function overlapsBox(center: Point, extent: Extent, box: Box): boolean {
+  const boxCenter = getCenter(box);
+  return (
+    2 * Math.abs(center.x - boxCenter.x) < extent.width + box.width &&
+    2 * Math.abs(center.y - boxCenter.y) < extent.height + box.height
+  );
+}
+
+/** Keeps the `labels` that lie on the workpiece and clear of the fence setting's label. */
+export function listVisibleLabels(
+  labels: Label[],
+  { workpieceBox, labelBox }: StepDrawing,
+): Label[] {
+  return labels.filter(({ center, lines, isVertical }) => {
+    if (!overlapsBox(center, { width: 0, height: 0 }, workpieceBox))
+      return false;
+    const { width, height } = measureForm(lines, SCREEN_LABEL_METRICS);
+    const extent = isVertical
+      ? { width: height, height: width }
+      : { width, height };
+    return !overlapsBox(center, extent, labelBox);
+  });
 }

@@ -32,7 +32,7 @@ describe("describeStep", () => {
   it("links a strip to the steps that produce and cut it", () => {
     expect(describeSteps([buildLayoutSheet()])).toMatchObject([
       { fenceSide: { name: "Strip for step 2" } },
-      { workpieceCaption: "Take the strip from step 1" },
+      { workpieceName: "Strip from step 1" },
     ]);
   });
 

@@ -19,7 +19,7 @@ interface StepDescription {
   title: string;
   fenceCaption: string;
   fenceMm: number;
-  workpieceCaption: string;
+  workpieceName: string;
   workpiece: Size;
   fenceSideCaption: string;
   fenceSide: WorkpieceDescription;
@@ -99,9 +99,9 @@ function describeWorkpiece(
 
 function describeSource(workpiece: Workpiece, guide: StackGuide): string {
   const producerNumber = guide.producerNumbers.get(workpiece);
-  if (producerNumber === undefined) return `Take the whole ${guide.sheet.kind}`;
-  const noun = getWorkpieceNoun(workpiece, guide).toLowerCase();
-  return `Take the ${noun} from step ${formatNumber(producerNumber)}`;
+  if (producerNumber === undefined) return `Whole ${guide.sheet.kind}`;
+  const noun = getWorkpieceNoun(workpiece, guide);
+  return `${noun} from step ${formatNumber(producerNumber)}`;
 }
 
 function describeDirection({ cut, workpiece }: CutStep): string {
@@ -135,7 +135,7 @@ export function describeStep(
     title: trimText ?? formatOutputNames(fenceSide, outerSide),
     fenceCaption: keepsFence ? "Keep fence at" : "Set fence to",
     fenceMm,
-    workpieceCaption: describeSource(workpiece, guide),
+    workpieceName: describeSource(workpiece, guide),
     workpiece,
     fenceSideCaption: `${trimText ?? describeDirection(step)} to get`,
     fenceSide,

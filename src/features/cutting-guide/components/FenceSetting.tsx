@@ -6,7 +6,7 @@ import { useUnit } from "@/lib/settingsStore";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 
 /** The card's padding and the unit. */
-const RESERVED_WIDTH = 84;
+const RESERVED_WIDTH = 104;
 /** The size of a numerator or denominator, relative to the whole number. */
 const FRACTION_SCALE = 0.44;
 const LINE_HEIGHT_EM = 1.2;
@@ -65,7 +65,7 @@ export function FenceSetting({
       </Text>
       <View
         className="flex-row items-center gap-2"
-        style={{ height: maxFontSize }}
+        style={{ minHeight: maxFontSize }}
       >
         <Digits text={leadingText} fontSize={fontSize} />
         {fractionText !== "" && (

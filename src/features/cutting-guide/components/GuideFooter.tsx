@@ -94,19 +94,16 @@ function ForwardButton({ project, navigation }: GuideFooterProps) {
 }
 
 export function GuideFooter(props: GuideFooterProps) {
-  const { stack, stepIndex, previousPosition, nextPosition, goToPosition } =
-    props.navigation;
-  const { sheetIndex } = stack;
-  const isLastCut = stepIndex > 0 && nextPosition?.sheetIndex !== sheetIndex;
+  const { previousPosition, repeatPosition, goToPosition } = props.navigation;
   return (
     <Footer>
-      {isLastCut && stack.sheetCount > 1 && (
+      {repeatPosition && (
         <Button
           label="Repeat for an identical sheet"
           icon={RepeatIcon}
           variant="secondary"
           size="small"
-          onPress={() => goToPosition({ sheetIndex, stepIndex: 0 })}
+          onPress={() => goToPosition(repeatPosition)}
         />
       )}
       <View className="flex-row gap-2">

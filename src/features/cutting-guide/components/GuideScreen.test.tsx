@@ -2,7 +2,12 @@ import {
   type SampleSheet,
   saveSampleLayout,
 } from "@dev/samples/saveSampleLayout";
-import { insertProject, openTestDatabase, rejectWrites } from "@test/database";
+import {
+  insertCalculatedProject,
+  insertProject,
+  openTestDatabase,
+  rejectWrites,
+} from "@test/database";
 import { pressButton, pressControl } from "@test/interactions";
 import { listMapLabels } from "@test/mapLabels";
 import { renderApp } from "@test/renderApp";
@@ -56,7 +61,7 @@ describe("Cutting guide", () => {
     expect(
       screen.getAllByRole("listitem").map((row) => row.props["aria-label"]),
     ).toEqual([
-      "Take the rest from step 1: 2199.1 × 2070",
+      "Take: Rest from step 1, 2199.1 × 2070",
       "Cut across it to get: Side, 2070 × 596.9",
       "This leaves: Remnant R1, 1598.2 × 2070",
     ]);
@@ -103,6 +108,18 @@ describe("Cutting guide", () => {
     await pressButton("Next");
     screen.unmount();
     await renderApp({ database, url });
+
+    expect(getHeading("Step 1 of 2")).toBeVisible();
+  });
+
+  it("continues from Results at the step where it was closed", async () => {
+    const database = await openTestDatabase();
+    const projectId = insertCalculatedProject(database);
+    await renderApp({ database, url: `/projects/${projectId}/results` });
+    await pressButton("Start cutting guide");
+    await pressButton("Next");
+    await pressButton("Close");
+    await pressButton("Continue cutting guide");
 
     expect(getHeading("Step 1 of 2")).toBeVisible();
   });

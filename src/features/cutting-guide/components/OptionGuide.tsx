@@ -7,11 +7,9 @@ import { IconButton } from "@/components/IconButton";
 import { CloseButton, Screen } from "@/components/Screen";
 import { formatStackName } from "@/core/drawing/sheetStacks";
 import type { StockRequirement } from "@/core/inventory/stockRequirements";
-import { formatCatalogName } from "@/core/model/displayNames";
 import type { LayoutOption } from "@/core/model/layoutOption";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import { formatNumber } from "@/core/units/formatNumber";
-import { useUnit } from "@/lib/settingsStore";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 import { createCuttingGuide } from "../cuttingGuide";
 import { useGuideDimensions } from "../hooks/useGuideDimensions";
@@ -38,7 +36,6 @@ export function OptionGuide({
 }: OptionGuideProps) {
   // Releasing fails if the lock was refused or Android has destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const unit = useUnit();
   const { contentPadding } = useScreenInsets();
   const [isListOpen, setIsListOpen] = useState(false);
   const cuttingGuide = useMemo(
@@ -48,7 +45,10 @@ export function OptionGuide({
   const navigation = useGuideNavigation(cuttingGuide, option);
   const { stack, stepIndex: stepNumber } = navigation;
   const guide = cuttingGuide.getStackGuide(stack);
-  const { mapViewport, fenceFontSize } = useGuideDimensions(stack.sheet);
+  const { mapViewport, fenceFontSize } = useGuideDimensions(
+    stack.sheet,
+    navigation.repeatPosition !== null,
+  );
 
   const isOverview = stepNumber === 0;
   const header = isOverview
@@ -58,7 +58,7 @@ export function OptionGuide({
       }
     : {
         title: `Step ${formatNumber(stepNumber)} of ${formatNumber(guide.steps.length)}`,
-        subtitle: `${formatStackName(stack)} · ${formatCatalogName(guide.material, unit)}`,
+        subtitle: `${formatStackName(stack)} · ${guide.material.name}`,
       };
 
   return (

@@ -26,7 +26,7 @@ function SheetNotice({ guide }: { guide: StackGuide }) {
       sheetCount > 1 && (
         <Notice
           title={`${formatCount(sheetCount, sheet.kind)} with the same cuts`}
-          message="Cut them as a stack, or repeat the steps for each."
+          message="Cut them as a stack, or one after another."
         />
       )
     );

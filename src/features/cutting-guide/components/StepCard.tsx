@@ -5,6 +5,7 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { PartGlyph } from "@/components/PartGlyph";
 import { Text } from "@/components/Text";
+import type { Size } from "@/core/model/layout";
 import { formatLengthWithUnit, formatSize } from "@/core/units/formatLength";
 import { useUnit } from "@/lib/settingsStore";
 import type { StackGuide } from "../cuttingGuide";
@@ -15,18 +16,19 @@ import { GLYPH_SIZE, WorkpieceGlyph } from "./WorkpieceGlyph";
 interface InstructionRowProps {
   glyph: ReactNode;
   caption: string;
-  name?: string;
-  value: string;
+  name: string;
+  size?: Size;
 }
 
-/** A long `name` is truncated, but `value` never is. */
-function InstructionRow({ glyph, caption, name, value }: InstructionRowProps) {
-  const prefix = name === undefined ? "" : `${name}, `;
+/** A long `name` is truncated, but `size` never is. */
+function InstructionRow({ glyph, caption, name, size }: InstructionRowProps) {
+  const unit = useUnit();
+  const sizeText = size && formatSize(size, unit);
   return (
     <View
       accessible
       role="listitem"
-      aria-label={`${caption}: ${prefix}${value}`}
+      aria-label={`${caption}: ${name}${size ? `, ${sizeText}` : ""}`}
       className="flex-row items-center gap-3 border-gray-4 border-t px-3.5 py-1.5"
     >
       <View
@@ -37,13 +39,11 @@ function InstructionRow({ glyph, caption, name, value }: InstructionRowProps) {
       </View>
       <View className="flex-1">
         <Text tone="secondary">{caption}</Text>
-        <View className="flex-row flex-wrap gap-x-1">
-          {name !== undefined && (
-            <Text variant="title" numberOfLines={1} className="max-w-full">
-              {name},
-            </Text>
-          )}
-          <Text variant="title">{value}</Text>
+        <View className="flex-row flex-wrap justify-between gap-x-4">
+          <Text variant="title" numberOfLines={1} className="max-w-full">
+            {name}
+          </Text>
+          {sizeText !== undefined && <Text variant="title">{sizeText}</Text>}
         </View>
       </View>
     </View>
@@ -57,13 +57,12 @@ function OutputRow({
   caption: string;
   output: WorkpieceDescription | null;
 }) {
-  const unit = useUnit();
   if (!output) {
     return (
       <InstructionRow
         glyph={<Icon icon={DotsNineIcon} tone="muted" size={26} />}
         caption={caption}
-        value="Only sawdust"
+        name="Only sawdust"
       />
     );
   }
@@ -78,7 +77,7 @@ function OutputRow({
       }
       caption={caption}
       name={output.name}
-      value={formatSize(output.size, unit)}
+      size={output.size}
     />
   );
 }
@@ -96,7 +95,7 @@ export const StepCard = memo(function StepCard({
 }: StepCardProps) {
   const unit = useUnit();
   const step = describeStep(guide, stepNumber);
-  const announcement = `Step ${stepNumber}. ${step.workpieceCaption}. ${step.fenceCaption} ${formatLengthWithUnit(step.fenceMm, unit)}.`;
+  const announcement = `Step ${stepNumber}. ${step.workpieceName}. ${step.fenceCaption} ${formatLengthWithUnit(step.fenceMm, unit)}.`;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
@@ -111,8 +110,9 @@ export const StepCard = memo(function StepCard({
       <View role="list">
         <InstructionRow
           glyph={<WorkpieceGlyph size={step.workpiece} variant="current" />}
-          caption={step.workpieceCaption}
-          value={formatSize(step.workpiece, unit)}
+          caption="Take"
+          name={step.workpieceName}
+          size={step.workpiece}
         />
         <OutputRow caption={step.fenceSideCaption} output={step.fenceSide} />
         <OutputRow caption={step.outerSideCaption} output={step.outerSide} />

@@ -8,9 +8,9 @@ import {
   StockLayer,
 } from "@/components/sheet-map/MapLayers";
 import type { Extent, Outline } from "@/core/drawing/figures";
-import { type Label, SCREEN_LABEL_METRICS } from "@/core/drawing/labelFit";
+import { SCREEN_LABEL_METRICS } from "@/core/drawing/labelFit";
 import { formatPathData } from "@/core/drawing/pathData";
-import { type MapView, projectRect } from "@/core/drawing/projection";
+import type { MapView } from "@/core/drawing/projection";
 import { type DrawnPiece, drawPieces } from "@/core/drawing/sheetDrawing";
 import { listPieceLabels, listRemnantLabels } from "@/core/drawing/sheetLabels";
 import { getFenceEdge } from "@/core/layout/sheetGuide";
@@ -18,7 +18,7 @@ import type { LayoutSheet } from "@/core/model/layout";
 import { useUnit } from "@/lib/settingsStore";
 import { useTheme } from "@/lib/theme";
 import type { StackGuide } from "../cuttingGuide";
-import { containsPoint, createGuideView } from "../stepDrawing";
+import { createGuideView, drawStep, listVisibleLabels } from "../stepDrawing";
 import { CompletedLayer } from "./CompletedLayer";
 import { CutMarker } from "./CutMarker";
 
@@ -78,10 +78,9 @@ export const StepMap = memo(function StepMap({
     viewport,
   );
   const step = steps[stepNumber - 1];
-  const box = projectRect(step.workpiece, view);
-  const outline: Outline = { kind: "rect", box };
+  const drawing = drawStep(step, view, useUnit());
+  const outline: Outline = { kind: "rect", box: drawing.workpieceBox };
   const frame: Outline = { kind: "rect", box: { x: 0, y: 0, ...viewport } };
-  const isOnWorkpiece = ({ center }: Label) => containsPoint(box, center);
 
   return (
     <View
@@ -103,14 +102,14 @@ export const StepMap = memo(function StepMap({
         )}
         <Highlight outlines={[outline]} color={colors.selection} />
         <LabelLayer
-          labels={pieceLabels.filter(isOnWorkpiece)}
+          labels={listVisibleLabels(pieceLabels, drawing)}
           color={colors.partText}
         />
         <LabelLayer
-          labels={remnantLabels.filter(isOnWorkpiece)}
+          labels={listVisibleLabels(remnantLabels, drawing)}
           color={colors.success}
         />
-        <CutMarker step={step} view={view} />
+        <CutMarker {...drawing} />
       </Svg>
     </View>
   );

@@ -24,7 +24,7 @@ interface StepRowProps {
 
 export function StepRow({ guide, stepNumber, status, onPress }: StepRowProps) {
   const unit = useUnit();
-  const { title, workpieceCaption, fenceMm } = describeStep(guide, stepNumber);
+  const { title, workpieceName, fenceMm } = describeStep(guide, stepNumber);
   const fenceText = formatLength(fenceMm, unit);
   const { className, tone, suffix } = STATUSES[status];
   return (
@@ -52,7 +52,7 @@ export function StepRow({ guide, stepNumber, status, onPress }: StepRowProps) {
           {title}
         </Text>
         <Text variant="caption" tone="secondary">
-          {workpieceCaption}
+          Take the {workpieceName.toLowerCase()}
         </Text>
       </View>
       <Text variant="input" maxFontSizeMultiplier={1.3}>
