@@ -16,6 +16,9 @@ export const MAX_STAGE_COUNT = 4;
 /** Sums of areas that differ by less than this count as equal. */
 export const AREA_TOLERANCE = 0.25 * TICKS_PER_MM2;
 
+/** Layouts are the same if they differ by less than this share of a mean side. */
+export const HASH_RESOLUTION = 0.125;
+
 export const TIME_BUDGET = {
   /** Search time by piece count; linear between these points. */
   curve: [
@@ -65,7 +68,7 @@ export const STOCK_PHASE_SHARES = [
   { valueCorrection: 0.05, columnGeneration: 0, repacking: 0.1 },
 ];
 
-export const OBJECTIVE_PHASE_SHARES = { repacking: 0.35 };
+export const OBJECTIVE_PHASE_SHARES = { repacking: 0.5 };
 
 /** `ObjectiveWeights` explains the terms. */
 export const OBJECTIVE_WEIGHTS = {
@@ -76,15 +79,17 @@ export const OBJECTIVE_WEIGHTS = {
     largestRemnant: 0,
     cutLength: 0,
     cutCount: 0,
+    nodeCount: 0,
     patternCount: 0,
   },
   waste: {
     remnantArea: 1,
-    remnantCount: 38_000 * TICKS_PER_MM2,
-    squaredOffcut: 0.09,
+    remnantCount: 41_000 * TICKS_PER_MM2,
+    squaredOffcut: 0.04,
     largestRemnant: 0,
     cutLength: 5 * TICKS_PER_MM,
     cutCount: 0,
+    nodeCount: 300 * TICKS_PER_MM2,
     patternCount: 0,
   },
   cuts: {
@@ -94,15 +99,17 @@ export const OBJECTIVE_WEIGHTS = {
     largestRemnant: 0,
     cutLength: 2 * TICKS_PER_MM,
     cutCount: 25_000 * TICKS_PER_MM2,
+    nodeCount: 300 * TICKS_PER_MM2,
     patternCount: 50_000 * TICKS_PER_MM2,
   },
   remnant: {
-    remnantArea: 0.3,
-    remnantCount: 12_000 * TICKS_PER_MM2,
+    remnantArea: 0.1,
+    remnantCount: 4000 * TICKS_PER_MM2,
     squaredOffcut: 0.3,
-    largestRemnant: 3,
-    cutLength: 3 * TICKS_PER_MM,
-    cutCount: 2000 * TICKS_PER_MM2,
+    largestRemnant: 1,
+    cutLength: 2 * TICKS_PER_MM,
+    cutCount: 1000 * TICKS_PER_MM2,
+    nodeCount: 300 * TICKS_PER_MM2,
     patternCount: 0,
   },
 };
@@ -220,7 +227,7 @@ export const STOCK_ANNEALING = {
   spareSheetCount: 3,
 };
 
-export const VALUE_ANNEALING: AnnealingParameters = {
+export const VALUE_ANNEALING = {
   minRemovalCount: 2,
   maxRemovalCount: 4,
   sameSheetProbability: 0.6,
@@ -229,14 +236,16 @@ export const VALUE_ANNEALING: AnnealingParameters = {
   maxLoosePieceCount: 40,
   startTemperature: 0.02,
   endTemperature: 0.003,
+  /** Chance that a move merges offcuts instead of moving pieces. */
+  mergingProbability: 0.1,
 };
 
 export const RUNNER_UPS = {
   /** Different solutions to find for a task, the best one included. */
   solutionCount: 3,
   /** Limits on the moves tried for one task: in all, and times its pieces. */
-  maxMoveCount: 400,
-  maxMovePieceProduct: 200_000,
+  maxMoveCount: 1200,
+  maxMovePieceProduct: 400_000,
   /** Tasks tried before a calculation settles for fewer options. */
   maxTaskCount: 10,
 };

@@ -6,6 +6,7 @@ import {
 } from "@test/optimizer/searchBuilders";
 import type { SearchContext } from "../search/context";
 import { findInsertion, insertPiece } from "./insertion";
+import { mergeOffcuts } from "./merging";
 import { createDraft } from "./move";
 import { removeNode } from "./removal";
 import { tightenStrips } from "./tightening";
@@ -25,7 +26,7 @@ describe("removeNode", () => {
     ],
     [
       "deletes a strip with its last piece",
-      "300(500:0) 200:2",
+      "300(500(250:0)) 200:2",
       2,
       "200:2",
       [0],
@@ -81,6 +82,33 @@ describe("tightenStrips", () => {
     const { nodes } = parseSheet(context, text);
 
     tightenStrips(nodes);
+
+    expect(formatNodes(context, nodes)).toBe(expectedText);
+  });
+});
+
+describe("mergeOffcuts", () => {
+  it.each([
+    [
+      "trims strips of equal length with one cut",
+      "300(900:0) 100(850:1) 200(500:2 400:3)",
+      "500(900(300:0 200(500:2 400:3))) 100(850:1)",
+    ],
+    [
+      "leaves strips of different lengths alone",
+      "300(900:0) 100(850:1)",
+      "300(900:0) 100(850:1)",
+    ],
+    [
+      "adds no fifth stage",
+      "300(900:0) 200(900(100:1 100:1))",
+      "300(900:0) 200(900(100:1 100:1))",
+    ],
+  ])("%s", (_, text, expectedText) => {
+    const context = buildContext([[100, 100]]);
+    const { nodes } = parseSheet(context, text);
+
+    mergeOffcuts(nodes, 1);
 
     expect(formatNodes(context, nodes)).toBe(expectedText);
   });

@@ -4,6 +4,7 @@ import { groupBy } from "@/core/collections";
 import type { Sheet } from "../model/sheet";
 import { createSolution } from "../model/solution";
 import { VALUE_ANNEALING, WORK } from "../parameters";
+import { drawInteger } from "../random";
 import {
   offerSolution,
   type SearchContext,
@@ -11,7 +12,8 @@ import {
   type TaskSearch,
 } from "../search/context";
 import { startCooling } from "./cooling";
-import { evaluateMove } from "./move";
+import { mergeOffcuts } from "./merging";
+import { createDraft, evaluateMove, getMutableNodes } from "./move";
 import { recreateSheets } from "./recreate";
 import { ruinSheets } from "./ruin";
 
@@ -35,6 +37,14 @@ export function rearrangeSheets(
     return null;
   const outcome = evaluateMove(context, sheets, move);
   return outcome && outcome.remnantPieceAreaGain >= 0 ? outcome : null;
+}
+
+function mergeRandomOffcuts(context: SearchContext, sheets: Sheet[]) {
+  const { random, clock } = context;
+  const draft = createDraft(sheets, drawInteger(random, 0, sheets.length - 1));
+  const nodes = getMutableNodes(draft, clock);
+  mergeOffcuts(nodes, drawInteger(random, 0, nodes.length - 1));
+  return evaluateMove(context, sheets, { drafts: [draft], loosePieces: [] });
 }
 
 function createGroup(copyCount: number, sheets: Sheet[]): Group {
@@ -73,7 +83,10 @@ export function startValueAnnealing(
     let isImproved = false;
     while (clock.workUnits < endWorkUnits) {
       const group = groupBySheet[(random() * groupBySheet.length) | 0];
-      const outcome = rearrangeSheets(search, group.sheets, partAreas);
+      const outcome =
+        random() < VALUE_ANNEALING.mergingProbability
+          ? mergeRandomOffcuts(search, group.sheets)
+          : rearrangeSheets(search, group.sheets, partAreas);
       if (!outcome) continue;
       const improvesStock =
         outcome.isStockChanged || outcome.remnantPieceAreaGain > 0;

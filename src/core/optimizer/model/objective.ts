@@ -16,6 +16,8 @@ export interface ObjectiveWeights {
   /** Penalty for the half perimeter of offcuts: cut length up to a constant. */
   cutLength: number;
   cutCount: number;
+  /** Penalty for each strip, which breaks ties in favour of plain layouts. */
+  nodeCount: number;
   /** Penalty for each sheet that is not a copy of another. */
   patternCount: number;
 }
@@ -69,7 +71,8 @@ export function createSheet(
     (weights.largestRemnant * maxRemnantArea * maxRemnantArea) / sheetArea -
     weights.remnantCount * remnantCount -
     weights.cutLength * cutLength -
-    weights.cutCount * cutCount;
+    weights.cutCount * cutCount -
+    weights.nodeCount * nodes.length;
   const pieceArea = sheetArea - freeArea;
   return {
     typeIndex,

@@ -25,6 +25,8 @@ function appendStrips(
   for (const [width, content] of strips) {
     if (typeof content === "number") {
       appendNode(nodes, parentIndex, width, content, length);
+    } else if (content.length === 1 && typeof content[0][1] === "number") {
+      appendNode(nodes, parentIndex, width, content[0][1], content[0][0]);
     } else {
       const index = appendNode(nodes, parentIndex, width, NO_INDEX, 0);
       appendStrips(nodes, index, content);

@@ -1,3 +1,4 @@
+import type { EncodedSheet } from "../model/encodedSheet";
 import type { Score } from "../model/solution";
 import type { Task } from "../model/task";
 
@@ -8,10 +9,7 @@ export type Objective = "waste" | "cuts" | "remnant";
 export type Goal = "stock" | Objective | "runner-ups";
 
 /** Identical sheets, which a shop can cut as one stack. */
-export interface PatternStack {
-  /** A `Pattern` as JSON text, which the JS thread parses only to build a layout. */
-  patternJson: string;
-  hash: number;
+export interface PatternStack extends EncodedSheet {
   count: number;
 }
 

@@ -1,17 +1,14 @@
 "worklet";
 
 import { groupBy, sumBy } from "@/core/collections";
-import { arrangeSheet } from "../model/arrangement";
+import { createEncodedSheet, type EncodedSheet } from "../model/encodedSheet";
 import { createSheet, type Valuation } from "../model/objective";
 import { convertPatternToNodes, type Pattern } from "../model/pattern";
-import { computePatternHash } from "../model/patternHash";
 import type { Sheet } from "../model/sheet";
 import { createSolution, type Solution } from "../model/solution";
 import type { Task } from "../model/task";
 import { isStockOptimal, type TaskSearch } from "./context";
 import type { PatternStack, TaskResult } from "./messages";
-
-type EncodedSheet = Omit<PatternStack, "count">;
 
 /** Converts between solutions and messages, and arranges each sheet only once. */
 export interface ResultCodec {
@@ -56,13 +53,7 @@ export function createResultCodec(): ResultCodec {
   const cache = new WeakMap<Sheet, EncodedSheet>();
 
   function encodeSheet(task: Task, sheet: Sheet): EncodedSheet {
-    const cached = cache.get(sheet);
-    if (cached) return cached;
-    const pattern = arrangeSheet(task, sheet);
-    const encoded = {
-      patternJson: JSON.stringify(pattern),
-      hash: computePatternHash(task, pattern),
-    };
+    const encoded = cache.get(sheet) ?? createEncodedSheet(task, sheet);
     cache.set(sheet, encoded);
     return encoded;
   }
