@@ -57,7 +57,7 @@ export function findLastGroove(parts: PartInput[]): Groove | undefined {
 }
 
 /** A part of a grain material is locked by default. */
-export function getMaterialDefaults(material: Material | undefined) {
+function getMaterialDefaults(material: Material | undefined) {
   return {
     materialId: material?.id ?? "",
     grainLocked: material?.hasGrain ?? false,
