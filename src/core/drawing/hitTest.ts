@@ -1,14 +1,9 @@
 import type { Rect } from "@/core/model/layout";
-import { getCenter, type Point } from "./figures";
+import type { Point } from "./figures";
+import { computeAxisHitDistance, MIN_HIT_RADIUS } from "./hitDistance";
 import { type Projection, projectRect } from "./projection";
 
-const MIN_HIT_RADIUS = 22;
-
-/**
- * Finds the piece with the nearest centre among those whose hit area, at least
- * 44 × 44, contains `point`. Distance is capped on each axis, so that a strip
- * competes with its centre line along its whole length.
- */
+/** Finds the piece with the nearest centre among those whose hit area contains `point`. */
 export function findPieceAt<Piece extends Rect>(
   pieces: readonly Piece[],
   point: Point,
@@ -18,15 +13,9 @@ export function findPieceAt<Piece extends Rect>(
   let minDistance = Infinity;
   for (const piece of pieces) {
     const box = projectRect(piece, projection);
-    const center = getCenter(box);
-    const distanceX = Math.abs(point.x - center.x);
-    const distanceY = Math.abs(point.y - center.y);
-    if (distanceX > Math.max(MIN_HIT_RADIUS, box.width / 2)) continue;
-    if (distanceY > Math.max(MIN_HIT_RADIUS, box.height / 2)) continue;
-
     const distance = Math.hypot(
-      Math.min(distanceX, MIN_HIT_RADIUS),
-      Math.min(distanceY, MIN_HIT_RADIUS),
+      computeAxisHitDistance(box.x, box.width, point.x, MIN_HIT_RADIUS),
+      computeAxisHitDistance(box.y, box.height, point.y, MIN_HIT_RADIUS),
     );
     if (distance < minDistance) {
       nearestPiece = piece;

@@ -31,26 +31,31 @@ function listSizeVariants(
   return variants.map((lines) => lines.map((text) => ({ role: "size", text })));
 }
 
-/** `nameVariants` holds the alternatives for the lines between number and size. */
 function listForms(
   numberText: string,
-  nameVariants: string[][],
+  { name, warning }: { name: string; warning?: string },
   sizeText: string,
   sizeSeparator: string,
 ): LabelForm[] {
   const number: LabelText = { role: "number", text: numberText };
   const sizeVariants = listSizeVariants(sizeText, sizeSeparator);
-  const numberedForms = [...nameVariants, []].flatMap((names) => {
-    const nameLines = names
-      .filter(Boolean)
-      .map((text): LabelText => ({ role: "name", text }));
-    return sizeVariants.map((sizeLines) => [
+  const createNameLines = (names: string[]) =>
+    names.filter(Boolean).map((text): LabelText => ({ role: "name", text }));
+  const listSizedForms = (names: string[]) =>
+    sizeVariants.map((sizeLines) => [
       number,
-      ...nameLines,
+      ...createNameLines(names),
       ...sizeLines,
     ]);
-  });
-  return [...numberedForms, ...sizeVariants, [number]];
+  // The warning outranks the name, and then the size.
+  const namedForms = warning
+    ? [
+        ...listSizedForms([name, warning]),
+        ...listSizedForms([warning]),
+        [number, ...createNameLines([warning])],
+      ]
+    : listSizedForms([name]);
+  return [...namedForms, ...listSizedForms([]), ...sizeVariants, [number]];
 }
 
 /** Lists the labels of a piece of `part` at a placement's `scale`, fullest first. */
@@ -60,14 +65,18 @@ export function listPieceLabelForms(
   unit: Unit,
   sizeSeparator = "×",
 ): LabelForm[] {
-  const nameVariants =
-    scale === 1 ? [[part.name]] : [[part.name, "Resized"], ["Resized"]];
+  const warning = scale === 1 ? undefined : "Resized";
   const sizeText = formatShapeSize(
     part.shape,
     computeCutSize(part, scale),
     unit,
   );
-  return listForms(String(part.number), nameVariants, sizeText, sizeSeparator);
+  return listForms(
+    String(part.number),
+    { name: part.name, warning },
+    sizeText,
+    sizeSeparator,
+  );
 }
 
 export function listRemnantLabelForms(
@@ -77,7 +86,7 @@ export function listRemnantLabelForms(
 ): LabelForm[] {
   return listForms(
     `R${remnant.number}`,
-    [["Remnant"]],
+    { name: "Remnant" },
     formatSize(remnant, unit),
     sizeSeparator,
   );

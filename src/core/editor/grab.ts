@@ -2,6 +2,10 @@
 
 import type { Point } from "@/core/drawing/figures";
 import {
+  computeAxisHitDistance,
+  MIN_HIT_RADIUS,
+} from "@/core/drawing/hitDistance";
+import {
   getTickSize,
   type TickRect,
   type TickSize,
@@ -10,7 +14,6 @@ import type { Size } from "@/core/model/layout";
 import { convertMmToTicks } from "@/core/units/ticks";
 import { convertPointToTicks, type DragScene, projectTicks } from "./dragScene";
 
-const MIN_HIT_RADIUS = 22;
 /** Within this radius of its centre line, the selected piece takes a drag from its neighbours. */
 const SELECTION_HIT_RADIUS = 12;
 
@@ -23,22 +26,26 @@ export interface Grab {
   offset: Point;
 }
 
-/**
- * Returns Infinity outside the piece's hit area. The distance is capped on each
- * axis, so that a strip competes with its centre line along its whole length.
- */
+/** Returns Infinity outside the piece's hit area. */
 function computeHitDistance(
   piece: TickRect,
   point: Point,
   radius: number,
 ): number {
-  const distanceX = Math.abs(point.x - (piece.left + piece.right) / 2);
-  if (distanceX > Math.max(radius, (piece.right - piece.left) / 2))
-    return Infinity;
-  const distanceY = Math.abs(point.y - (piece.top + piece.bottom) / 2);
-  if (distanceY > Math.max(radius, (piece.bottom - piece.top) / 2))
-    return Infinity;
-  return Math.hypot(Math.min(distanceX, radius), Math.min(distanceY, radius));
+  return Math.hypot(
+    computeAxisHitDistance(
+      piece.left,
+      piece.right - piece.left,
+      point.x,
+      radius,
+    ),
+    computeAxisHitDistance(
+      piece.top,
+      piece.bottom - piece.top,
+      point.y,
+      radius,
+    ),
+  );
 }
 
 /** Returns the index of the piece that a tap at `pointer` selects, or -1. */

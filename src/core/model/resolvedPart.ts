@@ -1,4 +1,5 @@
-import { roundToTick } from "@/core/units/ticks";
+import { convertMmToTicks, roundToTick } from "@/core/units/ticks";
+import { MM_PER_INCH } from "@/core/units/unit";
 import type { EdgeBandType } from "./catalog";
 import type { Size } from "./layout";
 import type { Edge, Part, PartInput } from "./part";
@@ -47,11 +48,24 @@ export function resolveParts(
   }));
 }
 
-/** `scale` is a placement's scale; it applies to the finished size. */
+/** The finest fence setting: 1/64 in for a size in inches, otherwise 0.1 mm. */
+function getSawStepMm({ widthMm, heightMm }: Size): number {
+  const inchStepMm = MM_PER_INCH / 64;
+  const isInchSize = [widthMm, heightMm].every(
+    (sideMm) => convertMmToTicks(sideMm) % convertMmToTicks(inchStepMm) === 0,
+  );
+  return isInchSize ? inchStepMm : 0.1;
+}
+
+/** Applies a placement's `scale`, rounding to a size that can be set on a saw. */
 export function computeFinishedSize(part: Size, scale = 1): Size {
+  if (scale === 1) return { widthMm: part.widthMm, heightMm: part.heightMm };
+  const stepMm = getSawStepMm(part);
+  const scaleSide = (sideMm: number) =>
+    roundToTick(Math.round((sideMm * scale) / stepMm) * stepMm);
   return {
-    widthMm: roundToTick(part.widthMm * scale),
-    heightMm: roundToTick(part.heightMm * scale),
+    widthMm: scaleSide(part.widthMm),
+    heightMm: scaleSide(part.heightMm),
   };
 }
 

@@ -8,10 +8,9 @@ import { RowGroup } from "@/components/Card";
 import { NumberField } from "@/components/fields/NumberField";
 import { IconButton } from "@/components/IconButton";
 import { Row } from "@/components/Row";
-import { Text } from "@/components/Text";
 import { formatShapeSize } from "@/core/drawing/labelForms";
 import { type Piece, scalePiece } from "@/core/editor/pieceEdits";
-import { createScaleSchema, stepScale } from "@/core/editor/scaleSteps";
+import { createScaleSchema } from "@/core/editor/scaleSchema";
 import { formatPartName } from "@/core/model/displayNames";
 import type { Size } from "@/core/model/layout";
 import { computeCutSize, computeFinishedSize } from "@/core/model/resolvedPart";
@@ -38,19 +37,12 @@ export function ScaleSheet({
   const { data: scale, error } = createScaleSchema(
     part,
     session.details.catalog,
-    unit,
   ).safeParse(percent);
-  const roundedPercentText = formatPercentValue(100 * (scale ?? 0));
-  const isRounded =
-    scale !== undefined &&
-    roundedPercentText !== formatPercentValue(percent ?? 0);
   const describeSize = (size: Size) =>
     `${formatShapeSize(part.shape, size, unit)} ${unit}`;
 
   function stepPercent(direction: 1 | -1) {
-    setPercent(
-      100 * stepScale(part, scale ?? placement.scale, unit, direction),
-    );
+    setPercent(Math.round(100 * (scale ?? placement.scale)) + direction);
   }
 
   function applyScale(nextScale: number | undefined) {
@@ -110,11 +102,6 @@ export function ScaleSheet({
           />
         </View>
       </View>
-      {isRounded && (
-        <Text variant="caption" tone="secondary" className="px-1">
-          Rounded to {roundedPercentText}%, a size that a saw can cut
-        </Text>
-      )}
       <RowGroup>
         <Row label="Original size" value={describeSize(part)} />
         <Row

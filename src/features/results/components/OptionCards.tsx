@@ -118,6 +118,8 @@ interface OptionCardsProps {
   visibleIndex: number;
   disabled: boolean;
   onSelect(optionIndex: number): void;
+  /** Called by a tap on the card that is already shown. */
+  onExplain(): void;
 }
 
 export function OptionCards({
@@ -126,6 +128,7 @@ export function OptionCards({
   visibleIndex,
   disabled,
   onSelect,
+  onExplain,
 }: OptionCardsProps) {
   const { fontScale } = useWindowDimensions();
   const isRow = useScreenInsets().contentWidth / fontScale >= MIN_ROW_WIDTH;
@@ -145,7 +148,8 @@ export function OptionCards({
             isSelected={option.index === visibleIndex}
             disabled={disabled}
             onPress={() => {
-              if (option.index !== visibleIndex) onSelect(option.index);
+              if (option.index === visibleIndex) onExplain();
+              else onSelect(option.index);
             }}
           />
           {option.index === selectedIndex && (

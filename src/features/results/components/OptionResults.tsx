@@ -10,6 +10,7 @@ import { formatCount, formatNumber } from "@/core/units/formatNumber";
 import type { ResultsWithStock } from "@/db/repositories/projectResults";
 import { StartGuideButton } from "@/features/cutting-guide/components/StartGuideButton";
 import { EditLayoutButton } from "@/features/editor/components/EditLayoutButton";
+import { NonGuillotineNotice } from "@/features/editor/components/NonGuillotineNotice";
 import { ExportMenuButton } from "@/features/export/components/ExportMenuButton";
 import { ExportPdfButton } from "@/features/export/components/ExportPdfButton";
 import { StockActions } from "@/features/inventory/components/StockActions";
@@ -82,10 +83,12 @@ export function OptionResults({
           selectedIndex={project.selectedOptionIndex}
           visibleIndex={option.index}
           disabled={project.cutAt !== null}
+          onExplain={explainEfficiency}
           onSelect={isLinkedToStock ? onPreview : selectOption.mutate}
         />
         <UnplacedParts details={details} unplacedParts={option.unplacedParts} />
         <StockNotice project={project} requirements={requirements} />
+        <NonGuillotineNotice sheets={option.sheets} />
         <SheetMaps
           details={details}
           sheets={option.sheets}
