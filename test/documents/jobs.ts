@@ -65,24 +65,22 @@ export function listDistinctParts(
   );
 }
 
-export function listKitchenParts(kitchenCount = 1) {
-  return [
-    { ...describePart("Base door", 596, 716, 3), ...front },
-    { ...describePart("Wall door", 396, 716, 4), ...front },
-    { ...describePart("Drawer front", 596, 284, 4), ...front },
-    { ...describePart("Top drawer", 596, 140, 2), ...front },
-    { ...describePart("End panel", 560, 720, 6), ...side },
-    {
-      ...describePart("Corner shelf", 300, 300, 2),
-      shape: "triangle" as const,
-    },
-    { ...describePart("Rail", 564, 100, 6), bands: { bottom: abs } },
-  ].map((part) => ({ ...part, quantity: part.quantity * kitchenCount }));
-}
+const KITCHEN_PARTS = [
+  { ...describePart("Base door", 596, 716, 3), ...front },
+  { ...describePart("Wall door", 396, 716, 4), ...front },
+  { ...describePart("Drawer front", 596, 284, 4), ...front },
+  { ...describePart("Top drawer", 596, 140, 2), ...front },
+  { ...describePart("End panel", 560, 720, 6), ...side },
+  {
+    ...describePart("Corner shelf", 300, 300, 2),
+    shape: "triangle" as const,
+  },
+  { ...describePart("Rail", 564, 100, 6), bands: { bottom: abs } },
+];
 
 function calculateKitchen(unit: Unit) {
   return calculateDocumentSource(
-    listKitchenParts(),
+    KITCHEN_PARTS,
     { supplies: [buildSupply({ trimMm: 10 })] },
     {
       unit,

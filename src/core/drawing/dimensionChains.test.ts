@@ -1,6 +1,8 @@
+import { buildLayoutSheet, buildPlacement } from "@test/builders";
 import {
   createDimension,
   listChainDimensions,
+  listSheetChains,
   mergeShortDimensions,
 } from "./dimensionChains";
 
@@ -24,6 +26,26 @@ describe("listChainDimensions", () => {
       ).toEqual(lengthsMm);
     },
   );
+});
+
+describe("listSheetChains", () => {
+  it("omits a chain that repeats the opposite one", () => {
+    expect(listSheetChains(buildLayoutSheet())).toMatchObject({
+      bottom: [],
+      right: [],
+    });
+  });
+
+  it("measures a remnant rather than the piece behind it", () => {
+    const sheet = buildLayoutSheet({
+      placements: [buildPlacement({ widthMm: 598, heightMm: 1500 })],
+      offcuts: [
+        { xMm: 0, yMm: 1504, widthMm: 600, heightMm: 566, reusable: true },
+      ],
+    });
+
+    expect(listSheetChains(sheet).bottom).toMatchObject([{ lengthMm: 600 }]);
+  });
 });
 
 describe("mergeShortDimensions", () => {

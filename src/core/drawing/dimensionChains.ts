@@ -1,4 +1,5 @@
-import type { Rect } from "@/core/model/layout";
+import { getBottomMm, getRightMm } from "@/core/layout/rect";
+import type { LayoutSheet, Rect } from "@/core/model/layout";
 import type { Side } from "@/core/model/part";
 import { roundToTick } from "@/core/units/ticks";
 
@@ -31,23 +32,73 @@ export function createDimension(startMm: number, lengthMm: number): Dimension {
   };
 }
 
-/** Measures the `rects` nearest to `side`, without overlaps and in ascending position. */
+function measureRect(rect: Rect, side: Side): Dimension {
+  return isHorizontalSide(side)
+    ? createDimension(rect.xMm, rect.widthMm)
+    : createDimension(rect.yMm, rect.heightMm);
+}
+
+/** Measures the `rects` whose middle is visible from `side`, without overlaps and in ascending position. */
 export function listChainDimensions(rects: Rect[], side: Side): Dimension[] {
   const getDepth = DEPTH_GETTERS[side];
-  const chain: Dimension[] = [];
-  for (const rect of [...rects].sort(
+  const nearestFirst = [...rects].sort(
     (first, second) => getDepth(first) - getDepth(second),
-  )) {
-    const dimension = isHorizontalSide(side)
-      ? createDimension(rect.xMm, rect.widthMm)
-      : createDimension(rect.yMm, rect.heightMm);
-    const isHidden = chain.some(
-      ({ startMm, endMm }) =>
-        startMm < dimension.endMm && dimension.startMm < endMm,
-    );
-    if (!isHidden) chain.push(dimension);
+  );
+  const chain: Dimension[] = [];
+  const skipped: Dimension[] = [];
+  for (const rect of nearestFirst) {
+    const dimension = measureRect(rect, side);
+    const middleMm = (dimension.startMm + dimension.endMm) / 2;
+    const isHidden =
+      chain.some(
+        ({ startMm, endMm }) =>
+          startMm < dimension.endMm && dimension.startMm < endMm,
+      ) ||
+      skipped.some(
+        ({ startMm, endMm }) => startMm < middleMm && middleMm < endMm,
+      );
+    (isHidden ? skipped : chain).push(dimension);
   }
   return chain.sort((first, second) => first.startMm - second.startMm);
+}
+
+function omitIfRedundant(
+  chain: Dimension[],
+  oppositeChain: Dimension[],
+): Dimension[] {
+  const isRedundant = chain.every(({ startMm, endMm }) =>
+    oppositeChain.some(
+      (other) => other.startMm === startMm && other.endMm === endMm,
+    ),
+  );
+  return isRedundant ? [] : chain;
+}
+
+/** The bottom and right chains cover their own half of the sheet, and only if they add a length. */
+export function listSheetChains(sheet: LayoutSheet): Record<Side, Dimension[]> {
+  const rects = [
+    ...sheet.placements,
+    ...sheet.offcuts.filter((offcut) => offcut.reusable),
+  ];
+  // A rectangle that spans the whole side would hide all others.
+  const lowerRects = rects.filter(
+    (rect) =>
+      getBottomMm(rect) > sheet.heightMm / 2 &&
+      rect.widthMm < sheet.cutTree.widthMm,
+  );
+  const rightRects = rects.filter(
+    (rect) =>
+      getRightMm(rect) > sheet.widthMm / 2 &&
+      rect.heightMm < sheet.cutTree.heightMm,
+  );
+  const top = listChainDimensions(rects, "top");
+  const left = listChainDimensions(rects, "left");
+  return {
+    top,
+    left,
+    bottom: omitIfRedundant(listChainDimensions(lowerRects, "bottom"), top),
+    right: omitIfRedundant(listChainDimensions(rightRects, "right"), left),
+  };
 }
 
 /** Merges each run of adjacent equal dimensions for which `isTooShort` holds. */

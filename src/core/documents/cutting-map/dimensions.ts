@@ -2,7 +2,7 @@ import {
   createDimension,
   type Dimension,
   isHorizontalSide,
-  listChainDimensions,
+  listSheetChains,
   mergeShortDimensions,
 } from "@/core/drawing/dimensionChains";
 import {
@@ -13,7 +13,6 @@ import {
 } from "@/core/drawing/figures";
 import { type Projection, projectSheet } from "@/core/drawing/projection";
 import { estimateTextWidth } from "@/core/drawing/textWidth";
-import { getBottomMm, getRightMm } from "@/core/layout/rect";
 import { SIDES, type Side } from "@/core/model/part";
 import { formatLength } from "@/core/units/formatLength";
 import type { Unit } from "@/core/units/unit";
@@ -140,21 +139,9 @@ function drawChain(
   ];
 }
 
-function omitIfRedundant(
-  chain: Dimension[],
-  oppositeChain: Dimension[],
-): Dimension[] {
-  const isRedundant = chain.every(({ startMm, endMm }) =>
-    oppositeChain.some(
-      (other) => other.startMm === startMm && other.endMm === endMm,
-    ),
-  );
-  return isRedundant ? [] : chain;
-}
-
 /** Draws the overall size and up to four chains. A length whose text has no room is left to the table. */
 export function drawDimensions(
-  { sheet, remnants, option, unit }: SheetSource,
+  { sheet, option, unit }: SheetSource,
   projection: Projection,
 ): Graphic[] {
   const frame = {
@@ -162,21 +149,7 @@ export function drawDimensions(
     scale: projection.scale,
     unit,
   };
-  const rects = [...sheet.placements, ...remnants];
-  const top = listChainDimensions(rects, "top");
-  const left = listChainDimensions(rects, "left");
-  const lowerPieces = sheet.placements.filter(
-    (piece) => getBottomMm(piece) > sheet.heightMm / 2,
-  );
-  const rightPieces = sheet.placements.filter(
-    (piece) => getRightMm(piece) > sheet.widthMm / 2,
-  );
-  const chains = {
-    top,
-    left,
-    bottom: omitIfRedundant(listChainDimensions(lowerPieces, "bottom"), top),
-    right: omitIfRedundant(listChainDimensions(rightPieces, "right"), left),
-  };
+  const chains = listSheetChains(sheet);
   const isTooShort = (dimension: Dimension) =>
     !measureText(dimension, frame).isFitting;
 
