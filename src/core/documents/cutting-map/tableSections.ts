@@ -1,6 +1,7 @@
 import { sumBy } from "@/core/collections";
 import { formatShapeSize } from "@/core/drawing/labelForms";
 import type { PieceGroup } from "@/core/drawing/pieceGroups";
+import { isGuillotine } from "@/core/layout/cutTree";
 import { computeLayoutMetrics } from "@/core/layout/metrics";
 import { computeAreaM2 } from "@/core/layout/rect";
 import { listBandedEdges } from "@/core/model/part";
@@ -149,6 +150,8 @@ export function listTotals({
       `${formatPercent(metrics.efficiencyPct)} / ${formatPercent(metrics.netEfficiencyPct)}`,
     ],
   ];
+  if (!isGuillotine(sheet.cutTree))
+    totals.push(["Not a guillotine layout", "cuts estimated"]);
   const unplacedCount = sumBy(option.unplacedParts, (part) => part.quantity);
   if (unplacedCount > 0)
     totals.push([

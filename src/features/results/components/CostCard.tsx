@@ -5,6 +5,7 @@ import { Card, Divider } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import type { LayoutCosts } from "@/core/costing/layoutCosts";
+import { formatCost, formatTotalCost } from "@/core/costing/money";
 import { formatCatalogName } from "@/core/model/displayNames";
 import type { Project } from "@/core/model/project";
 import {
@@ -18,7 +19,6 @@ import {
   openMaterialForm,
 } from "@/features/catalog/catalogRoutes";
 import { useSettingsStore } from "@/lib/settingsStore";
-import { formatCost } from "../formatCost";
 
 const LINE_CLASS_NAME = "min-h-12 flex-row items-center gap-3 px-4 py-1.5";
 
@@ -78,10 +78,7 @@ function TotalLine({ totalCost, isComplete }: LayoutCosts) {
         <Text variant="title">Total cost</Text>
         {!isComplete && <Badge label="Incomplete" tone="warning" />}
         <Text variant="figure" className="grow text-right">
-          {formatCost(
-            isComplete || totalCost > 0 ? totalCost : null,
-            currencySymbol,
-          )}
+          {formatTotalCost({ totalCost, isComplete }, currencySymbol)}
         </Text>
       </View>
       {!isComplete && (

@@ -1,10 +1,10 @@
 import Svg, { Circle, Path } from "react-native-svg";
 import type { BandLine } from "@/core/costing/edgeBanding";
+import { formatCost } from "@/core/costing/money";
 import { formatCatalogName } from "@/core/model/displayNames";
 import { formatDistance, formatNumber } from "@/core/units/formatNumber";
 import { useSettingsStore } from "@/lib/settingsStore";
 import { useTheme } from "@/lib/theme";
-import { formatCost } from "../formatCost";
 import { TableCard } from "./TableCard";
 
 const COLUMNS = [

@@ -1,8 +1,0 @@
-import { formatMoney } from "@/core/units/formatNumber";
-
-export function formatCost(
-  cost: number | null,
-  currencySymbol: string,
-): string {
-  return cost === null ? "No price" : formatMoney(cost, currencySymbol);
-}
