@@ -1,4 +1,4 @@
-import { notifyManager } from "@tanstack/react-query";
+import { CancelledError } from "@tanstack/react-query";
 import type { Services } from "@/platform/services";
 
 type Fault = (services: Services) => Partial<Services>;
@@ -43,10 +43,10 @@ const FAULTS: Record<string, Fault> = {
   write: interceptStatements(/^(insert|update|delete)/, throwFault),
   worker: replaceSearch(rejectCall),
   export: () => ({ exporter: { sharePdf: rejectCall, shareFile: rejectCall } }),
-  // Reads are synchronous, so their results are withheld from the screens instead.
-  "stalled-read": interceptStatements(/^select/, () =>
-    notifyManager.setScheduler(() => {}),
-  ),
+  // A synchronous read cannot stall, but a silently cancelled query stays pending.
+  "stalled-read": interceptStatements(/^select/, () => {
+    throw new CancelledError({ silent: true });
+  }),
   "stalled-worker": replaceSearch(stallCall),
   "stalled-file": () => ({
     pickFile: async () => ({ size: 0, text: stallCall }),

@@ -5,7 +5,6 @@ import { captureScreen } from "./capture";
 const PROJECTS_STATES = [
   ["open", "Couldn’t open your data"],
   ["read", "Couldn’t load this screen"],
-  ["stalled-read", "Projects"],
 ];
 
 const CALCULATION_STATES = [
@@ -21,6 +20,12 @@ for (const [fault, heading] of PROJECTS_STATES) {
     await captureScreen(page, `faults-projects-${fault}`);
   });
 }
+
+test("projects with the fault stalled-read", async ({ page }) => {
+  await openPreview(page, "/?fault=stalled-read");
+  await page.getByRole("progressbar", { name: "Loading" }).waitFor();
+  await captureScreen(page, "faults-projects-stalled-read");
+});
 
 test("projects with the fault write", async ({ page }) => {
   await openPreview(page, "/?sample=kitchen&fault=write");

@@ -71,8 +71,8 @@ export function findLayoutDefect(
       !option.sheets.every((sheet) => matchesParts(sheet, partsById)) ||
       !matchesQuantities(option, partsById)
     )
-      return "has a layout that does not match its parts";
+      return "has a layout that does not match its parts.";
     if (!option.sheets.every(hasValidCutTree))
-      return "has a sheet whose cuts do not match its map";
+      return "has a sheet whose cuts do not match its map.";
   }
 }

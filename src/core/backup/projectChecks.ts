@@ -1,9 +1,8 @@
 import { sumBy } from "@/core/collections";
 import type { Catalog } from "@/core/model/catalog";
-import { MAX_PART_COUNT, MAX_PIECE_COUNT } from "@/core/model/limits";
 import { BAND_FIELD_BY_EDGE } from "@/core/model/part";
+import { findPartLimitMessage } from "@/core/model/partLimits";
 import { createPartInputSchema } from "@/core/model/partValidation";
-import { formatNumber } from "@/core/units/formatNumber";
 import { assertConsistent } from "./BackupError";
 import type { BackupProject } from "./backupSchema";
 import { areUnique, hasId } from "./idChecks";
@@ -12,10 +11,11 @@ import { findLayoutDefect } from "./layoutChecks";
 // A defect completes a sentence that starts with the project's name.
 
 function findLimitDefect({ parts }: BackupProject): string | undefined {
-  if (parts.length > MAX_PART_COUNT)
-    return `has more than ${formatNumber(MAX_PART_COUNT)} parts`;
-  if (sumBy(parts, (part) => part.quantity) > MAX_PIECE_COUNT)
-    return `has more than ${formatNumber(MAX_PIECE_COUNT)} pieces`;
+  const message = findPartLimitMessage({
+    partCount: parts.length,
+    pieceCount: sumBy(parts, (part) => part.quantity),
+  });
+  if (message) return `is too large. ${message}`;
 }
 
 function findStatusDefect(project: BackupProject): string | undefined {
@@ -23,13 +23,13 @@ function findStatusDefect(project: BackupProject): string | undefined {
   const isDraft = project.status === "draft";
   const isCut = project.cutAt !== null;
   if (options.some((option, index) => option.index !== index))
-    return "has a missing or repeated layout";
+    return "has a missing or repeated layout.";
   if (isDraft && (options.length > 0 || selectedOptionIndex !== null))
-    return "is a draft but has a layout";
+    return "is a draft but has a layout.";
   if (!isDraft && !options.some(({ index }) => index === selectedOptionIndex))
-    return "is missing its selected layout";
+    return "is missing its selected layout.";
   if (isCut !== (project.catalogSnapshot !== null) || (isCut && isDraft))
-    return "is only partly marked as cut";
+    return "is only partly marked as cut.";
 }
 
 function findSnapshotDefect(
@@ -40,7 +40,7 @@ function findSnapshotDefect(
   for (const kind of ["materials", "edgeBandTypes"] as const) {
     const ids = snapshot[kind].map(({ id }) => id);
     if (!areUnique(ids) || !ids.every((id) => hasId(catalog[kind], id)))
-      return "was cut with a missing or repeated material or edge band";
+      return "was cut with a missing or repeated material or edge band.";
   }
 }
 
@@ -54,9 +54,9 @@ function findReferenceDefect(
     parts.flatMap((part) => part[field] ?? []),
   );
   if (!materialIds.every((id) => hasId(materials, id)))
-    return "uses a missing material";
+    return "uses a missing material.";
   if (!bandIds.every((id) => hasId(edgeBandTypes, id)))
-    return "uses a missing edge band";
+    return "uses a missing edge band.";
 }
 
 /**
@@ -74,7 +74,7 @@ function findPartDefect(
   const schema = createPartInputSchema({ materials, edgeBandTypes: [] }, false);
   for (const part of parts) {
     const { error } = schema.safeParse(part);
-    if (error) return `has an invalid part. ${error.issues[0].message}`;
+    if (error) return `has an invalid part. ${error.issues[0].message}.`;
   }
 }
 
@@ -90,5 +90,5 @@ export function assertProjectConsistent(
     findReferenceDefect(project, catalog) ??
     findPartDefect(project, catalog) ??
     findLayoutDefect(project, catalog);
-  assertConsistent(defect === undefined, `“${project.name}” ${defect}.`);
+  assertConsistent(defect === undefined, `“${project.name}” ${defect}`);
 }

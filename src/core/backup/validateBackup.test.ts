@@ -42,12 +42,12 @@ const INVALID_VALUES: RefusalCase[] = [
   [`${DRAFT}.parts.0.shape`, "has an invalid part", "circle"],
   [
     `${DRAFT}.parts`,
-    "more than 2,000 parts",
+    "up to 2,000 parts",
     Array(MAX_PART_COUNT + 1).fill(parts[0]),
   ],
   [
     `${DRAFT}.parts`,
-    "more than 20,000 pieces",
+    "up to 20,000 pieces",
     Array(3).fill({ ...parts[0], quantity: 9999 }),
   ],
 ];

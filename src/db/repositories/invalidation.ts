@@ -24,8 +24,10 @@ export function updateProjectRow(
  * are released, and saved remnants become ordinary stock.
  */
 export function unlinkStock(database: Database, projectId: string): void {
-  releaseStock(database, projectId);
-  detachSavedRemnants(database, projectId);
+  database.runTransaction(() => {
+    releaseStock(database, projectId);
+    detachSavedRemnants(database, projectId);
+  });
 }
 
 /**

@@ -27,7 +27,6 @@ export function allocateStock(
   requirements: StockRequirement[],
   status: Reservation["status"],
 ): void {
-  releaseStock(database, projectId);
   const rows = requirements.map(({ stockItemId, quantity }) => ({
     id: database.createId(),
     stockItemId,
@@ -35,7 +34,10 @@ export function allocateStock(
     quantity,
     status,
   }));
-  insertRows(database, reservations, rows);
+  database.runTransaction(() => {
+    releaseStock(database, projectId);
+    insertRows(database, reservations, rows);
+  });
 }
 
 /** Reserves all that the selected option uses, or throws and reserves nothing. */

@@ -1,9 +1,7 @@
 import { create } from "zustand";
 import type { ProgressListener } from "@/core/backup/progress";
+import { createProgressHandler } from "@/features/export/progressHandler";
 import { MutationCancelledError } from "@/lib/queryClient";
-
-/** How long a task runs before it lets the screen draw and take a tap. */
-const SLICE_MS = 100;
 
 export interface RunningTask {
   title: string;
@@ -25,20 +23,16 @@ export async function runWithProgress<Result>(
 ): Promise<Result> {
   const controller = new AbortController();
   const cancel = () => controller.abort();
-  let sliceEndMs = 0;
+  const showProgress = (fraction: number) =>
+    useProgressStore.setState({ task: { title, fraction, cancel } });
+  const handleProgress = createProgressHandler(showProgress);
 
-  async function reportProgress(fraction: number) {
-    if (Date.now() >= sliceEndMs) {
-      useProgressStore.setState({ task: { title, fraction, cancel } });
-      await new Promise(requestAnimationFrame);
-      sliceEndMs = Date.now() + SLICE_MS;
-    }
-    if (controller.signal.aborted) throw new MutationCancelledError();
-  }
-
+  showProgress(0);
   try {
-    await reportProgress(0);
-    return await runTask(reportProgress);
+    return await runTask(async (fraction) => {
+      await handleProgress(fraction);
+      if (controller.signal.aborted) throw new MutationCancelledError();
+    });
   } finally {
     useProgressStore.setState({ task: null });
   }

@@ -109,6 +109,7 @@ describe("A link to a deleted project", () => {
     "results",
     "calculation",
     "editor",
+    "guide",
     "add-set",
     "part-form",
     "sheet-form",
