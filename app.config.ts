@@ -20,6 +20,7 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  updates: { enabled: false },
   ios: {
     bundleIdentifier: "app.sawmap",
     supportsTablet: true,

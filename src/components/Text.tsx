@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -24,12 +25,22 @@ interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
+const SPACE_IN_LENGTH_PATTERN = /(\d) (?=\d+\/\d|(?:mm|m|in|ft)\b)/g;
+
+/** Keeps "48 1/32" and "18 mm" on one line: a wrapped fraction is easily missed. */
+function preventBreaksInLengths(children: ReactNode): ReactNode {
+  return typeof children === "string"
+    ? children.replace(SPACE_IN_LENGTH_PATTERN, "$1\u00a0")
+    : children;
+}
+
 /** Size, weight and colour come from the props; `className` is for layout. */
 export function Text({
   variant = "body",
   weight,
   tone = "primary",
   style,
+  children,
   ...props
 }: TextProps) {
   const { tones } = useTheme();
@@ -40,6 +51,8 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[{ fontSize, lineHeight, fontFamily, color: tones[tone] }, style]}
       {...props}
-    />
+    >
+      {Children.map(children, preventBreaksInLengths)}
+    </NativeText>
   );
 }

@@ -2,6 +2,7 @@ import { ActivityIndicator, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { Button } from "@/components/Button";
 import { Overlay } from "@/components/Overlay";
+import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
 import { FLOATING_SHADOW, SCRIM_COLOR, useTheme } from "@/lib/theme";
 import { useBackButton } from "@/lib/useBackButton";
@@ -37,20 +38,7 @@ function ProgressPanel({ title, fraction, cancel }: RunningTask) {
           </Text>
           <Text tone="secondary">{percent}%</Text>
         </View>
-        <View
-          accessible
-          role="progressbar"
-          aria-label={title}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          className="h-3 overflow-hidden rounded-full bg-gray-4"
-        >
-          <View
-            className="h-full rounded-full bg-accent-9"
-            style={{ width: `${percent}%` }}
-          />
-        </View>
+        <ProgressBar label={title} percent={percent} />
         <Button label="Cancel" variant="secondary" onPress={cancel} />
       </View>
     </Animated.View>

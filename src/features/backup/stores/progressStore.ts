@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { ProgressListener } from "@/core/backup/progress";
+import type { ProgressHandler } from "@/core/documents/documentSource";
 import { createProgressHandler } from "@/features/export/progressHandler";
 import { MutationCancelledError } from "@/lib/queryClient";
 
@@ -19,7 +19,7 @@ export const useProgressStore = create<{ task: RunningTask | null }>(() => ({
  */
 export async function runWithProgress<Result>(
   title: string,
-  runTask: (onProgress: ProgressListener) => Promise<Result>,
+  runTask: (onProgress: ProgressHandler) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
   const cancel = () => controller.abort();

@@ -3,6 +3,7 @@ import { memo, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Card, Divider } from "@/components/Card";
 import { Icon } from "@/components/Icon";
+import { StatRow } from "@/components/StatRow";
 import { SheetMap } from "@/components/sheet-map/SheetMap";
 import { SheetPager } from "@/components/sheet-map/SheetPager";
 import { Text } from "@/components/Text";
@@ -19,7 +20,6 @@ import {
   formatPercent,
 } from "@/core/units/formatNumber";
 import { MAP_CARD_INSET } from "@/features/results/components/SheetCard";
-import { StatRow } from "@/features/results/components/StatRow";
 import { useUnit } from "@/lib/settingsStore";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 

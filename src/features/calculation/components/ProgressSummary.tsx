@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
 import type { CalculationProgress } from "@/core/calculation/types";
 import { formatCount } from "@/core/units/formatNumber";
@@ -8,25 +9,6 @@ const PHASE_NAMES: Record<CalculationProgress["phase"], string> = {
   "reducing-sheets": "Saving material",
   "refining-options": "Refining the options",
 };
-
-function ProgressBar({ percent }: { percent: number }) {
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Calculation progress"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      className="h-3 overflow-hidden rounded-full bg-gray-4"
-    >
-      <View
-        className="h-full rounded-full bg-accent-9"
-        style={{ width: `${percent}%` }}
-      />
-    </View>
-  );
-}
 
 /** `progress` is null until the first report. */
 export function ProgressSummary({
@@ -57,7 +39,7 @@ export function ProgressSummary({
           </Text>
         )}
       </View>
-      <ProgressBar percent={percent} />
+      <ProgressBar label="Calculation progress" percent={percent} />
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text aria-live="polite" weight="medium">
           {isFinishing

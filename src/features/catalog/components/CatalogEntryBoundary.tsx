@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
+import { NotFoundScreen } from "@/components/NotFoundScreen";
 import { QueryBoundary } from "@/components/QueryBoundary";
 import { CloseButton } from "@/components/Screen";
 import type { CatalogKind } from "@/db/repositories/catalogUsage";
-import { NotFoundScreen } from "@/features/navigation/components/NotFoundScreen";
 import {
   type CatalogEntry,
   ENTRY_NOUNS,

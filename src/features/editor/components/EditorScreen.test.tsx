@@ -13,7 +13,7 @@ import { listMapLabels } from "@test/mapLabels";
 import { renderApp } from "@test/renderApp";
 import { render, screen } from "@testing-library/react-native";
 import { projects } from "@/db/schema";
-import { NonGuillotineNotice } from "./NonGuillotineNotice";
+import { NonGuillotineNotice } from "@/features/results/components/NonGuillotineNotice";
 
 /** Selects the piece at the origin and opens its position, as a screen reader user would. */
 async function openPosition() {

@@ -6,6 +6,7 @@ import { useForm } from "react-hook-form";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { RowGroup } from "@/components/Card";
+import { FieldRow } from "@/components/fields/FieldRow";
 import { LengthField } from "@/components/fields/LengthField";
 import { useNumberFieldProps } from "@/components/fields/useFieldProps";
 import { Icon } from "@/components/Icon";
@@ -14,7 +15,6 @@ import type { DropTarget } from "@/core/editor/dragFrame";
 import { listTargetSheetIndexes, type Piece } from "@/core/editor/pieceEdits";
 import { createPositionSchema } from "@/core/editor/position";
 import { formatPartName } from "@/core/model/displayNames";
-import { FieldRow } from "@/features/parts/components/FieldRow";
 import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 import { applyMove } from "../editorActions";
 import {

@@ -2,11 +2,11 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { useState } from "react";
 import { Button } from "@/components/Button";
 import { CheckMark } from "@/components/CheckMark";
+import { ListSheet } from "@/components/ListSheet";
 import { Row } from "@/components/Row";
 import { getLocationName } from "@/core/inventory/locationTree";
 import { formatLocation } from "@/core/model/displayNames";
 import type { Location } from "@/core/model/stock";
-import { ListSheet } from "./ListSheet";
 import { LocationIcon } from "./LocationIcon";
 import { NewLocationSheet } from "./NewLocationSheet";
 

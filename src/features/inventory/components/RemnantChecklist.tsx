@@ -1,10 +1,10 @@
 import { type ComponentProps, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
+import { PagedRows } from "@/components/PagedRows";
 import { Text } from "@/components/Text";
 import { formatCount, formatNumber } from "@/core/units/formatNumber";
 import { toggleId } from "@/lib/useSelection";
-import { PagedRows } from "./PagedRows";
 import { StockRow } from "./StockRow";
 
 export interface RemnantChoice {

@@ -1,10 +1,10 @@
 import { View } from "react-native";
+import { PagedRows } from "@/components/PagedRows";
 import { Row } from "@/components/Row";
 import { Text } from "@/components/Text";
 import type { InventoryItem } from "@/core/model/stock";
 import { formatSize } from "@/core/units/formatLength";
 import { useUnit } from "@/lib/settingsStore";
-import { PagedRows } from "./PagedRows";
 
 export function CodeLabel({ code }: { code: string | null }) {
   if (code === null) return null;

@@ -1,6 +1,6 @@
+import { NotFoundScreen } from "@/components/NotFoundScreen";
 import { QueryBoundary } from "@/components/QueryBoundary";
 import { CloseButton } from "@/components/Screen";
-import { NotFoundScreen } from "@/features/navigation/components/NotFoundScreen";
 import { useStockFormData } from "../hooks/useInventoryQueries";
 import type { StockFormParams } from "../inventoryRoutes";
 import { StockForm } from "./StockForm";

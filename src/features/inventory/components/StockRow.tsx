@@ -37,11 +37,6 @@ function formatQuantity({ kind, count }: Quantity): string {
     : formatCount(count, kind);
 }
 
-/** A line break inside "48 1/32" would read as another size. */
-function preventFractionWrap(sizeText: string): string {
-  return sizeText.replace(/(\d) (?=\d)/g, "$1\u00A0");
-}
-
 function QuantityLabel({ quantity }: { quantity: Quantity }) {
   const label = formatQuantity(quantity);
   return (
@@ -84,7 +79,7 @@ export function StockRow({
       <View className="flex-1">
         <View className="flex-row items-start gap-1.5">
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-            <Text variant="title">{preventFractionWrap(sizeText)}</Text>
+            <Text variant="title">{sizeText}</Text>
             {tag ? (
               <Text variant="caption" weight="mono" tone="secondary">
                 {tag}

@@ -1,12 +1,12 @@
 import { FrameCornersIcon } from "phosphor-react-native/src/icons/FrameCorners";
 import { Icon } from "@/components/Icon";
 import { MaterialIcon } from "@/components/MaterialIcon";
+import { PagedRows } from "@/components/PagedRows";
 import { Section } from "@/components/SectionHeader";
 import type { Catalog } from "@/core/model/catalog";
 import type { PartSet } from "@/core/part-list/set/createPartSet";
 import type { SetOptions } from "@/core/part-list/set/setOptions";
 import { formatLengthWithUnit, formatSize } from "@/core/units/formatLength";
-import { PagedRows } from "@/features/inventory/components/PagedRows";
 import { useUnit } from "@/lib/settingsStore";
 import { MappingRow } from "./MappingRow";
 import { NewBandSheet, NewMaterialSheet } from "./NewEntrySheet";

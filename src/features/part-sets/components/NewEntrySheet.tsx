@@ -9,6 +9,7 @@ import {
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { FieldRow } from "@/components/fields/FieldRow";
 import { LengthField } from "@/components/fields/LengthField";
 import { TextField } from "@/components/fields/TextField";
 import {
@@ -23,7 +24,6 @@ import {
   materialInputSchema,
 } from "@/core/model/catalog";
 import { MAX_THICKNESS_MM } from "@/core/model/limits";
-import { FieldRow } from "@/features/parts/components/FieldRow";
 import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 
 export interface NewEntrySheetProps<Values> {

@@ -4,11 +4,11 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
+import { ListSheet } from "@/components/ListSheet";
 import { Notice } from "@/components/Notice";
 import { QueryBoundary } from "@/components/QueryBoundary";
 import { Row } from "@/components/Row";
 import { formatDate } from "@/core/units/formatDate";
-import { ListSheet } from "@/features/inventory/components/ListSheet";
 import {
   useProjectDetails,
   useProjectSummaries,

@@ -3,13 +3,13 @@ import { useState } from "react";
 import { Button } from "@/components/Button";
 import { Footer } from "@/components/Footer";
 import { IconButton } from "@/components/IconButton";
+import { NotFoundScreen } from "@/components/NotFoundScreen";
 import { CloseButton, Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
 import { hasSameGeometry, type PartInput } from "@/core/model/part";
 import { convertPartToDraft } from "@/core/model/partDraft";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import type { ResolvedPart } from "@/core/model/resolvedPart";
-import { NotFoundScreen } from "@/features/navigation/components/NotFoundScreen";
 import { useUnsavedChangesGuard } from "@/lib/useUnsavedChangesGuard";
 import { usePartForm } from "../hooks/usePartForm";
 import {

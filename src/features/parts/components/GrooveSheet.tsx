@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { FieldRow } from "@/components/fields/FieldRow";
 import { LengthField } from "@/components/fields/LengthField";
 import { useNumberFieldProps } from "@/components/fields/useFieldProps";
 import { type NumberedPart, PartGlyph } from "@/components/PartGlyph";
@@ -17,7 +18,6 @@ import { formatLengthWithUnit } from "@/core/units/formatLength";
 import { useUnit } from "@/lib/settingsStore";
 import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 import { EDGE_NAMES } from "../partText";
-import { FieldRow } from "./FieldRow";
 
 const SIDE_OPTIONS = SIDES.map((side) => ({
   value: side,

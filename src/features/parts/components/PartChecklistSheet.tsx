@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
+import { ListSheet } from "@/components/ListSheet";
 import { getRequired, indexById } from "@/core/collections";
 import { formatCatalogName } from "@/core/model/displayNames";
 import type { PartInput } from "@/core/model/part";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import { ListSheet } from "@/features/inventory/components/ListSheet";
 import { useUnit } from "@/lib/settingsStore";
 import { toggleId } from "@/lib/useSelection";
 import { formatPieceCount } from "../formatPieceCount";

@@ -1,9 +1,9 @@
+import { FieldRow } from "@/components/fields/FieldRow";
 import { LengthField } from "@/components/fields/LengthField";
 import { NumberField } from "@/components/fields/NumberField";
 import { useNumberFieldProps } from "@/components/fields/useFieldProps";
 import { hasSingleDimension } from "@/core/model/part";
 import type { PartForm } from "../hooks/usePartForm";
-import { FieldRow } from "./FieldRow";
 
 export function SizeFields({
   form,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import { NotFoundScreen } from "@/components/NotFoundScreen";
 import { QueryBoundary } from "@/components/QueryBoundary";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import { NotFoundScreen } from "@/features/navigation/components/NotFoundScreen";
 import { useProjectDetails } from "../hooks/useProjectQueries";
 import { useProjectId } from "../projectRoutes";
 

@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Card, Divider } from "@/components/Card";
 import { Icon } from "@/components/Icon";
+import { StatRow } from "@/components/StatRow";
 import { Text } from "@/components/Text";
 import { listHatchLines } from "@/core/drawing/figures";
 import { formatPathData } from "@/core/drawing/pathData";
@@ -16,7 +17,6 @@ import {
 import { useUnit } from "@/lib/settingsStore";
 import { useTheme } from "@/lib/theme";
 import { useScreenInsets } from "@/lib/useScreenInsets";
-import { StatRow } from "./StatRow";
 
 const AREA_KINDS = [
   { label: "Parts", field: "partsAreaM2", className: "bg-accent-9" },

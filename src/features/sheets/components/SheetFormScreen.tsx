@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { NotFoundScreen } from "@/components/NotFoundScreen";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import { NotFoundScreen } from "@/features/navigation/components/NotFoundScreen";
 import type { SheetFormParams } from "../sheetRoutes";
 import { SheetForm } from "./SheetForm";
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { Button } from "@/components/Button";
-import { RowGroup } from "@/components/Card";
 import { formatNumber } from "@/core/units/formatNumber";
+import { Button } from "./Button";
+import { RowGroup } from "./Card";
 
 const PAGE_SIZE = 30;
 

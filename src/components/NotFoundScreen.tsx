@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { FolderDashedIcon } from "phosphor-react-native/src/icons/FolderDashed";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { Screen } from "@/components/Screen";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+import { Screen } from "./Screen";
 
 export function NotFoundScreen({
   title = "Nothing at this link",

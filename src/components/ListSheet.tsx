@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ComponentProps, Fragment, type ReactElement } from "react";
-import { BottomSheet } from "@/components/BottomSheet";
-import { RowGroup, RowGroupItem } from "@/components/Card";
+import { BottomSheet } from "./BottomSheet";
+import { RowGroup, RowGroupItem } from "./Card";
 
 const MAX_UNVIRTUALIZED_COUNT = 8;
 

@@ -1,6 +1,6 @@
 import clsx from "clsx";
 import { View } from "react-native";
-import { Text } from "@/components/Text";
+import { Text } from "./Text";
 
 /** Labelled figures side by side, at the foot of a card. */
 export function StatRow({
