@@ -35,6 +35,10 @@ function checkSplit(split: Split, kerf: number): void {
     assert.deepEqual(childSpan, span, "A cut does not run edge to edge");
     assert.equal(childStart, position, "Neighbours are not one kerf apart");
     assert(childStart < childEnd && childEnd <= end, "A node is out of bounds");
+    assert(
+      child.kind !== "split" || child.direction !== split.direction,
+      "Two stages in a row have the same direction",
+    );
     position = childEnd + kerf;
   }
   assert(position >= end, "An area is neither piece, offcut nor kerf");

@@ -84,8 +84,8 @@ export const OBJECTIVE_WEIGHTS = {
   },
   waste: {
     remnantArea: 1,
-    remnantCount: 41_000 * TICKS_PER_MM2,
-    squaredOffcut: 0.04,
+    remnantCount: 44_000 * TICKS_PER_MM2,
+    squaredOffcut: 0.05,
     largestRemnant: 0,
     cutLength: 5 * TICKS_PER_MM,
     cutCount: 0,
@@ -156,11 +156,11 @@ export const COLUMN_GENERATION = {
   artificialCost: 2,
   /** Value of a whole sheet's area on top of the duals, which fills gaps. */
   areaValue: 0.001,
-  maxInitialPartCount: 7,
+  maxInitialPartCount: 8,
   orderNoise: 0.5,
   /** Useless patterns in a row that end a dive's first and later relaxations. */
-  firstFailureLimit: 50,
-  laterFailureLimit: 15,
+  firstFailureLimit: 80,
+  laterFailureLimit: 25,
   /** Largest random amount added to a pattern's amount before rounding down. */
   roundingNoise: 0.4,
 };

@@ -27,6 +27,11 @@ describe("arrangeSheet", () => {
       "400(1000(300:0 100:1)) 200:2",
       "300:0 200:2 100:1",
     ],
+    [
+      "joins offcuts that a needless cut separates",
+      "600(1000(500:0))",
+      "500:0",
+    ],
     ["dissolves a strip that one piece fills", "400(1000:0)", "400:0"],
   ])("%s", (_, text, expectedText) => {
     const context = buildContext([[100, 100]]);

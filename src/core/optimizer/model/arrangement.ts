@@ -48,10 +48,38 @@ function sortStrips(strips: ArrangedStrip[]): number {
   return remnantStrip.remnantArea;
 }
 
+function createPieceStrip(width: number, partIndex: number): ArrangedStrip {
+  return {
+    strip: [width, partIndex],
+    freeLength: 0,
+    remnantArea: 0,
+    children: [],
+  };
+}
+
+function createStrip(
+  width: number,
+  length: number,
+  children: ArrangedStrip[],
+  minRemnantSide: number,
+): ArrangedStrip {
+  let remnantArea =
+    children.length > 1 ? sortStrips(children) : children[0].remnantArea;
+  let freeLength = length;
+  const content: PatternStrip[] = [];
+  for (const { strip } of children) {
+    content.push(strip);
+    freeLength -= strip[0];
+  }
+  if (freeLength >= minRemnantSide && width >= minRemnantSide)
+    remnantArea = Math.max(remnantArea, freeLength * width);
+  return { strip: [width, content], freeLength, remnantArea, children };
+}
+
 /**
  * Orders the strips of `sheet` as a saw operator would: from wide to narrow,
  * like strips side by side, and the one with the largest remnant last, which
- * moves that remnant towards the far corner. No offcut changes its size.
+ * moves that remnant towards the far corner. No offcut gets smaller.
  */
 export function arrangeSheet(
   { minRemnantSide }: Task,
@@ -59,36 +87,22 @@ export function arrangeSheet(
 ): Pattern {
   const childLists = nodes.map((): ArrangedStrip[] => []);
   for (let index = nodes.length - 1; index > 0; index--) {
-    const { parentIndex, stripWidth, freeLength, partIndex } = nodes[index];
+    const node = nodes[index];
+    const length = nodes[node.parentIndex].stripWidth;
     const children = childLists[index];
-    const siblings = childLists[parentIndex];
-    const isReusable =
-      freeLength >= minRemnantSide && stripWidth >= minRemnantSide;
-    let remnantArea = isReusable ? freeLength * stripWidth : 0;
-    let content: Content = partIndex;
-    if (partIndex !== NO_INDEX) {
-      if (freeLength > 0)
-        content = [[nodes[parentIndex].stripWidth - freeLength, partIndex]];
-    } else if (
-      freeLength > 0 ||
-      children.length > 1 ||
-      children[0].freeLength > 0
-    ) {
-      remnantArea = Math.max(remnantArea, sortStrips(children));
-      content = children.map((child) => child.strip);
-    } else if (children[0].children.length > 0) {
-      // No cut separates a strip from a child that fills it, so both dissolve.
-      siblings.push(...children[0].children);
-      continue;
-    } else {
-      content = children[0].strip[1];
-    }
-    siblings.push({
-      strip: [stripWidth, content],
-      freeLength,
-      remnantArea,
-      children,
-    });
+    const siblings = childLists[node.parentIndex];
+    if (node.partIndex !== NO_INDEX)
+      children.push(createPieceStrip(length - node.freeLength, node.partIndex));
+
+    // No cut separates a strip from a child of its full length, so both dissolve.
+    const { 0: firstWidth, 1: firstContent } = children[0].strip;
+    if (firstWidth < length)
+      siblings.push(
+        createStrip(node.stripWidth, length, children, minRemnantSide),
+      );
+    else if (typeof firstContent === "number")
+      siblings.push(createPieceStrip(node.stripWidth, firstContent));
+    else siblings.push(...children[0].children);
   }
   sortStrips(childLists[0]);
   const strips = childLists[0].map((child) => child.strip);
