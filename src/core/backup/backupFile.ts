@@ -1,4 +1,5 @@
 import { format } from "date-fns/format";
+import type { ProgressHandler } from "@/core/documents/documentSource";
 import type { Settings } from "@/core/model/settings";
 import { BackupError } from "./BackupError";
 import {
@@ -8,7 +9,6 @@ import {
   type BackupData,
   MAX_BACKUP_BYTES,
 } from "./backupSchema";
-import type { ProgressListener } from "./progress";
 import { validateBackup } from "./validateBackup";
 
 /** How every backup starts, whitespace aside. */
@@ -33,7 +33,7 @@ function parseJson(text: string): unknown {
 /** Rejects with a `BackupError` unless the whole of `file` can be restored. */
 export async function readBackupFile(
   file: Pick<Blob, "size" | "text">,
-  onProgress?: ProgressListener,
+  onProgress?: ProgressHandler,
 ): Promise<Backup> {
   if (file.size > MAX_BACKUP_BYTES) throw new BackupError("oversized");
   return validateBackup(parseJson(await file.text()), onProgress);
@@ -43,7 +43,7 @@ export async function readBackupFile(
 export async function createBackupFile(
   data: BackupData,
   settings: Settings,
-  onProgress?: ProgressListener,
+  onProgress?: ProgressHandler,
 ) {
   const createdAt = Date.now();
   const backup = await validateBackup(

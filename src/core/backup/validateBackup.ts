@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import type { ProgressHandler } from "@/core/documents/documentSource";
 import { BackupError } from "./BackupError";
 import {
   BACKUP_VERSION,
@@ -9,7 +10,7 @@ import {
 } from "./backupSchema";
 import { assertIdsValid } from "./idChecks";
 import { assertInventoryConsistent } from "./inventoryChecks";
-import { mapWithProgress, type ProgressListener } from "./progress";
+import { mapWithProgress } from "./mapWithProgress";
 import { assertProjectConsistent } from "./projectChecks";
 
 /** `rootPath` is the position of `value` in the file. */
@@ -30,7 +31,7 @@ function parseRecord<Output>(
 /** Checks every value and reference of `document`, and drops unknown keys. */
 export async function validateBackup(
   document: unknown,
-  onProgress?: ProgressListener,
+  onProgress?: ProgressHandler,
 ): Promise<Backup> {
   const header = backupHeaderSchema.safeParse(document);
   if (!header.success) throw new BackupError("foreign");

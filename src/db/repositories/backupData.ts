@@ -1,7 +1,8 @@
 import { sql } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { BackupData, BackupProject } from "@/core/backup/backupSchema";
-import { mapWithProgress, type ProgressListener } from "@/core/backup/progress";
+import { mapWithProgress } from "@/core/backup/mapWithProgress";
+import type { ProgressHandler } from "@/core/documents/documentSource";
 import type { Project } from "@/core/model/project";
 import type { Database } from "@/db/database";
 import { insertRows } from "@/db/insertRows";
@@ -38,7 +39,7 @@ function getBackupProject(database: Database, project: Project): BackupProject {
 /** Reads every record in insertion order. The caller must block writes meanwhile. */
 export async function getBackupData(
   database: Database,
-  onProgress?: ProgressListener,
+  onProgress?: ProgressHandler,
 ): Promise<BackupData> {
   return {
     ...getCatalog(database),
@@ -66,7 +67,7 @@ function insertBackupProject(database: Database, project: BackupProject): void {
 export function replaceAllData(
   database: Database,
   data: BackupData,
-  onProgress?: ProgressListener,
+  onProgress?: ProgressHandler,
 ): Promise<void> {
   return database.runAsyncTransaction(async () => {
     for (const table of DELETION_ORDER) database.orm.delete(table).run();

@@ -1,10 +1,9 @@
-/** Takes a `fraction` from 0 to 1. It may yield the thread, or reject to cancel. */
-export type ProgressListener = (fraction: number) => Promise<void>;
+import type { ProgressHandler } from "@/core/documents/documentSource";
 
 export async function mapWithProgress<Item, Result>(
   items: Item[],
   mapItem: (item: Item, index: number) => Result,
-  onProgress?: ProgressListener,
+  onProgress?: ProgressHandler,
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (const [index, item] of items.entries()) {
