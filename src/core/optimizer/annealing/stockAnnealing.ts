@@ -24,6 +24,7 @@ interface Attempt {
   unplacedPieces: number[];
   /** Cost of leaving a piece out, by part index; grows while it is left out. */
   partWeights: number[];
+  weightGrowth: number;
   /** Piece area that the remnants have gained since the attempt began. */
   remnantPieceAreaGain: number;
 }
@@ -40,11 +41,15 @@ function createAttempt({ task, best }: TaskSearch): Attempt {
     ([partIndex, count]) => new Array<number>(count).fill(partIndex),
   );
   const partWeights = task.partTypes.map((partType) => partType.area);
+  const hasSizeChoice = limit.costByType.filter((cost) => cost > 0).length > 1;
   return {
     limit,
     sheets,
     unplacedPieces,
     partWeights,
+    weightGrowth: hasSizeChoice
+      ? STOCK_ANNEALING.mixedStockWeightGrowth
+      : STOCK_ANNEALING.weightGrowth,
     remnantPieceAreaGain: 0,
   };
 }
@@ -56,16 +61,13 @@ function tryMove(
   threshold: number,
 ): boolean {
   const { task, random } = search;
-  const { sheets, partWeights } = attempt;
+  const { sheets, partWeights, weightGrowth } = attempt;
   const move = ruinSheets(search, sheets, STOCK_ANNEALING);
-  const hasMixedStock = task.sheetTypes.length > 1;
-  if (hasMixedStock) addSpareSheets(search, sheets, move, attempt.limit);
+  if (task.sheetTypes.length > 1)
+    addSpareSheets(search, sheets, move, attempt.limit);
 
   const waitingPieces = attempt.unplacedPieces.slice();
   const { retriedPieceCount } = STOCK_ANNEALING;
-  const weightGrowth = hasMixedStock
-    ? STOCK_ANNEALING.mixedStockWeightGrowth
-    : STOCK_ANNEALING.weightGrowth;
   const lastStartIndex = Math.max(0, waitingPieces.length - retriedPieceCount);
   const retriedPieces = waitingPieces.splice(
     drawInteger(random, 0, lastStartIndex),

@@ -16,7 +16,7 @@ export interface Orientation {
 export interface DemandWindow {
   /** In the order in which they are tried as the start of a strip. */
   visible: Demand[];
-  /** A stack: the last entry becomes visible next. */
+  /** In the order in which they become visible. */
   hidden: Demand[];
   /** Orientations for strips along x and along y, in ascending `mainSize`. */
   alongX: Orientation[];

@@ -4,6 +4,7 @@ import { startStockAnnealing } from "../annealing/stockAnnealing";
 import { startValueAnnealing } from "../annealing/valueAnnealing";
 import { OBJECTIVE_PHASE_SHARES, STOCK_PHASE_SHARES } from "../parameters";
 import { startColumnGeneration } from "../patterns/columnGeneration";
+import { fillUnusedSheets } from "../patterns/firstPass";
 import {
   startStockRepacking,
   startValueRepacking,
@@ -47,7 +48,11 @@ export function startSchedule(
   return () => {
     if (isStockOptimal(search, search.best.score)) return false;
     const elapsedMs = getElapsedMs(search.clock);
-    if (elapsedMs < phaseDeadlineMs && runStep()) return true;
+    const previousBest = search.best;
+    if (elapsedMs < phaseDeadlineMs && runStep()) {
+      if (search.best !== previousBest) fillUnusedSheets(search);
+      return true;
+    }
     const phase = phases.shift();
     if (!phase || elapsedMs >= deadlineMs) return false;
     phaseDeadlineMs = elapsedMs + phase.share * (deadlineMs - elapsedMs);
