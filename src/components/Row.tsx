@@ -50,7 +50,7 @@ export function Row({
         <View
           className={clsx(
             "flex-row items-center gap-2",
-            isValueDominant ? "shrink" : "max-w-[50%]",
+            isValueDominant ? "ml-auto shrink" : "max-w-[50%]",
           )}
         >
           {valueIcon}

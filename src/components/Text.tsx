@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -29,6 +29,7 @@ const SPACE_IN_LENGTH_PATTERN = /(\d) (?=\d+\/\d|(?:mm|m|in|ft)\b)/g;
 
 /** Keeps "48 1/32" and "18 mm" on one line: a wrapped fraction is easily missed. */
 function preventBreaksInLengths(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) return children.map(preventBreaksInLengths);
   return typeof children === "string"
     ? children.replace(SPACE_IN_LENGTH_PATTERN, "$1\u00a0")
     : children;
@@ -52,7 +53,7 @@ export function Text({
       style={[{ fontSize, lineHeight, fontFamily, color: tones[tone] }, style]}
       {...props}
     >
-      {Children.map(children, preventBreaksInLengths)}
+      {preventBreaksInLengths(children)}
     </NativeText>
   );
 }

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import type { ProgressHandler } from "@/core/documents/documentSource";
-import { createProgressHandler } from "@/features/export/progressHandler";
+import { createProgressHandler } from "@/lib/progressHandler";
 import { MutationCancelledError } from "@/lib/queryClient";
 
 export interface RunningTask {

@@ -12,7 +12,7 @@ import { AppState, type AppStateStatus } from "react-native";
 import type { OptimizerWorker } from "@/core/calculation/types";
 import { listLayoutOptionSummaries } from "@/db/repositories/layoutReads";
 
-/** Workers that report as usual, but complete only after a search is stopped. */
+/** Workers that report as usual, then stay pending until a pending search is stopped. */
 function createPendingWorkers(): OptimizerWorker[] {
   let resolveStop: () => void;
   const firstStop = new Promise<void>((resolve) => {
@@ -21,11 +21,15 @@ function createPendingWorkers(): OptimizerWorker[] {
   return createTestWorkers().map((worker) => ({
     startSearch(request, onReport) {
       const search = worker.startSearch(request, onReport);
+      let isPending = false;
       return {
-        completion: search.completion.then(() => firstStop),
+        completion: search.completion.then(() => {
+          isPending = true;
+          return firstStop;
+        }),
         stop() {
           search.stop();
-          resolveStop();
+          if (isPending) resolveStop();
         },
       };
     },

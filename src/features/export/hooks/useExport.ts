@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
+import { createProgressHandler } from "@/lib/progressHandler";
 import { MutationCancelledError } from "@/lib/queryClient";
 import { hideToast } from "@/lib/toastStore";
 import { useServices } from "@/platform/services";
-import { createProgressHandler } from "../progressHandler";
 import { type ExportRequest, shareDocument } from "../shareDocument";
 import { showExportError } from "../showExportError";
 

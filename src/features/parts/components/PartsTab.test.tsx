@@ -45,10 +45,10 @@ describe("Parts tab", () => {
       .map((text) => text.props.children);
 
     expect(texts).toEqual([
-      "White laminated chipboard 18 mm",
+      "White laminated chipboard 18\u00a0mm",
       "Part 1",
       "Part 3",
-      "MDF 16 mm",
+      "MDF 16\u00a0mm",
       "Part 2",
     ]);
   });
