@@ -12,7 +12,10 @@ import { AppState, type AppStateStatus } from "react-native";
 import type { OptimizerWorker } from "@/core/calculation/types";
 import { listLayoutOptionSummaries } from "@/db/repositories/layoutReads";
 
-/** Workers that report as usual, then stay pending until a pending search is stopped. */
+/**
+ * Workers that report as usual, then stay pending until a pending search is
+ * stopped. A search that the optimizer stops by itself completes as usual.
+ */
 function createPendingWorkers(): OptimizerWorker[] {
   let resolveStop: () => void;
   const firstStop = new Promise<void>((resolve) => {
@@ -21,15 +24,17 @@ function createPendingWorkers(): OptimizerWorker[] {
   return createTestWorkers().map((worker) => ({
     startSearch(request, onReport) {
       const search = worker.startSearch(request, onReport);
-      let isPending = false;
+      let status: "running" | "pending" | "stopped" = "running";
       return {
-        completion: search.completion.then(() => {
-          isPending = true;
-          return firstStop;
+        completion: search.completion.then(async () => {
+          if (status === "stopped") return;
+          status = "pending";
+          await firstStop;
         }),
         stop() {
           search.stop();
-          if (isPending) resolveStop();
+          if (status === "pending") resolveStop();
+          status = "stopped";
         },
       };
     },
