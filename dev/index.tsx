@@ -7,7 +7,10 @@ import { browserExporter } from "./browserExporter";
 import { pickBrowserFile } from "./browserFilePicker";
 import { injectRequestedFault } from "./faults";
 import { createInlineWorkers } from "./inlineWorkers";
+import { nameModalsByHeading } from "./modalNames";
 import { loadRequestedSample } from "./samples/loadRequestedSample";
+
+nameModalsByHeading();
 
 const sampleLoad = loadRequestedSample();
 

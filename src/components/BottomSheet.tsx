@@ -3,11 +3,13 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
+  SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { useTheme } from "@/lib/theme";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 import {
   KEYBOARD_BAR_HEIGHT,
@@ -59,6 +61,7 @@ function SheetPanel({
   children,
 }: BottomSheetProps) {
   const { top, bottom } = useScreenInsets();
+  const { colors } = useTheme();
   const slide = useSlideGesture(onClose);
   const paddingBottom = useIsKeyboardBarVisible()
     ? KEYBOARD_BAR_HEIGHT + 12
@@ -78,6 +81,7 @@ function SheetPanel({
         }}
       >
         <Animated.View
+          exiting={SlideOutDown}
           style={[
             {
               flexShrink: 1,
@@ -94,8 +98,8 @@ function SheetPanel({
             aria-modal
             aria-label={title}
             onAccessibilityEscape={onClose}
-            className="shrink grow rounded-t-sheet border border-gray-4 border-b-0 bg-gray-1"
-            style={{ paddingBottom }}
+            className="shrink grow rounded-t-sheet border border-gray-6 border-b-0"
+            style={{ paddingBottom, backgroundColor: colors.overlay }}
           >
             <GestureDetector gesture={slide.gesture}>
               <View collapsable={false} className="px-4 pt-2 pb-3">

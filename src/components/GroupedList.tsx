@@ -39,6 +39,23 @@ function flattenSections<Section extends ListSection>(
   ]);
 }
 
+/** The space above a section, which holds its header if it has one. */
+function SectionGap({
+  isFirst,
+  children,
+}: {
+  isFirst: boolean;
+  children: ReactNode;
+}) {
+  return (
+    <View
+      style={{ paddingTop: isFirst ? 2 : 20, paddingBottom: children ? 8 : 0 }}
+    >
+      {children}
+    </View>
+  );
+}
+
 interface GroupedListProps<Section extends ListSection> {
   sections: Section[];
   renderSectionHeader?(section: Section): ReactNode;
@@ -75,14 +92,9 @@ export function GroupedList<Section extends ListSection>({
       }}
       renderItem={({ item: entry }) =>
         entry.type === "header" ? (
-          <View
-            style={{
-              paddingTop: entry.isFirst ? 2 : 20,
-              paddingBottom: renderSectionHeader ? 8 : 0,
-            }}
-          >
+          <SectionGap isFirst={entry.isFirst}>
             {renderSectionHeader?.(entry.section)}
-          </View>
+          </SectionGap>
         ) : (
           <RowGroupItem isFirst={entry.isFirst} isLast={entry.isLast}>
             {renderItem(entry.item)}

@@ -1,16 +1,18 @@
 import { Pressable, StyleSheet } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
-import { SCRIM_COLOR } from "@/lib/theme";
+import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
+import { useTheme } from "@/lib/theme";
 import { useBackButton } from "@/lib/useBackButton";
 
 /** Dims the screen; a tap on it or Android's back button calls `onDismiss`. */
 export function Scrim({ onDismiss }: { onDismiss(): void }) {
+  const { colors } = useTheme();
   useBackButton(onDismiss);
   return (
     <Animated.View
       aria-hidden
       entering={FadeIn.duration(150)}
-      style={[StyleSheet.absoluteFill, { backgroundColor: SCRIM_COLOR }]}
+      exiting={FadeOut.duration(200)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
     >
       <Pressable
         tabIndex={-1}

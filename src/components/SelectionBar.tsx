@@ -1,10 +1,10 @@
 import { Pressable, View } from "react-native";
 import { formatNumber } from "@/core/units/formatNumber";
-import { FLOATING_SHADOW } from "@/lib/theme";
+import { RAISED_SHADOW } from "@/lib/theme";
 import { useBackButton } from "@/lib/useBackButton";
-import { useScreenInsets } from "@/lib/useScreenInsets";
 import type { Selection } from "@/lib/useSelection";
 import { Button } from "./Button";
+import { Footer } from "./Footer";
 import { Icon, type IconComponent } from "./Icon";
 import { CloseButton, type ScreenHeaderProps } from "./Screen";
 import { Text } from "./Text";
@@ -42,43 +42,44 @@ interface SelectionBarProps {
 }
 
 /**
- * Takes the place of the `FloatingButton` in selection mode, which Android's
+ * Takes the place of a screen's main action in selection mode, which Android's
  * back button ends while the bar is mounted.
  */
 export function SelectionBar({ selection, actions }: SelectionBarProps) {
-  const { bottom, horizontal } = useScreenInsets();
   useBackButton(selection.exit);
   const isEmpty = selection.selectedIds.size === 0;
   const tone = isEmpty ? "muted" : "primary";
 
   return (
-    <View
-      role="toolbar"
-      aria-label="Selection"
-      className="absolute flex-row rounded-full border border-gray-5 bg-card p-1"
-      style={[FLOATING_SHADOW, { bottom, left: horizontal, right: horizontal }]}
-    >
-      {actions.map(({ label, icon, onPress }) => (
-        <Pressable
-          key={label}
-          role="button"
-          aria-label={label}
-          disabled={isEmpty}
-          onPress={onPress}
-          className="min-h-[52px] flex-1 items-center justify-center rounded-full px-1 active:bg-gray-3"
-        >
-          <Icon icon={icon} tone={tone} size={22} />
-          <Text
-            variant="caption"
-            weight="medium"
-            tone={tone}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+    <Footer>
+      <View
+        role="toolbar"
+        aria-label="Selection"
+        className="flex-row rounded-full border border-gray-5 bg-card p-1"
+        style={RAISED_SHADOW}
+      >
+        {actions.map(({ label, icon, onPress }) => (
+          <Pressable
+            key={label}
+            role="button"
+            aria-label={label}
+            disabled={isEmpty}
+            onPress={onPress}
+            className="min-h-[52px] flex-1 items-center justify-center rounded-full px-1 active:bg-gray-3"
           >
-            {label}
-          </Text>
-        </Pressable>
-      ))}
-    </View>
+            <Icon icon={icon} tone={tone} size={22} />
+            <Text
+              variant="caption"
+              weight="medium"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {label}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
+    </Footer>
   );
 }

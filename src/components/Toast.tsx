@@ -11,12 +11,12 @@ import { Text } from "./Text";
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
-const HEADER_HEIGHT = 52;
+const MIN_WIDTH = 224;
 
-/** Shows the message from `showToast` below the header, clear of the keyboard. */
+/** Shows the message from `showToast` over the screen's title, clear of tabs and the keyboard. */
 export function Toast() {
   const toast = useToastStore((state) => state.toast);
-  const { top, horizontal } = useScreenInsets();
+  const { top, contentWidth } = useScreenInsets();
 
   useEffect(() => {
     if (!toast) return;
@@ -34,16 +34,16 @@ export function Toast() {
       entering={FadeIn.duration(150)}
       style={{
         position: "absolute",
-        top: top + HEADER_HEIGHT,
-        left: horizontal,
-        right: horizontal,
-        alignItems: "center",
+        top,
+        alignSelf: "center",
+        minWidth: MIN_WIDTH,
+        maxWidth: contentWidth,
         pointerEvents: action ? "auto" : "none",
       }}
     >
       <View
         className={clsx(
-          "min-h-12 max-w-full flex-row items-center gap-2.5 rounded-sheet px-4",
+          "min-h-11 flex-row items-center justify-center gap-2.5 rounded-sheet px-4",
           isError ? "border border-error bg-error-tint" : "bg-gray-12",
         )}
         style={FLOATING_SHADOW}
@@ -55,7 +55,7 @@ export function Toast() {
           role="alert"
           weight="medium"
           tone={isError ? "error" : "inverse"}
-          className="shrink py-3"
+          className="shrink py-1.5"
         >
           {message}
         </Text>

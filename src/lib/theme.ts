@@ -15,6 +15,8 @@ const lightColors = {
     "#FFF8F0 #FFF0DE #FFE3C2 #FFD3A1 #FFC07D #FCAB58 #E5852A #C96A08 #FF8B1F #F27D0F #8F4700 #472300",
   ),
   card: "#FFFFFF",
+  overlay: "#F6F4EF",
+  scrim: "rgba(20, 19, 17, 0.45)",
   raised: "#FFFFFF",
   neutralTint: "#E9E5DD",
   onAccent: "#241200",
@@ -38,6 +40,8 @@ const darkColors: typeof lightColors = {
     "#19140A #221A0B #33250B #453109 #573E0A #6C4E11 #8A661B #B08322 #FFB733 #F2A81F #FFC862 #FFE9BF",
   ),
   card: "#201E1B",
+  overlay: "#1A1917",
+  scrim: "rgba(0, 0, 0, 0.72)",
   raised: "#393631",
   neutralTint: "#2E2C28",
   onAccent: "#241200",
@@ -91,7 +95,6 @@ export const THEMES = {
 export type Theme = typeof THEMES.light;
 export type Tone = keyof Theme["tones"];
 
-export const SCRIM_COLOR = "rgba(20, 19, 17, 0.45)";
 export const FLOATING_SHADOW = { boxShadow: "0 6px 16px rgba(0, 0, 0, 0.18)" };
 export const RAISED_SHADOW = { boxShadow: "0 1px 3px rgba(0, 0, 0, 0.1)" };
 

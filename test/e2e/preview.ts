@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 /** The first request waits for Metro to build the bundle. */
 const STARTUP_TIMEOUT_MS = 200_000;
@@ -19,7 +19,10 @@ export async function clickButton(
   page: Page,
   name: string | RegExp,
 ): Promise<void> {
-  await getButton(page, name).click();
+  const button = getButton(page, name);
+  // A bottom sheet keeps its buttons until it has slid out.
+  await expect(button).toHaveCount(1);
+  await button.click();
 }
 
 export async function fillField(

@@ -1,4 +1,5 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
+import { listAccessibilityViolations } from "../e2e/audit";
 
 const VIEWPORTS = {
   small: { width: 360, height: 640 },
@@ -11,7 +12,10 @@ const ANIMATION_DURATION_MS = 350;
 const requestedSizes =
   process.env.SCREENSHOT_SIZES?.split(",") ?? Object.keys(VIEWPORTS);
 
-/** Writes screenshots/NAME.SIZE.SCHEME.png for each viewport and colour scheme. */
+/**
+ * Writes screenshots/NAME.SIZE.SCHEME.png for each viewport and colour scheme,
+ * then audits the screen. A violation fails the test without stopping it.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const [size, viewport] of Object.entries(VIEWPORTS)) {
     if (!requestedSizes.includes(size)) continue;
@@ -25,4 +29,5 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     }
   }
   await page.setViewportSize(VIEWPORTS.phone);
+  expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
 }

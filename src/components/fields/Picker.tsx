@@ -15,13 +15,13 @@ import {
 } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { BottomSheet } from "@/components/BottomSheet";
-import { RowGroup } from "@/components/Card";
+import { RowGroup, RowGroupItem } from "@/components/Card";
 import { CheckMark } from "@/components/CheckMark";
 import { Overlay } from "@/components/Overlay";
 import { Row } from "@/components/Row";
 import { CloseButton } from "@/components/Screen";
 import { Text } from "@/components/Text";
-import { SCRIM_COLOR, useTheme } from "@/lib/theme";
+import { useTheme } from "@/lib/theme";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 
 const MAX_LIST_WIDTH = 560;
@@ -61,7 +61,7 @@ function OptionList<Value>({
   // The list is in a modal window, outside the view that holds the theme variables.
   const header = (
     <View style={variables}>
-      <View className="flex-row items-center gap-3 border-gray-4 border-b bg-card p-4">
+      <View className="flex-row items-center gap-3 bg-overlay pt-5 pr-4 pb-4 pl-5">
         <Text role="heading" variant="figure" className="flex-1">
           {title}
         </Text>
@@ -80,12 +80,12 @@ function OptionList<Value>({
       placeholder=""
       autoScroll={false}
       dropdownPosition="bottom"
-      backgroundColor={SCRIM_COLOR}
-      activeColor={colors.card}
+      backgroundColor={colors.scrim}
+      activeColor={colors.overlay}
       style={styles.trigger}
       containerStyle={[
         styles.list,
-        { width, backgroundColor: colors.card, borderColor: colors.gray[4] },
+        { width, backgroundColor: colors.overlay, borderColor: colors.gray[6] },
       ]}
       flatListProps={{
         accessibilityLabel: title,
@@ -97,7 +97,16 @@ function OptionList<Value>({
       }}
       renderRightIcon={() => null}
       renderItem={(option) => (
-        <View style={variables}>{renderOption(option)}</View>
+        <View style={variables}>
+          <View className="px-4">
+            <RowGroupItem
+              isFirst={option.value === options[0].value}
+              isLast={option.value === options[options.length - 1].value}
+            >
+              {renderOption(option)}
+            </RowGroupItem>
+          </View>
+        </View>
       )}
       onChange={onSelect}
       onBlur={onClose}
@@ -187,6 +196,8 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     marginTop: "auto",
     maxHeight: "92%",
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
     overflow: "hidden",

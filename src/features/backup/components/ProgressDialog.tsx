@@ -4,13 +4,13 @@ import { Button } from "@/components/Button";
 import { Overlay } from "@/components/Overlay";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
-import { FLOATING_SHADOW, SCRIM_COLOR, useTheme } from "@/lib/theme";
+import { FLOATING_SHADOW, useTheme } from "@/lib/theme";
 import { useBackButton } from "@/lib/useBackButton";
 import { type RunningTask, useProgressStore } from "../stores/progressStore";
 
 /** Fades in late, so that a short task shows no flash. */
 function ProgressPanel({ title, fraction, cancel }: RunningTask) {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const percent = Math.round(100 * fraction);
   useBackButton(cancel);
   return (
@@ -20,15 +20,15 @@ function ProgressPanel({ title, fraction, cancel }: RunningTask) {
         flex: 1,
         justifyContent: "center",
         padding: 20,
-        backgroundColor: SCRIM_COLOR,
+        backgroundColor: colors.scrim,
       }}
     >
       <View
         role="dialog"
         aria-modal
         aria-label={title}
-        className="w-full max-w-[400px] gap-5 self-center rounded-sheet border border-gray-4 bg-gray-1 p-5"
-        style={FLOATING_SHADOW}
+        className="w-full max-w-[400px] gap-5 self-center rounded-sheet border border-gray-6 p-5"
+        style={[FLOATING_SHADOW, { backgroundColor: colors.overlay }]}
       >
         <View className="flex-row items-center gap-2.5">
           {/* A native spinner keeps turning while JSON.parse holds the thread. */}

@@ -9,7 +9,8 @@ import { Footer } from "@/components/Footer";
 import { Icon, type IconComponent } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import type { Project } from "@/core/model/project";
-import { MarkAsCutButton } from "@/features/inventory/components/MarkAsCutButton";
+import { useMarkAsCut } from "@/features/inventory/hooks/useCutMutations";
+import { showRemnantCodes } from "@/features/inventory/remnantDialogs";
 import type { useGuideNavigation } from "../hooks/useGuideNavigation";
 
 const DIRECTIONS = {
@@ -73,6 +74,17 @@ interface GuideFooterProps {
 
 function ForwardButton({ project, navigation }: GuideFooterProps) {
   const { nextPosition, goToPosition, finishGuide } = navigation;
+  const markAsCut = useMarkAsCut(project.id);
+
+  function markAsCutAndFinish() {
+    markAsCut.mutate(undefined, {
+      onSuccess(savedRemnants) {
+        finishGuide();
+        showRemnantCodes(savedRemnants);
+      },
+    });
+  }
+
   if (nextPosition) {
     return (
       <StepButton
@@ -83,10 +95,10 @@ function ForwardButton({ project, navigation }: GuideFooterProps) {
     );
   }
   return project.cutAt === null ? (
-    <MarkAsCutButton
-      projectId={project.id}
-      className="flex-1"
-      onMarked={finishGuide}
+    <StepButton
+      label="Mark as cut"
+      icon={CheckIcon}
+      onPress={markAsCutAndFinish}
     />
   ) : (
     <StepButton label="Done" icon={CheckIcon} onPress={finishGuide} />

@@ -126,7 +126,7 @@ export function StockActions(props: StockActionsProps) {
       {cutAt === null && <ReservationButtons {...props} />}
       <RemnantButtons {...props} />
       {cutAt === null ? (
-        <MarkAsCutButton projectId={id} variant="secondary" />
+        <MarkAsCutButton projectId={id} />
       ) : (
         <CutStatus projectId={id} cutAt={cutAt} />
       )}

@@ -1,16 +1,17 @@
 import { Drawer } from "expo-router/drawer";
-import { SCRIM_COLOR } from "@/lib/theme";
+import { useTheme } from "@/lib/theme";
 import { DrawerContent } from "./DrawerContent";
 
 const DRAWER_WIDTH = 292;
 
 export function DrawerLayout() {
+  const { colors } = useTheme();
   return (
     <Drawer
       screenOptions={{
         headerShown: false,
         drawerType: "front",
-        overlayColor: SCRIM_COLOR,
+        overlayColor: colors.scrim,
         drawerStyle: {
           width: DRAWER_WIDTH,
           borderTopRightRadius: 0,

@@ -3,18 +3,15 @@ import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { StackPlusIcon } from "phosphor-react-native/src/icons/StackPlus";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { useState } from "react";
-import { View } from "react-native";
 import { NumberField } from "@/components/fields/NumberField";
 import { ValueSheet } from "@/components/fields/ValueSheet";
-import { getSelectionHeader, SelectionBar } from "@/components/SelectionBar";
-import { Text } from "@/components/Text";
+import { SelectionBar } from "@/components/SelectionBar";
 import { createRangeSchema } from "@/core/model/fields";
 import { MAX_QUANTITY } from "@/core/model/limits";
 import { applyPartChanges } from "@/core/model/partChanges";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import type { ResolvedPart } from "@/core/model/resolvedPart";
 import { showToast } from "@/lib/toastStore";
-import { useScreenInsets } from "@/lib/useScreenInsets";
 import type { Selection } from "@/lib/useSelection";
 import { formatPieceCount } from "../formatPieceCount";
 import {
@@ -23,8 +20,6 @@ import {
   useUpdateParts,
 } from "../hooks/usePartMutations";
 import { EditPartsSheet } from "./EditPartsSheet";
-
-const TOOLBAR_CLEARANCE = 70;
 
 const factorSchema = createRangeSchema("The factor", 1, MAX_QUANTITY).int(
   "Enter a whole number",
@@ -35,21 +30,15 @@ interface PartSelectionBarProps {
   selection: Selection;
 }
 
-/** A tab has no header of its own, so the selection's header sits above its actions. */
 export function PartSelectionBar({
   details,
   selection,
 }: PartSelectionBarProps) {
-  const { bottom, horizontal } = useScreenInsets();
   const [openSheet, setOpenSheet] = useState<"edit" | "multiply" | null>(null);
   const addParts = useAddParts(details.project.id);
   const updateParts = useUpdateParts(details.project.id);
   const deleteParts = useDeleteParts(details.project.id);
   const parts = details.parts.filter(({ id }) => selection.selectedIds.has(id));
-  const header = getSelectionHeader(
-    selection,
-    details.parts.map(({ id }) => id),
-  );
   const closeSheet = () => setOpenSheet(null);
 
   function updateEachPart(updatePart: (part: ResolvedPart) => ResolvedPart) {
@@ -66,51 +55,28 @@ export function PartSelectionBar({
   }
 
   return (
-    <View className="border-gray-4 border-t py-2">
-      {/* The toolbar floats above the safe area, which the project's footer already clears. */}
-      <View
-        style={{
-          paddingBottom: TOOLBAR_CLEARANCE + bottom,
-          marginBottom: -bottom,
-        }}
-      >
-        <View
-          className="flex-row items-center gap-2"
-          style={{ paddingHorizontal: horizontal }}
-        >
-          <View className="flex-1 items-start">{header.leading}</View>
-          <Text
-            role="heading"
-            aria-live="polite"
-            variant="header"
-            maxFontSizeMultiplier={1.4}
-          >
-            {header.title}
-          </Text>
-          <View className="flex-1 items-end">{header.trailing}</View>
-        </View>
-        <SelectionBar
-          selection={selection}
-          actions={[
-            {
-              label: "Edit",
-              icon: PencilSimpleIcon,
-              onPress: () => setOpenSheet("edit"),
-            },
-            {
-              label: "Multiply",
-              icon: StackPlusIcon,
-              onPress: () => setOpenSheet("multiply"),
-            },
-            { label: "Duplicate", icon: CopyIcon, onPress: duplicateParts },
-            {
-              label: "Delete",
-              icon: TrashIcon,
-              onPress: () => deleteParts(parts, selection.exit),
-            },
-          ]}
-        />
-      </View>
+    <>
+      <SelectionBar
+        selection={selection}
+        actions={[
+          {
+            label: "Edit",
+            icon: PencilSimpleIcon,
+            onPress: () => setOpenSheet("edit"),
+          },
+          {
+            label: "Multiply",
+            icon: StackPlusIcon,
+            onPress: () => setOpenSheet("multiply"),
+          },
+          { label: "Duplicate", icon: CopyIcon, onPress: duplicateParts },
+          {
+            label: "Delete",
+            icon: TrashIcon,
+            onPress: () => deleteParts(parts, selection.exit),
+          },
+        ]}
+      />
       {openSheet === "edit" && (
         <EditPartsSheet
           parts={parts}
@@ -143,6 +109,6 @@ export function PartSelectionBar({
           onClose={closeSheet}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
 import { ListPlusIcon } from "phosphor-react-native/src/icons/ListPlus";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
@@ -7,8 +6,8 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import type { ProjectDetails } from "@/core/model/projectDetails";
+import { usePartSelection } from "@/features/projects/hooks/usePartSelection";
 import { useScreenInsets } from "@/lib/useScreenInsets";
-import { useSelection } from "@/lib/useSelection";
 import { openAddSet, openPartForm } from "../partRoutes";
 import { CopyPartsButton } from "./CopyPartsButton";
 import { PartList } from "./PartList";
@@ -45,9 +44,7 @@ function AddButtons({
 }
 
 export function PartsTab({ details }: { details: ProjectDetails }) {
-  const selection = useSelection();
-  // A mounted selection bar would take Android's back button from the screen above.
-  const isSelecting = useIsFocused() && selection.isActive;
+  const selection = usePartSelection();
   const { horizontal } = useScreenInsets();
   const { project, parts } = details;
   const isEditable = project.cutAt === null;
@@ -67,10 +64,10 @@ export function PartsTab({ details }: { details: ProjectDetails }) {
   return (
     <View className="flex-1">
       <PartList details={details} selection={selection} />
-      {isEditable && isSelecting && (
+      {isEditable && selection.isActive && (
         <PartSelectionBar details={details} selection={selection} />
       )}
-      {isEditable && !isSelecting && (
+      {isEditable && !selection.isActive && (
         <View
           className="flex-row items-center gap-2 border-gray-4 border-t pt-3"
           style={{ paddingHorizontal: horizontal }}

@@ -5,12 +5,15 @@ import { View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
+import { getSelectionHeader } from "@/components/SelectionBar";
 import { sumBy } from "@/core/collections";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import { formatDate } from "@/core/units/formatDate";
 import { formatCount } from "@/core/units/formatNumber";
 import { goBack } from "@/lib/navigation";
 import { useScreenInsets } from "@/lib/useScreenInsets";
+import { useSelection } from "@/lib/useSelection";
+import { PartSelectionContext } from "../hooks/usePartSelection";
 import { openProject, useProjectId } from "../projectRoutes";
 import { getStatusBadge } from "../projectStatus";
 import { ProjectBoundary } from "./ProjectBoundary";
@@ -28,20 +31,27 @@ function ProjectEditor({
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { horizontal } = useScreenInsets();
   const pieceCount = sumBy(parts, (part) => part.quantity);
+  const selection = useSelection();
+  const header = selection.isActive
+    ? getSelectionHeader(
+        selection,
+        parts.map(({ id }) => id),
+      )
+    : {
+        title: project.name,
+        subtitle: `${getStatusBadge(project).label} · ${formatCount(pieceCount, "part")}`,
+        trailing: (
+          <IconButton
+            icon={DotsThreeIcon}
+            label="Project menu"
+            onPress={() => setIsMenuOpen(true)}
+          />
+        ),
+      };
 
   return (
-    <Screen
-      title={project.name}
-      subtitle={`${getStatusBadge(project).label} · ${formatCount(pieceCount, "part")}`}
-      trailing={
-        <IconButton
-          icon={DotsThreeIcon}
-          label="Project menu"
-          onPress={() => setIsMenuOpen(true)}
-        />
-      }
-    >
-      <ProjectTabBar />
+    <Screen {...header}>
+      <ProjectTabBar onSwitch={selection.exit} />
       {project.cutAt !== null && (
         <View className="pt-2" style={{ paddingHorizontal: horizontal }}>
           <Notice
@@ -50,8 +60,12 @@ function ProjectEditor({
           />
         </View>
       )}
-      <View className="flex-1">{children}</View>
-      <ProjectFooter project={project} hasParts={parts.length > 0} />
+      <PartSelectionContext value={selection}>
+        <View className="flex-1">{children}</View>
+      </PartSelectionContext>
+      {!selection.isActive && (
+        <ProjectFooter project={project} hasParts={parts.length > 0} />
+      )}
       <ProjectMenu
         project={isMenuOpen ? project : null}
         onClose={() => setIsMenuOpen(false)}

@@ -8,7 +8,13 @@ export const PROJECT_TABS = [
   { name: "settings", label: "Settings" },
 ];
 
-function ProjectTab({ name, label }: { name: string; label: string }) {
+interface ProjectTabProps {
+  name: string;
+  label: string;
+  onSwitch(): void;
+}
+
+function ProjectTab({ name, label, onSwitch }: ProjectTabProps) {
   const { trigger, switchTab } = useTabTrigger({ name });
   const isSelected = trigger?.isFocused ?? false;
   return (
@@ -17,12 +23,15 @@ function ProjectTab({ name, label }: { name: string; label: string }) {
       aria-selected={isSelected}
       label={label}
       isSelected={isSelected}
-      onPress={() => switchTab(name, {})}
+      onPress={() => {
+        onSwitch();
+        switchTab(name, {});
+      }}
     />
   );
 }
 
-export function ProjectTabBar() {
+export function ProjectTabBar({ onSwitch }: Pick<ProjectTabProps, "onSwitch">) {
   const { horizontal } = useScreenInsets();
   return (
     <SegmentTrack
@@ -31,7 +40,7 @@ export function ProjectTabBar() {
       style={{ marginHorizontal: horizontal }}
     >
       {PROJECT_TABS.map((tab) => (
-        <ProjectTab key={tab.name} {...tab} />
+        <ProjectTab key={tab.name} {...tab} onSwitch={onSwitch} />
       ))}
     </SegmentTrack>
   );
