@@ -9,7 +9,14 @@ function buildResult(hash: number, sheetCount: number): TaskResult {
     remnantPieceArea: 0,
     value: hash,
   };
-  return { taskIndex: 0, stacks: [], hash, score, isStockOptimal: false };
+  return {
+    taskIndex: 0,
+    stacks: [],
+    hash,
+    compactHash: hash,
+    score,
+    isStockOptimal: false,
+  };
 }
 
 describe("equalizeStock", () => {

@@ -1,4 +1,5 @@
-import { groupBy } from "@/core/collections";
+import { takeDistinct } from "@/core/optimizer/distinct";
+import { isSameLayout } from "@/core/optimizer/model/encodedSheet";
 import { compareScores, compareStock } from "@/core/optimizer/model/solution";
 import type { Objective, TaskResult } from "@/core/optimizer/search/messages";
 
@@ -49,10 +50,7 @@ export function equalizeStock(candidates: Candidate[]): Candidate[] {
 
 /** Keeps one of each different layout, up to the number of options. */
 export function selectDifferent(candidates: Candidate[]): Candidate[] {
-  const groups = groupBy(candidates, (candidate) =>
-    candidate.map((result) => result.hash).join(),
+  return takeDistinct(candidates, OBJECTIVES.length, (first, second) =>
+    first.every((result, index) => isSameLayout(result, second[index])),
   );
-  return [...groups.values()]
-    .slice(0, OBJECTIVES.length)
-    .map(([candidate]) => candidate);
 }

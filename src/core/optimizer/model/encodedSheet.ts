@@ -6,11 +6,24 @@ import type { Pattern, PatternStrip } from "./pattern";
 import { createRoot, type Sheet } from "./sheet";
 import type { Task } from "./task";
 
-export interface EncodedSheet {
+/** Two layouts are the same when either hash is equal. */
+export interface LayoutHashes {
+  /** Of the pieces where they are drawn, whatever the order of the cuts. */
+  hash: number;
+  /** Of the pieces in strips sorted by width and pushed together. */
+  compactHash: number;
+}
+
+export interface EncodedSheet extends LayoutHashes {
   /** A `Pattern` as JSON text, which the JS thread parses only to build a layout. */
   patternJson: string;
-  /** Equal for mirror images and reordered strips. */
-  hash: number;
+}
+
+export function isSameLayout(
+  first: LayoutHashes,
+  second: LayoutHashes,
+): boolean {
+  return first.hash === second.hash || first.compactHash === second.compactHash;
 }
 
 function mixHash(hash: number, value: number): number {
@@ -18,11 +31,12 @@ function mixHash(hash: number, value: number): number {
   return Math.imul(product ^ (product >>> 15), 0xc2b2ae35) ^ (product >>> 13);
 }
 
-/**
- * Equal for patterns that look alike. Pieces count at their positions when
- * pushed together, so neither the order of the cuts nor a moved sliver matters.
- */
-function computePatternHash(task: Task, pattern: Pattern): number {
+/** Hashes the rounded position of each piece. */
+function computePatternHash(
+  task: Task,
+  pattern: Pattern,
+  isCompacted: boolean,
+): number {
   const resolution = HASH_RESOLUTION * Math.sqrt(task.meanPieceArea);
   let sum = 0;
 
@@ -43,12 +57,15 @@ function computePatternHash(task: Task, pattern: Pattern): number {
         x: left + (isAlongX ? width : length),
         y: top + (isAlongX ? length : width),
       };
-      if (typeof content === "number")
+      if (typeof content === "number") {
         sum += mixHash(
           mixHash(mixHash(-1, content), corner.x / resolution),
           corner.y / resolution,
         );
-      else corner = addStrips(content, left, top, width, !isAlongX);
+      } else {
+        const contentCorner = addStrips(content, left, top, width, !isAlongX);
+        if (isCompacted) corner = contentCorner;
+      }
       if (corner.x > end.x) end.x = corner.x;
       if (corner.y > end.y) end.y = corner.y;
     }
@@ -65,13 +82,14 @@ function computePatternHash(task: Task, pattern: Pattern): number {
 
 export function createEncodedSheet(task: Task, sheet: Sheet): EncodedSheet {
   const pattern = arrangeSheet(task, sheet);
-  // Where a remnant's strip goes depends on the cuts, which the hash ignores.
+  // Without remnants, no strip leaves its position in the order by width.
   const patternByWidth =
     sheet.reusableArea > 0
       ? arrangeSheet({ ...task, minRemnantSide: Infinity }, sheet)
       : pattern;
   return {
     patternJson: JSON.stringify(pattern),
-    hash: computePatternHash(task, patternByWidth),
+    hash: computePatternHash(task, pattern, false),
+    compactHash: computePatternHash(task, patternByWidth, true),
   };
 }

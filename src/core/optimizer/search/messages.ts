@@ -1,4 +1,4 @@
-import type { EncodedSheet } from "../model/encodedSheet";
+import type { EncodedSheet, LayoutHashes } from "../model/encodedSheet";
 import type { Score } from "../model/solution";
 import type { Task } from "../model/task";
 
@@ -13,12 +13,10 @@ export interface PatternStack extends EncodedSheet {
   count: number;
 }
 
-export interface TaskResult {
+export interface TaskResult extends LayoutHashes {
   taskIndex: number;
   stacks: PatternStack[];
   score: Score;
-  /** Equal for mirror images, reordered strips and reordered sheets. */
-  hash: number;
   /** True when no solution can use less stock. */
   isStockOptimal: boolean;
 }

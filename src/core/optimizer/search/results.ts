@@ -27,26 +27,25 @@ function stackSheets(
     (copies) => {
       const sheet = copies[0];
       const { typeIndex, freeArea } = sheet;
-      const { patternJson, hash } = encodeSheet(task, sheet);
+      const encoded = encodeSheet(task, sheet);
       const stockRank = task.sheetTypes[typeIndex].isRemnant
         ? typeIndex
         : task.sheetTypes.length;
-      return { patternJson, hash, count: copies.length, stockRank, freeArea };
+      return { encoded, count: copies.length, stockRank, freeArea };
     },
   );
   entries.sort(
     (first, second) =>
       first.stockRank - second.stockRank ||
       first.freeArea - second.freeArea ||
-      first.hash - second.hash,
+      first.encoded.hash - second.encoded.hash,
   );
-  return [...groupBy(entries, (entry) => entry.patternJson).values()].map(
-    (group) => ({
-      patternJson: group[0].patternJson,
-      hash: group[0].hash,
-      count: sumBy(group, (entry) => entry.count),
-    }),
-  );
+  return [
+    ...groupBy(entries, (entry) => entry.encoded.patternJson).values(),
+  ].map((group) => ({
+    ...group[0].encoded,
+    count: sumBy(group, (entry) => entry.count),
+  }));
 }
 
 export function createResultCodec(): ResultCodec {
@@ -67,6 +66,7 @@ export function createResultCodec(): ResultCodec {
         stacks,
         score,
         hash: sumBy(stacks, (stack) => stack.count * stack.hash),
+        compactHash: sumBy(stacks, (stack) => stack.count * stack.compactHash),
         isStockOptimal: isStockOptimal(search, score),
       };
     },

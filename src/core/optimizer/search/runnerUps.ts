@@ -1,6 +1,8 @@
 "worklet";
 
 import { rearrangeSheets } from "../annealing/valueAnnealing";
+import { takeDistinct } from "../distinct";
+import { isSameLayout } from "../model/encodedSheet";
 import {
   compareScores,
   createSolution,
@@ -41,10 +43,9 @@ function findDifferentResults(
     ].sort((first, second) =>
       compareScores(first.solution.score, second.solution.score),
     );
-    const hashes = sortedEntries.map((entry) => entry.result.hash);
-    entries = sortedEntries
-      .filter((_, index) => hashes.indexOf(hashes[index]) === index)
-      .slice(0, solutionCount);
+    entries = takeDistinct(sortedEntries, solutionCount, (first, second) =>
+      isSameLayout(first.result, second.result),
+    );
   }
 
   const moveCount = Math.min(
