@@ -1,5 +1,5 @@
 import { buildContext, parseSheet } from "@test/optimizer/searchBuilders";
-import { createEncodedSheet } from "./encodedSheet";
+import { createEncodedSheet, isSameLayout } from "./encodedSheet";
 
 const context = buildContext([
   [400, 300, 2],
