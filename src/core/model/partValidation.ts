@@ -11,7 +11,12 @@ import {
   type PartInput,
   partFieldsSchema,
 } from "./part";
-import { computeCutSize, resolveBands } from "./resolvedPart";
+import type { ProjectDetails } from "./projectDetails";
+import {
+  computeCutSize,
+  type ResolvedPart,
+  resolveBands,
+} from "./resolvedPart";
 
 interface Issue {
   path: (string | number)[];
@@ -127,4 +132,25 @@ export function createPartInputSchema(
     ];
     for (const issue of issues) context.addIssue({ code: "custom", ...issue });
   });
+}
+
+export interface InvalidPart {
+  part: ResolvedPart;
+  message: string;
+}
+
+/** Returns the first stored part that the current catalog and settings make invalid. */
+export function findInvalidPart({
+  project,
+  parts,
+  catalog,
+}: ProjectDetails): InvalidPart | null {
+  for (const part of parts) {
+    const [issue] = [
+      ...findCutSizeIssues(part, catalog, project.deductBandThickness),
+      ...findMaterialIssues(part, catalog),
+    ];
+    if (issue) return { part, message: issue.message };
+  }
+  return null;
 }

@@ -2,7 +2,10 @@ import { and, count, eq, gte, inArray, max, sql, sum } from "drizzle-orm";
 import { formatPartName } from "@/core/model/displayNames";
 import type { Part, PartInput } from "@/core/model/part";
 import { findPartLimitMessage } from "@/core/model/partLimits";
-import { createPartInputSchema } from "@/core/model/partValidation";
+import {
+  createPartInputSchema,
+  findInvalidPart,
+} from "@/core/model/partValidation";
 import { UserError } from "@/core/model/UserError";
 import type { Database } from "@/db/database";
 import { insertRows } from "@/db/insertRows";
@@ -32,17 +35,11 @@ function assertWithinLimits({ orm }: Database, projectId: string): void {
 /** Throws if a change to the catalog or the settings made a part invalid. */
 export function assertPartsValid(database: Database, projectId: string): void {
   const details = getProjectDetails(database, projectId);
-  const schema = createPartInputSchema(
-    details.catalog,
-    details.project.deductBandThickness,
-  );
-  for (const part of details.parts) {
-    const { error } = schema.safeParse(part);
-    if (error) {
-      throw new UserError(
-        `${formatPartName(part)} in ${details.project.name}: ${error.issues[0].message}.`,
-      );
-    }
+  const invalidPart = findInvalidPart(details);
+  if (invalidPart) {
+    throw new UserError(
+      `${formatPartName(invalidPart.part)} in ${details.project.name}: ${invalidPart.message}.`,
+    );
   }
 }
 

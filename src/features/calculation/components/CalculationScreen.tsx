@@ -1,16 +1,18 @@
 import { Redirect, router } from "expo-router";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
 import type { Layout } from "@/core/model/layout";
+import { findInvalidPart } from "@/core/model/partValidation";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import { ProjectBoundary } from "@/features/projects/components/ProjectBoundary";
 import { goBack } from "@/lib/navigation";
 import { MutationCancelledError } from "@/lib/queryClient";
 import { hideToast } from "@/lib/toastStore";
 import { useSaveLayouts } from "../hooks/useSaveLayouts";
+import { InvalidPartState } from "./InvalidPartState";
 import { SearchProgress } from "./SearchProgress";
 
 function FailureState({
@@ -40,6 +42,7 @@ function Calculation({ details }: { details: ProjectDetails }) {
   const saveMutation = useSaveLayouts(projectId);
   const [hasSearchFailed, setHasSearchFailed] = useState(false);
   const [unsavedLayouts, setUnsavedLayouts] = useState<Layout[] | null>(null);
+  const invalidPart = useMemo(() => findInvalidPart(details), [details]);
 
   function saveLayouts(layouts: Layout[]) {
     saveMutation.mutate(layouts, {
@@ -55,6 +58,7 @@ function Calculation({ details }: { details: ProjectDetails }) {
     });
   }
 
+  if (invalidPart) return <InvalidPartState {...invalidPart} />;
   if (unsavedLayouts) {
     return (
       <FailureState
