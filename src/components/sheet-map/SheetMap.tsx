@@ -5,8 +5,8 @@ import { SCREEN_LABEL_METRICS } from "@/core/drawing/labelFit";
 import { createMapView } from "@/core/drawing/projection";
 import { drawPieces } from "@/core/drawing/sheetDrawing";
 import { listPieceLabels, listRemnantLabels } from "@/core/drawing/sheetLabels";
+import type { StackRemnant } from "@/core/drawing/sheetStacks";
 import type { Zoom } from "@/core/drawing/zoom";
-import type { Remnant } from "@/core/layout/cutTree";
 import type { LayoutSheet } from "@/core/model/layout";
 import type { PartsById } from "@/core/model/resolvedPart";
 import { useUnit } from "@/lib/settingsStore";
@@ -16,7 +16,7 @@ import { MarkLayer, PieceLayer, StockLayer } from "./MapLayers";
 
 export interface SheetMapProps extends Extent {
   sheet: LayoutSheet;
-  remnants: Remnant[];
+  remnants: StackRemnant[];
   partsById: PartsById;
 }
 

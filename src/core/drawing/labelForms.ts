@@ -1,9 +1,10 @@
-import type { Remnant } from "@/core/layout/cutTree";
 import type { Size } from "@/core/model/layout";
 import type { Shape } from "@/core/model/part";
 import { computeCutSize, type ResolvedPart } from "@/core/model/resolvedPart";
 import { formatLength, formatSize } from "@/core/units/formatLength";
 import type { Unit } from "@/core/units/unit";
+
+const MAX_LISTED_REMNANT_COUNT = 3;
 
 export interface LabelText {
   role: "number" | "name" | "size";
@@ -79,17 +80,30 @@ export function listPieceLabelForms(
   );
 }
 
+/** Formats as "R1", "R1, R3, R5" or "R1, R3 … R19". */
+export function formatRemnantNumbers(numbers: number[]): string {
+  const labels = numbers.map((number) => `R${number}`);
+  return labels.length > MAX_LISTED_REMNANT_COUNT
+    ? `${labels[0]}, ${labels[1]} … ${labels.at(-1)}`
+    : labels.join(", ");
+}
+
+/** `numbers` has one entry for each sheet that the map stands for. */
 export function listRemnantLabelForms(
-  remnant: Remnant,
+  size: Size,
+  numbers: number[],
   unit: Unit,
   sizeSeparator = "×",
 ): LabelForm[] {
-  return listForms(
-    `R${remnant.number}`,
+  const forms = listForms(
+    formatRemnantNumbers(numbers),
     { name: "Remnant" },
-    formatSize(remnant, unit),
+    formatSize(size, unit),
     sizeSeparator,
   );
+  return numbers.length === 1
+    ? forms
+    : [...forms, [{ role: "number", text: `R${numbers[0]}…` }]];
 }
 
 /** Paper and CAD labels always keep the number, which refers to the parts table. */

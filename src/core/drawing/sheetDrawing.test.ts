@@ -1,6 +1,6 @@
 import { buildLayoutSheet, buildPart, buildPlacement } from "@test/builders";
 import { indexById } from "@/core/collections";
-import { listRemnantsBySheet } from "@/core/layout/cutTree";
+import type { LayoutSheet } from "@/core/model/layout";
 import { findPieceAt } from "./hitTest";
 import { SCREEN_LABEL_METRICS } from "./labelFit";
 import { createMapView } from "./projection";
@@ -69,19 +69,34 @@ describe("sheet labels", () => {
     });
   });
 
-  it("continues remnant numbers on the second sheet", () => {
-    const sheet = buildLayoutSheet();
-    const [, remnants] = listRemnantsBySheet([sheet, sheet]);
-    const view = createMapView(sheet, { width: 340, height: 252 });
-
-    const labels = listRemnantLabels(
-      remnants,
-      view,
-      "mm",
-      SCREEN_LABEL_METRICS,
+  function listLastRemnantNumbers(sheets: LayoutSheet[], width = 340) {
+    const stacks = listSheetStacks(sheets);
+    const { sheet, remnants } = stacks[stacks.length - 1];
+    const view = createMapView(sheet, { width, height: width });
+    return listRemnantLabels(remnants, view, "mm", SCREEN_LABEL_METRICS).map(
+      ({ lines }) => lines[0].text,
     );
+  }
 
-    expect(labels.map(({ lines }) => lines[0].text)).toEqual(["R3", "R4"]);
+  it("continues remnant numbers on the second sheet", () => {
+    const sheets = [buildLayoutSheet(), buildLayoutSheet({ kind: "remnant" })];
+
+    expect(listLastRemnantNumbers(sheets)).toEqual(["R3", "R4"]);
+  });
+
+  it("numbers a remnant once for each sheet of a stack", () => {
+    const sheets = Array.from({ length: 3 }, () => buildLayoutSheet());
+
+    expect(listLastRemnantNumbers(sheets)).toEqual([
+      "R1, R3, R5",
+      "R2, R4, R6",
+    ]);
+  });
+
+  it("abbreviates the remnant numbers of a stack where they do not fit", () => {
+    const sheets = Array.from({ length: 3 }, () => buildLayoutSheet());
+
+    expect(listLastRemnantNumbers(sheets, 60)).toContain("R2…");
   });
 });
 

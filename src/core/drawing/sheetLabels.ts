@@ -1,4 +1,3 @@
-import type { Remnant } from "@/core/layout/cutTree";
 import type { Unit } from "@/core/units/unit";
 import type { Extent, Outline } from "./figures";
 import {
@@ -11,6 +10,7 @@ import {
 import { listPieceLabelForms, listRemnantLabelForms } from "./labelForms";
 import { clipToViewport, type MapView, projectRect } from "./projection";
 import type { DrawnPiece } from "./sheetDrawing";
+import type { StackRemnant } from "./sheetStacks";
 
 /** Keeps the label of a rectangle in view while only a part of it is. */
 function clipOutline(outline: Outline, viewport: Extent): Outline {
@@ -47,14 +47,14 @@ export function listPieceLabels(
 }
 
 export function listRemnantLabels(
-  remnants: Remnant[],
+  remnants: StackRemnant[],
   view: MapView,
   unit: Unit,
   metrics: LabelMetrics,
 ): Label[] {
   return remnants.flatMap((remnant) => {
-    const forms = listRemnantLabelForms(remnant, unit).map((form) =>
-      measureForm(form, metrics),
+    const forms = listRemnantLabelForms(remnant, remnant.numbers, unit).map(
+      (form) => measureForm(form, metrics),
     );
     const box = clipToViewport(projectRect(remnant, view), view);
     return fitLabel(forms, { kind: "rect", box }) ?? [];

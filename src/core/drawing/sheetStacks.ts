@@ -1,12 +1,17 @@
-import { listRemnantsBySheet, type Remnant } from "@/core/layout/cutTree";
-import type { LayoutSheet } from "@/core/model/layout";
+import { listRemnantsBySheet } from "@/core/layout/cutTree";
+import type { LayoutSheet, Rect } from "@/core/model/layout";
+
+/** Each sheet of a stack yields the same remnant under a number of its own. */
+export interface StackRemnant extends Rect {
+  numbers: number[];
+}
 
 /** A run of adjacent identical sheets, shown as one map. */
 export interface SheetStack {
-  /** The run's first sheet, which `sheetIndex` and `remnants` refer to. */
+  /** The run's first sheet, which `sheetIndex` refers to. */
   sheet: LayoutSheet;
   sheetIndex: number;
-  remnants: Remnant[];
+  remnants: StackRemnant[];
   sheetCount: number;
 }
 
@@ -46,11 +51,18 @@ export function listSheetStacks(sheets: LayoutSheet[]): SheetStack[] {
   const remnantsBySheet = listRemnantsBySheet(sheets);
   const stacks: SheetStack[] = [];
   for (const [sheetIndex, sheet] of sheets.entries()) {
+    const sheetRemnants = remnantsBySheet[sheetIndex];
     const lastStack = stacks.at(-1);
     if (lastStack && areSheetsIdentical(lastStack.sheet, sheet)) {
       lastStack.sheetCount += 1;
+      for (const [index, { number }] of sheetRemnants.entries()) {
+        lastStack.remnants[index].numbers.push(number);
+      }
     } else {
-      const remnants = remnantsBySheet[sheetIndex];
+      const remnants = sheetRemnants.map(({ number, ...offcut }) => ({
+        ...offcut,
+        numbers: [number],
+      }));
       stacks.push({ sheet, sheetIndex, remnants, sheetCount: 1 });
     }
   }

@@ -1,4 +1,5 @@
 import { getRequired } from "@/core/collections";
+import { formatRemnantNumbers } from "@/core/drawing/labelForms";
 import type { CutStep, Workpiece } from "@/core/layout/cutSteps";
 import { findTrimmedEdge } from "@/core/layout/sheetGuide";
 import { formatPartName } from "@/core/model/displayNames";
@@ -6,8 +7,6 @@ import type { Placement, Size } from "@/core/model/layout";
 import { computeCutSize, type ResolvedPart } from "@/core/model/resolvedPart";
 import { formatNumber } from "@/core/units/formatNumber";
 import type { StackGuide } from "./cuttingGuide";
-
-const MAX_LISTED_REMNANT_COUNT = 3;
 
 export type WorkpieceDescription = { name: string; size: Size } & (
   | { kind: "part"; part: ResolvedPart }
@@ -42,21 +41,6 @@ function describePiece(
   };
 }
 
-/** Each sheet of a stack yields the same remnant under a number of its own. */
-function formatRemnantName(
-  firstNumber: number,
-  { sheetCount, remnants }: StackGuide,
-): string {
-  if (sheetCount === 1) return `Remnant R${firstNumber}`;
-  const labels = Array.from(
-    { length: sheetCount },
-    (_, offset) => `R${firstNumber + offset * remnants.length}`,
-  );
-  return sheetCount > MAX_LISTED_REMNANT_COUNT
-    ? `Remnants ${labels[0]}, ${labels[1]} … ${labels.at(-1)}`
-    : `Remnants ${labels.join(", ")}`;
-}
-
 function describeOffcut(
   offcut: Workpiece,
   guide: StackGuide,
@@ -65,7 +49,8 @@ function describeOffcut(
     ({ xMm, yMm }) => xMm === offcut.xMm && yMm === offcut.yMm,
   );
   if (!remnant) return { kind: "waste", name: "Waste", size: offcut };
-  const name = formatRemnantName(remnant.number, guide);
+  const noun = guide.sheetCount === 1 ? "Remnant" : "Remnants";
+  const name = `${noun} ${formatRemnantNumbers(remnant.numbers)}`;
   return { kind: "remnant", name, size: offcut };
 }
 

@@ -94,9 +94,12 @@ export function listLabelTargets(
     ...remnants.map((remnant): LabelTarget => {
       const box = projectRect(remnant, projection);
       return {
-        forms: listRemnantLabelForms(remnant, unit, SIZE_SEPARATOR).filter(
-          hasNumber,
-        ),
+        forms: listRemnantLabelForms(
+          remnant,
+          [remnant.number],
+          unit,
+          SIZE_SEPARATOR,
+        ).filter(hasNumber),
         boxes: [box],
         outline: { kind: "rect", box: insetBox(box, LABEL_INSET.marked) },
       };

@@ -6,10 +6,16 @@ import { RowGroupItem } from "@/components/Card";
 import { PartGlyph } from "@/components/PartGlyph";
 import { Row } from "@/components/Row";
 import { Text } from "@/components/Text";
-import { formatShapeSize } from "@/core/drawing/labelForms";
+import {
+  formatRemnantNumbers,
+  formatShapeSize,
+} from "@/core/drawing/labelForms";
 import { listPieceGroups, type PieceGroup } from "@/core/drawing/pieceGroups";
-import { formatStackName, type SheetStack } from "@/core/drawing/sheetStacks";
-import type { Remnant } from "@/core/layout/cutTree";
+import {
+  formatStackName,
+  type SheetStack,
+  type StackRemnant,
+} from "@/core/drawing/sheetStacks";
 import { formatPartName } from "@/core/model/displayNames";
 import type { Placement } from "@/core/model/layout";
 import { computeCutSize, type PartsById } from "@/core/model/resolvedPart";
@@ -40,7 +46,7 @@ function PieceGroupRow({
   );
 }
 
-function RemnantRow({ remnant }: { remnant: Remnant }) {
+function RemnantRow({ remnant }: { remnant: StackRemnant }) {
   return (
     <Row
       label="Remnant"
@@ -48,7 +54,7 @@ function RemnantRow({ remnant }: { remnant: Remnant }) {
       leading={
         <View className="min-h-10 min-w-11 items-center justify-center rounded border border-success border-dashed bg-remnant px-1">
           <Text variant="caption" weight="bold" tone="success">
-            R{remnant.number}
+            {formatRemnantNumbers(remnant.numbers)}
           </Text>
         </View>
       }
@@ -84,7 +90,7 @@ export function SheetPartsSheet({
     >
       <FlashList
         data={rows}
-        keyExtractor={(row) => ("part" in row ? row.id : `R${row.number}`)}
+        keyExtractor={(row) => ("part" in row ? row.id : `R${row.numbers[0]}`)}
         contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
         renderItem={({ item, index }) => (
           <RowGroupItem
