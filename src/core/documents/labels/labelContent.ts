@@ -19,6 +19,8 @@ import { formatPieceName } from "../pieceName";
 export interface LabelContent {
   numberText: string;
   name: string;
+  /** Tells a piece's two sizes apart; null for a remnant. */
+  sizeCaption: string | null;
   sizeText: string;
   /** A piece's cut size, or a remnant's location. */
   detailText: string;
@@ -52,8 +54,9 @@ function describePiece(
   return {
     numberText: String(part.number),
     name: formatPieceName(part, scale),
-    sizeText: `${formatShapeSize(part.shape, size, unit)} ${unit}`,
-    detailText: `Cut ${formatShapeSize(part.shape, computeCutSize(part, scale), unit)}`,
+    sizeCaption: "Finished",
+    sizeText: formatShapeSize(part.shape, size, unit),
+    detailText: `Cut ${formatShapeSize(part.shape, computeCutSize(part, scale), unit)} ${unit}`,
     materialText: formatCatalogName(material, unit),
     bandText: formatBands(part, unit),
     sheetText: `Sheet ${source.sheetNumber}`,
@@ -71,6 +74,7 @@ function describeRemnant(
   return {
     numberText: `R${item.sourceRemnantNumber}`,
     name: `Remnant ${item.code ?? ""}`.trim(),
+    sizeCaption: null,
     sizeText: `${formatSize(item, unit)} ${unit}`,
     detailText: formatLocation(item.location),
     materialText: formatCatalogName(item.material, unit),

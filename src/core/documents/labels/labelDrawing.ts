@@ -91,6 +91,10 @@ export function drawLabel(
   const numberFontSize = lines.detail.fontSize;
   const balloon = measureBalloon(content.numberText, numberFontSize);
   const balloonCenter = { x: x + balloon.width / 2, y: y + lines.name.offset };
+  const { sizeCaption } = content;
+  const sizeIndent = sizeCaption
+    ? estimateTextWidth(`${sizeCaption} `, lines.detail.fontSize)
+    : 0;
   const bandFontSize = fitFontSize(
     content.bandText,
     width,
@@ -109,7 +113,16 @@ export function drawLabel(
       isBold: true,
     }),
     drawLine(content.name, lines.name, besideDiagramWidth, balloon.width + GAP),
-    drawLine(content.sizeText, lines.size, besideDiagramWidth),
+    ...(sizeCaption
+      ? [
+          drawLine(
+            sizeCaption,
+            { ...lines.detail, offset: lines.size.offset },
+            besideDiagramWidth,
+          ),
+        ]
+      : []),
+    drawLine(content.sizeText, lines.size, besideDiagramWidth, sizeIndent),
     drawLine(content.detailText, lines.detail, besideDiagramWidth),
     drawLine(content.materialText, lines.material, width),
     ...drawTextLines(

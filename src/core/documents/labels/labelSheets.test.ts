@@ -36,8 +36,9 @@ describe("a label", () => {
     expect(listTexts(page)).toEqual([
       "1",
       "Door",
-      "600 × 400 mm",
-      "Cut 596 × 400",
+      "Finished",
+      "600 × 400",
+      "Cut 596 × 400 mm",
       "Chipboard 18 mm",
       "Bands RL: ABS 2 mm",
       "Kitchen",
