@@ -25,12 +25,14 @@ const SMALL_TYPE = { fontSize: 12, letterSpacing: -0.1 };
 
 function listFigures(option: LayoutMetrics, unit: Unit) {
   const isMetric = unit === "mm";
+  const lengthDigitCount = isMetric && option.cutLengthM < 100 ? 1 : 0;
   return [
     ["Net", formatPercent(option.netEfficiencyPct)],
     ["Sheets", formatNumber(option.newSheetCount)],
     ["Remnants", formatNumber(option.usedRemnantCount)],
     ["Waste", formatArea(option.wasteAreaM2, unit, isMetric ? 2 : 1)],
-    ["Cut", formatDistance(option.cutLengthM, unit, isMetric ? 1 : 0)],
+    ["Cuts", formatNumber(option.cutCount)],
+    ["Length", formatDistance(option.cutLengthM, unit, lengthDigitCount)],
   ];
 }
 
