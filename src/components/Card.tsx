@@ -46,7 +46,8 @@ export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
     <View
       className={clsx(
         "overflow-hidden border-gray-4 border-x border-b bg-card",
-        isFirst && "rounded-t-card border-t",
+        // Android clips all content of a recycled view whose border width is unset.
+        isFirst ? "rounded-t-card border-t" : "border-t-0",
         isLast && "rounded-b-card",
       )}
     >

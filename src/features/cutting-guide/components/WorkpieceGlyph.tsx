@@ -5,9 +5,10 @@ import type { Size } from "@/core/model/layout";
 export const GLYPH_SIZE = 40;
 const SIDE_LENGTH = { min: 5, max: GLYPH_SIZE - 4 };
 
+/** Each variant sets a border style, or Android keeps the dashes of the previous one. */
 const VARIANT_CLASS_NAMES = {
-  current: "border-2 border-selection bg-selection-tint",
-  unfinished: "border border-gray-8 bg-gray-4",
+  current: "border-2 border-selection border-solid bg-selection-tint",
+  unfinished: "border border-gray-8 border-solid bg-gray-4",
   remnant: "border border-success border-dashed bg-success-tint",
   waste: "border border-gray-7 border-dashed",
 };

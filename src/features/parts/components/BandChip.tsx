@@ -28,8 +28,9 @@ export function BandChip({ edge, band, onPress }: BandChipProps) {
       onPress={onPress}
       className={clsx(
         "min-h-11 max-w-[100px] shrink justify-center rounded-full px-2.5 active:opacity-60",
+        // Android keeps drawing dashes when the border style is merely unset.
         band
-          ? "border-[1.5px] border-accent-8 bg-accent-3"
+          ? "border-[1.5px] border-accent-8 border-solid bg-accent-3"
           : "border border-gray-8 border-dashed bg-card",
       )}
     >
