@@ -1,4 +1,4 @@
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { XIcon } from "phosphor-react-native/src/icons/X";
@@ -49,8 +49,6 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const selection = useSelection();
   const deleteItems = useDeleteStockItems();
-  // A mounted sheet or selection bar would take Android's back button from the screen above.
-  const isFocused = useIsFocused();
   const items = useMatchingStock(allItems, filter, searchText);
   const openItem = allItems.find(({ id }) => id === openItemId);
   const isSearching = searchText !== null;
@@ -125,7 +123,7 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
           onDelete={deleteItem}
         />
       )}
-      {selection.isActive && isFocused ? (
+      {selection.isActive ? (
         <StockSelectionBar
           items={items}
           locations={locations}
@@ -137,7 +135,7 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
           onPress={() => openStockForm({ materialId: filter.material?.id })}
         />
       )}
-      {openItem && isFocused && (
+      {openItem && (
         <StockItemSheet
           item={openItem}
           locations={locations}

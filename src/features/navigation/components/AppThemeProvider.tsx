@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
+import { colorScheme } from "nativewind";
 import { type ReactNode, useEffect } from "react";
 import { useColorScheme, View } from "react-native";
 import { useSettingsStore } from "@/lib/settingsStore";
@@ -18,6 +19,9 @@ export function AppThemeProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     setBackgroundColorAsync(background);
   }, [background]);
+
+  // Native views follow it: scroll indicators, text menus and the share sheet.
+  useEffect(() => colorScheme.set(appearance), [appearance]);
 
   return (
     <ThemeContext value={theme}>

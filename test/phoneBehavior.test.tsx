@@ -1,0 +1,383 @@
+import { insertCalculatedProject, openTestDatabase } from "@test/database";
+import { fillField, flushUpdates, pressButton } from "@test/interactions";
+import { renderApp } from "@test/renderApp";
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from "@testing-library/react-native";
+import { router } from "expo-router";
+import {
+  Appearance,
+  Keyboard,
+  Platform,
+  StatusBar,
+  StyleSheet,
+  Text,
+  TextInput,
+} from "react-native";
+import {
+  KeyboardController,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
+import { RowGroupItem } from "@/components/Card";
+import type { Settings } from "@/core/model/settings";
+
+const mockSafeArea = { top: 59, right: 0, bottom: 34, left: 0 };
+
+jest.mock("react-native-safe-area-context", () => ({
+  ...jest.requireActual("react-native-safe-area-context"),
+  useSafeAreaInsets: () => mockSafeArea,
+}));
+jest.mock("react-native-reanimated", () =>
+  require("react-native-reanimated/mock"),
+);
+
+// Reanimated's mock lacks this hook.
+const useReducedMotion = jest.fn();
+Object.assign(jest.requireMock("react-native-reanimated"), {
+  useReducedMotion,
+});
+
+type Element = ReturnType<typeof screen.getByRole>;
+
+/** Pushes `path` above Projects; ":id" stands for a calculated project. */
+async function openScreen(path: string, settings?: Partial<Settings>) {
+  const database = await openTestDatabase();
+  const projectId = insertCalculatedProject(database);
+  const app = await renderApp({ database, settings });
+  await pushRoute(path.replace(":id", projectId));
+  return app;
+}
+
+async function pushRoute(path: string) {
+  act(() => router.push(path));
+  await flushUpdates();
+}
+
+async function openRenameSheet() {
+  const app = await openScreen("/projects/:id/parts");
+  await pressButton("Project menu");
+  await pressButton("Rename");
+  return app;
+}
+
+async function focusField(label: string) {
+  fireEvent(screen.getByLabelText(label), "focus");
+  await flushUpdates();
+}
+
+const getButton = (name: string | RegExp) =>
+  screen.getByRole("button", { name });
+
+function listHostAncestors({ parent }: Element): Element[] {
+  if (!parent) return [];
+  const ancestors = listHostAncestors(parent);
+  return typeof parent.type === "string" ? [parent, ...ancestors] : ancestors;
+}
+
+function getLargestPadding(
+  element: Element,
+  side: "paddingTop" | "paddingBottom",
+): number {
+  return Math.max(
+    ...listHostAncestors(element).map(
+      ({ props }) => StyleSheet.flatten(props.style)?.[side] ?? 0,
+    ),
+  );
+}
+
+/** Returns the props that the native stack receives for the visible screen. */
+function getNativeScreenProps() {
+  return listHostAncestors(screen.getAllByRole("heading")[0]).find(
+    ({ props }) => "stackAnimation" in props,
+  )?.props;
+}
+
+function setKeyboardVisible(isVisible: boolean) {
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementation((select) =>
+      select?.({ ...KeyboardController.state(), isVisible }),
+    );
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  useReducedMotion.mockReturnValue(false);
+  setKeyboardVisible(false);
+});
+
+const NUMBER_FORMS = [
+  {
+    path: "/projects/:id/part-form",
+    label: "Quantity",
+    keyboardType: "number-pad",
+  },
+  {
+    path: "/projects/:id/sheet-form",
+    label: "Count",
+    keyboardType: "number-pad",
+  },
+  { path: "/stock-form", label: "Count", keyboardType: "number-pad" },
+  { path: "/material-form", label: "Price", keyboardType: "decimal-pad" },
+  { path: "/edge-band-form", label: "Price", keyboardType: "decimal-pad" },
+];
+
+describe("Safe areas", () => {
+  it("keep the header below the status bar", async () => {
+    await openScreen("/material-form");
+
+    expect(
+      getLargestPadding(getButton("Close"), "paddingTop"),
+    ).toBeGreaterThanOrEqual(mockSafeArea.top);
+  });
+
+  it("keep a form's Save button above the home indicator", async () => {
+    await openScreen("/material-form");
+
+    expect(
+      getLargestPadding(getButton("Save"), "paddingBottom"),
+    ).toBeGreaterThanOrEqual(mockSafeArea.bottom);
+  });
+
+  it("keep a sheet's Save button above the home indicator", async () => {
+    await openRenameSheet();
+
+    expect(
+      getLargestPadding(getButton("Save"), "paddingBottom"),
+    ).toBeGreaterThanOrEqual(mockSafeArea.bottom);
+  });
+});
+
+describe("The keyboard", () => {
+  beforeEach(() => setKeyboardVisible(true));
+
+  it.each(NUMBER_FORMS)(
+    "is a $keyboardType for $label on $path",
+    async ({ path, label, keyboardType }) => {
+      await openScreen(path);
+
+      expect(screen.getByLabelText(label)).toHaveProp(
+        "keyboardType",
+        keyboardType,
+      );
+    },
+  );
+
+  it.each(NUMBER_FORMS)(
+    "closes with Done, which uncovers Save on $path",
+    async ({ path, label }) => {
+      const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+      await openScreen(path);
+      await focusField(label);
+
+      await pressButton("Done");
+
+      expect(dismissKeyboard).toHaveBeenCalled();
+    },
+  );
+
+  it("moves to the next field with Next", async () => {
+    await openScreen("/projects/:id/part-form");
+    await focusField("Width");
+
+    await pressButton("Next");
+
+    expect(
+      jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1),
+    ).toHaveProperty("props.aria-label", "Height");
+  });
+
+  it("has fraction keys for inches", async () => {
+    await openScreen("/projects/:id/part-form", { unit: "in" });
+    await focusField("Width");
+    await fillField("Width", "23");
+
+    await pressButton("½");
+
+    expect(screen.getByLabelText("Width")).toHaveDisplayValue("23 1/2");
+  });
+
+  it("lifts a sheet together with its Save button", async () => {
+    await openRenameSheet();
+
+    const avoidingView = screen.UNSAFE_getByProps({ behavior: "padding" });
+
+    expect(
+      within(avoidingView).getByRole("button", { name: "Save" }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("A prefilled field", () => {
+  it("selects its whole text on focus", async () => {
+    const setSelection = jest.fn();
+    TextInput.prototype.setSelection = setSelection;
+    await openRenameSheet();
+
+    await focusField("Project name");
+
+    expect(setSelection).toHaveBeenCalledWith(0, "Kitchen".length);
+  });
+
+  it("leaves selectTextOnFocus off on Android, where a layout selects typed text", async () => {
+    await openRenameSheet();
+
+    expect(screen.getByLabelText("Project name")).toHaveProp(
+      "selectTextOnFocus",
+      Platform.OS === "ios",
+    );
+  });
+});
+
+describe("Android's back button", () => {
+  it("closes a sheet before its screen", async () => {
+    const { pressAndroidBack } = await openRenameSheet();
+
+    await pressAndroidBack();
+
+    expect(getButton("Project menu")).toBeOnTheScreen();
+  });
+
+  it("asks before it discards a sheet's text", async () => {
+    const { pressAndroidBack } = await openRenameSheet();
+    await fillField("Project name", "Pantry");
+
+    await pressAndroidBack();
+
+    expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+  });
+
+  it("closes a dialog before the sheet beneath it", async () => {
+    const { pressAndroidBack } = await openRenameSheet();
+    await fillField("Project name", "Pantry");
+    await pressButton("Close");
+
+    await pressAndroidBack();
+
+    expect(screen.getByLabelText("Project name")).toHaveDisplayValue("Pantry");
+  });
+
+  it("is ignored by a sheet on a covered screen", async () => {
+    const { pressAndroidBack } = await openRenameSheet();
+    await pushRoute("/material-form");
+
+    await pressAndroidBack();
+
+    await pressButton("Close");
+    expect(screen.getByLabelText("Project name")).toBeOnTheScreen();
+  });
+});
+
+describe("Going back", () => {
+  it.each([
+    ...NUMBER_FORMS,
+    { path: "/projects/:id/add-set", label: "Part list" },
+  ])("asks before it discards the text on $path", async ({ path, label }) => {
+    await openScreen(path);
+    await fillField(label, "7");
+
+    act(() => router.back());
+    await flushUpdates();
+
+    expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+  });
+});
+
+// Android has no swipe of its own: its back gesture is the back button.
+if (Platform.OS === "ios") {
+  describe("iOS's swipe back", () => {
+    it("cannot dismiss a changed form", async () => {
+      await openScreen("/material-form");
+
+      await fillField("Price", "7");
+
+      expect(getNativeScreenProps()).toHaveProperty(
+        "preventNativeDismiss",
+        true,
+      );
+    });
+
+    it("is disabled while a sheet is open", async () => {
+      await openRenameSheet();
+
+      expect(getNativeScreenProps()).toHaveProperty("gestureEnabled", false);
+    });
+
+    it("is enabled again when the sheet closes", async () => {
+      await openRenameSheet();
+
+      await pressButton("Close");
+
+      expect(getNativeScreenProps()).toHaveProperty("gestureEnabled", true);
+    });
+  });
+}
+
+describe("The appearance setting", () => {
+  it.each([
+    ["light", "dark-content"],
+    ["dark", "light-content"],
+  ] as const)("%s gives the status bar %s", async (appearance, barStyle) => {
+    await renderApp({ settings: { appearance } });
+
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(barStyle);
+  });
+
+  it("applies to native views", async () => {
+    const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+
+    await renderApp({ settings: { appearance: "dark" } });
+
+    expect(setColorScheme).toHaveBeenLastCalledWith("dark");
+  });
+});
+
+describe("Reduced motion", () => {
+  it.each([
+    [false, "slide_from_bottom"],
+    [true, "fade"],
+  ])("%s opens a form with %s", async (isReduced, animation) => {
+    useReducedMotion.mockReturnValue(isReduced);
+
+    await openScreen("/material-form");
+
+    expect(getNativeScreenProps()).toHaveProperty("stackAnimation", animation);
+  });
+});
+
+describe("Large text", () => {
+  it("scales a field up to 200%", async () => {
+    await openScreen("/material-form");
+
+    expect(screen.getByLabelText("Price")).toHaveProp(
+      "maxFontSizeMultiplier",
+      2,
+    );
+  });
+
+  it("has an upper limit for every text on Results", async () => {
+    await openScreen("/projects/:id/results");
+
+    const limits = screen
+      .UNSAFE_getAllByType(Text)
+      .map(({ props }) => props.maxFontSizeMultiplier);
+
+    expect(Math.max(...limits)).toBe(2);
+  });
+});
+
+describe("A recycled row", () => {
+  it("keeps a top border width, without which Android hides its content", () => {
+    render(
+      <RowGroupItem isFirst={false} isLast={false}>
+        {null}
+      </RowGroupItem>,
+    );
+
+    expect(screen.root.props.className).toContain("border-t-0");
+  });
+});
