@@ -4,9 +4,12 @@ import { Button } from "@/components/Button";
 
 export function EditLayoutButton({
   projectId,
+  sheetIndex,
   className,
 }: {
   projectId: string;
+  /** The sheet on which the editor opens. */
+  sheetIndex: number;
   className?: string;
 }) {
   return (
@@ -16,7 +19,11 @@ export function EditLayoutButton({
       variant="secondary"
       size="small"
       className={className}
-      onPress={() => router.navigate(`/projects/${projectId}/editor`)}
+      onPress={() =>
+        router.navigate(
+          `/projects/${projectId}/editor?sheetIndex=${sheetIndex}`,
+        )
+      }
     />
   );
 }

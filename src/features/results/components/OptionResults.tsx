@@ -93,19 +93,25 @@ export function OptionResults({
           details={details}
           sheets={option.sheets}
           requirements={requirements}
+          renderActions={(sheetIndex) =>
+            !isPreview && (
+              <View className="flex-row gap-2">
+                {project.cutAt === null && (
+                  <EditLayoutButton
+                    projectId={project.id}
+                    sheetIndex={sheetIndex}
+                    className="flex-1"
+                  />
+                )}
+                <ExportPdfButton
+                  details={details}
+                  option={option}
+                  className="flex-1"
+                />
+              </View>
+            )
+          }
         />
-        {!isPreview && (
-          <View className="flex-row gap-2">
-            {project.cutAt === null && (
-              <EditLayoutButton projectId={project.id} className="flex-1" />
-            )}
-            <ExportPdfButton
-              details={details}
-              option={option}
-              className="flex-1"
-            />
-          </View>
-        )}
         <AreaCard metrics={option} onExplainEfficiency={explainEfficiency} />
         <EdgeBandingCard
           lines={costs.bandLines}

@@ -114,6 +114,16 @@ describe("Results maps", () => {
     );
   });
 
+  it("opens the editor on the visible sheet", async () => {
+    await renderResults({ piecePositionsMm: [[0, 10]] });
+    await pressControl("tab", "Sheet 2");
+
+    await pressButton("Edit manually");
+
+    await screen.findByRole("button", { name: "Add sheet" });
+    expect(screen.getByRole("tab", { name: "Sheet 2" })).toBeSelected();
+  });
+
   it("selects the next thumbnail after a swipe", async () => {
     await renderResults({ piecePositionsMm: [[0, 10]] });
     const { width, height } = Dimensions.get("window");

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { SheetPager } from "@/components/sheet-map/SheetPager";
 import { ZoomableSheetMap } from "@/components/sheet-map/ZoomableSheetMap";
@@ -28,10 +28,13 @@ export function SheetMaps({
   details: { parts, catalog },
   sheets,
   requirements,
+  renderActions,
 }: {
   details: ProjectDetails;
   sheets: LayoutSheet[];
   requirements: StockRequirement[];
+  /** Receives the index of the visible sheet. */
+  renderActions(sheetIndex: number): ReactNode;
 }) {
   const unit = useUnit();
   const { contentWidth, horizontal } = useScreenInsets();
@@ -108,6 +111,7 @@ export function SheetMaps({
         )}
       />
       {pager && <View style={{ marginHorizontal: -horizontal }}>{pager}</View>}
+      {renderActions(currentStack.sheetIndex)}
       {isFullScreen && (
         <FullScreenMap
           {...describeStack(currentStack)}
