@@ -166,6 +166,7 @@ describe("Stock form", () => {
     await pressControl("radio", "Plywood 18 mm");
 
     await pressButton("Save");
+    expect(screen.getAllByText("Choose the grain direction")).toHaveLength(1);
     await pressControl("radio", "Along height");
     await pressButton("Save");
 

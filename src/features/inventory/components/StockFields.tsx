@@ -76,13 +76,7 @@ export function StockFields({ form, materials, locations }: StockFieldsProps) {
           />
         )}
       </RowGroup>
-      <SheetSizeFields
-        material={material}
-        hasPresets={draft.kind === "sheet"}
-        widthProps={{ ...widthProps, onNext: () => setFocus("heightMm") }}
-        heightProps={{ ...heightProps, onNext: () => setFocus("count") }}
-      />
-      <NumberField {...countProps} label="Count" keyboardType="number-pad" />
+      {/* This field takes no focus, so its error must be visible without scrolling. */}
       {material?.hasGrain && (
         <GrainDirectionField
           value={isGrainUnknown ? undefined : stock.grainAlongWidth}
@@ -90,6 +84,13 @@ export function StockFields({ form, materials, locations }: StockFieldsProps) {
           error={isGrainUnknown ? grain.fieldState.error?.message : undefined}
         />
       )}
+      <SheetSizeFields
+        material={material}
+        hasPresets={draft.kind === "sheet"}
+        widthProps={{ ...widthProps, onNext: () => setFocus("heightMm") }}
+        heightProps={{ ...heightProps, onNext: () => setFocus("count") }}
+      />
+      <NumberField {...countProps} label="Count" keyboardType="number-pad" />
     </>
   );
 }

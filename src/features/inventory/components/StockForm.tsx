@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
-import { type FieldErrors, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Footer } from "@/components/Footer";
@@ -56,15 +56,6 @@ function announceAddedItem({ kind, count, code }: StockItem): void {
   showToast({ message: `Added ${formatCount(count, kind)}${advice}` });
 }
 
-/** The grain field takes no focus, so its error may lie below the fold. */
-function announceGrainError({
-  grainAlongWidth,
-}: FieldErrors<StockDraft>): void {
-  if (grainAlongWidth?.message) {
-    showToast({ message: grainAlongWidth.message, isError: true });
-  }
-}
-
 interface StockFormProps {
   /** Null for a new item. */
   item: InventoryItem | null;
@@ -108,7 +99,7 @@ export function StockForm({
           isSaving.current = false;
         },
       });
-    }, announceGrainError)();
+    })();
 
   return (
     <Screen
