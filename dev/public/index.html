@@ -16,9 +16,14 @@
       #root {
         display: flex;
       }
+      /* For screen readers only. */
+      header h1 {
+        font-size: 0;
+      }
     </style>
   </head>
   <body>
     <main id="root"></main>
+    <header><h1>Sawmap preview</h1></header>
   </body>
 </html>

@@ -18,7 +18,7 @@ import {
 import { Overlay } from "./Overlay";
 import { CloseButton } from "./Screen";
 import { Scrim } from "./Scrim";
-import { Text } from "./Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "./Text";
 
 const MAX_WIDTH = 560;
 const DISMISS_DRAG_DISTANCE = 80;
@@ -106,11 +106,20 @@ function SheetPanel({
                 <View className="h-1 w-10 self-center rounded-full bg-gray-6" />
                 <View className="flex-row items-center gap-3 pt-2">
                   <View className="flex-1 pl-1">
-                    <Text role="heading" variant="figure" numberOfLines={2}>
+                    <Text
+                      role="heading"
+                      variant="figure"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                    >
                       {title}
                     </Text>
                     {subtitle !== undefined && (
-                      <Text tone="secondary" numberOfLines={3}>
+                      <Text
+                        tone="secondary"
+                        numberOfLines={3}
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                      >
                         {subtitle}
                       </Text>
                     )}

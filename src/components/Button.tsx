@@ -6,8 +6,9 @@ import {
   type PressableProps,
 } from "react-native";
 import { useTheme } from "@/lib/theme";
+import { useIsLargeText } from "@/lib/useIsLargeText";
 import { Icon, type IconComponent } from "./Icon";
-import { Text } from "./Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "./Text";
 
 const VARIANTS = {
   primary: { className: "bg-accent-9 active:bg-accent-10", tone: "onAccent" },
@@ -45,6 +46,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { tones } = useTheme();
+  const isLargeText = useIsLargeText();
   const { tone, className: variantClassName } = disabled
     ? DISABLED_VARIANT
     : VARIANTS[variant];
@@ -56,14 +58,15 @@ export function Button({
       disabled={disabled || isLoading}
       className={clsx(
         "flex-row items-center justify-center gap-2 rounded-full py-1.5",
-        size === "large" ? "min-h-14 px-5" : "min-h-11 px-3.5",
+        size === "large" ? "min-h-14" : "min-h-11",
+        size === "large" && !isLargeText ? "px-5" : "px-3.5",
         variantClassName,
         className,
       )}
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={tones[tone]} />}
-      {icon && !isLoading && (
+      {icon && !isLoading && !isLargeText && (
         <Icon
           icon={icon}
           tone={tone}
@@ -74,6 +77,7 @@ export function Button({
       <Text
         variant={size === "large" ? "title" : "body"}
         weight="semibold"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         tone={tone}
         className="shrink text-center"
       >

@@ -2,7 +2,7 @@ import clsx from "clsx";
 import type { ReactNode } from "react";
 import { Pressable, type PressableProps } from "react-native";
 import { Icon, type IconComponent } from "./Icon";
-import { Text } from "./Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "./Text";
 
 interface PillProps extends Omit<PressableProps, "children"> {
   label: string;
@@ -35,7 +35,13 @@ export function Pill({
       {...props}
     >
       {leading}
-      <Text weight="medium" tone={tone} numberOfLines={1} className="shrink">
+      <Text
+        weight="medium"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </Text>
       {trailingIcon && (

@@ -1,14 +1,16 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { goBack } from "@/lib/navigation";
 import { useTheme } from "@/lib/theme";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 import { IconButton } from "./IconButton";
 import { OverlayHost } from "./Overlay";
-import { Text } from "./Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "./Text";
+
+const ICON_BUTTON_WIDTH = 44;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -29,6 +31,8 @@ function ScreenHeader({
   trailing,
 }: ScreenHeaderProps) {
   const { top, horizontal } = useScreenInsets();
+  // Both sides are equally wide, which centres the title, until `trailing` needs more.
+  const [trailingWidth, setTrailingWidth] = useState(ICON_BUTTON_WIDTH);
   const backgroundColor = useTheme().colors.gray[1];
   return (
     <View className="z-10" style={{ paddingTop: top }}>
@@ -42,7 +46,7 @@ function ScreenHeader({
             role="heading"
             variant="header"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           >
             {title}
           </Text>
@@ -51,14 +55,24 @@ function ScreenHeader({
               variant="caption"
               tone="secondary"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             >
               {subtitle}
             </Text>
           )}
         </View>
-        <View className="min-w-11 flex-1 flex-row justify-end gap-2">
-          {trailing}
+        <View
+          className="flex-1 flex-row justify-end"
+          style={{ minWidth: trailingWidth }}
+        >
+          <View
+            className="min-w-11 flex-row gap-2"
+            onLayout={(event) =>
+              setTrailingWidth(event.nativeEvent.layout.width)
+            }
+          >
+            {trailing}
+          </View>
         </View>
       </View>
       <LinearGradient

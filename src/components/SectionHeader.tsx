@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { AdaptiveRow } from "./AdaptiveRow";
 import { Text } from "./Text";
 
 /** A small uppercase caption above a group of rows. */
@@ -43,19 +44,20 @@ export function SectionHeader({ title, leading, detail }: SectionHeaderProps) {
   return (
     <View className="flex-row items-center gap-2 px-1">
       {leading}
-      <Text
-        role="heading"
-        weight="semibold"
-        numberOfLines={2}
+      <AdaptiveRow
         className="flex-1"
+        detail={
+          detail !== undefined && (
+            <Text variant="caption" tone="secondary">
+              {detail}
+            </Text>
+          )
+        }
       >
-        {title}
-      </Text>
-      {detail !== undefined && (
-        <Text variant="caption" tone="secondary">
-          {detail}
+        <Text role="heading" weight="semibold" numberOfLines={2}>
+          {title}
         </Text>
-      )}
+      </AdaptiveRow>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import {
 } from "react-native";
 import { RAISED_SHADOW } from "@/lib/theme";
 import { Icon, type IconComponent } from "./Icon";
-import { Text } from "./Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "./Text";
 
 interface SegmentProps extends Omit<PressableProps, "children" | "style"> {
   label: string;
@@ -41,6 +41,7 @@ export function Segment({ label, icon, isSelected, ...props }: SegmentProps) {
         weight={isSelected ? "semibold" : "medium"}
         tone={tone}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         adjustsFontSizeToFit
       >
         {label}

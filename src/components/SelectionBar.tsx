@@ -7,7 +7,7 @@ import { Button } from "./Button";
 import { Footer } from "./Footer";
 import { Icon, type IconComponent } from "./Icon";
 import { CloseButton, type ScreenHeaderProps } from "./Screen";
-import { Text } from "./Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "./Text";
 
 interface SelectionAction {
   label: string;
@@ -73,7 +73,8 @@ export function SelectionBar({ selection, actions }: SelectionBarProps) {
               weight="medium"
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              adjustsFontSizeToFit
             >
               {label}
             </Text>

@@ -3,7 +3,7 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "./Text";
 
 function StepperButton({
   label,
@@ -55,7 +55,9 @@ export function Stepper({
         />
       </StepperButton>
       <StepperButton label={`Edit ${label}, ${valueText}`} onPress={onEdit}>
-        <Text variant="title">{valueText}</Text>
+        <Text variant="title" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {valueText}
+        </Text>
       </StepperButton>
       <StepperButton label={`Increase ${label}`} onPress={onIncrease}>
         <Icon

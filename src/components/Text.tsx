@@ -18,6 +18,8 @@ const VARIANTS = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** Headers and buttons do not scroll, so they must leave room for the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;

@@ -13,7 +13,10 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 const MIN_WIDTH = 224;
 
-/** Shows the message from `showToast` over the screen's title, clear of tabs and the keyboard. */
+/**
+ * Shows the message from `showToast` over the screen's title, clear of tabs and
+ * the keyboard. A long one covers the header's buttons, so a tap dismisses it.
+ */
 export function Toast() {
   const toast = useToastStore((state) => state.toast);
   const { top, contentWidth } = useScreenInsets();
@@ -32,13 +35,13 @@ export function Toast() {
   return (
     <Animated.View
       entering={FadeIn.duration(150)}
+      onTouchEnd={action ? undefined : hideToast}
       style={{
         position: "absolute",
         top,
         alignSelf: "center",
         minWidth: MIN_WIDTH,
         maxWidth: contentWidth,
-        pointerEvents: action ? "auto" : "none",
       }}
     >
       <View

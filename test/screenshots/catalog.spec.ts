@@ -26,3 +26,10 @@ test("edge bands", async ({ page }) => {
   await clickButton(page, "Save");
   await captureScreen(page, "catalog-edge-band-invalid");
 });
+
+for (const route of ["materials", "edge-bands"]) {
+  test(`${route} without entries`, async ({ page }) => {
+    await openPreview(page, `/${route}?sample=emptyCatalog`);
+    await captureScreen(page, `catalog-${route}-empty`);
+  });
+}

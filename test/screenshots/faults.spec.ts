@@ -1,10 +1,16 @@
 import { test } from "@playwright/test";
-import { clickButton, openPreview } from "../e2e/preview";
+import { clickButton, getButton, openPreview } from "../e2e/preview";
 import { captureScreen } from "./capture";
 
-const PROJECTS_STATES = [
-  ["open", "Couldn’t open your data"],
-  ["read", "Couldn’t load this screen"],
+const SCREEN_PATHS = [
+  ["projects", "/"],
+  ["parts", "/projects/kitchen/parts"],
+  ["part-form", "/projects/kitchen/part-form"],
+  ["results", "/projects/kitchen/results"],
+  ["editor", "/projects/kitchen/editor"],
+  ["guide", "/projects/kitchen/guide"],
+  ["inventory", "/inventory"],
+  ["materials", "/materials"],
 ];
 
 const CALCULATION_STATES = [
@@ -13,19 +19,22 @@ const CALCULATION_STATES = [
   ["write", "Couldn’t save the layouts"],
 ];
 
-for (const [fault, heading] of PROJECTS_STATES) {
-  test(`projects with the fault ${fault}`, async ({ page }) => {
-    await openPreview(page, `/?fault=${fault}`);
-    await page.getByRole("heading", { name: heading, exact: true }).waitFor();
-    await captureScreen(page, `faults-projects-${fault}`);
+test("database that does not open", async ({ page }) => {
+  await openPreview(page, "/?fault=open");
+  await getButton(page, "Share database file").waitFor();
+  await captureScreen(page, "faults-open");
+});
+
+for (const [name, path] of SCREEN_PATHS) {
+  test(`${name} while loading and after a failed read`, async ({ page }) => {
+    await openPreview(page, `${path}?fault=stalled-read`);
+    await page.getByRole("progressbar", { name: "Loading" }).waitFor();
+    await captureScreen(page, `faults-${name}-loading`);
+    await openPreview(page, `${path}?fault=read`);
+    await getButton(page, "Try again").waitFor();
+    await captureScreen(page, `faults-${name}-read`);
   });
 }
-
-test("projects with the fault stalled-read", async ({ page }) => {
-  await openPreview(page, "/?fault=stalled-read");
-  await page.getByRole("progressbar", { name: "Loading" }).waitFor();
-  await captureScreen(page, "faults-projects-stalled-read");
-});
 
 test("projects with the fault write", async ({ page }) => {
   await openPreview(page, "/?sample=kitchen&fault=write");

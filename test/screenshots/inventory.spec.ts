@@ -74,6 +74,17 @@ test("locations", async ({ page }) => {
   await captureScreen(page, "inventory-new-location");
 });
 
+test("locations without entries", async ({ page }) => {
+  await openPreview(page, "/locations");
+  await captureScreen(page, "inventory-locations-empty");
+});
+
+test("cut project", async ({ page }) => {
+  await openPreview(page, "/?sample=inventory");
+  await clickButton(page, /^Bathroom mirror/);
+  await captureScreen(page, "inventory-cut-project");
+});
+
 test("picking stock", async ({ page }) => {
   await openKitchen(page);
   await page.getByRole("tab", { name: "Sheets" }).click();

@@ -20,6 +20,9 @@ test("projects list", async ({ page }) => {
   await clickButton(page, "Delete Oak kitchen");
   await captureScreen(page, "projects-delete");
   await clickButton(page, "Cancel");
+  await page.getByRole("searchbox").fill("wardrobe");
+  await captureScreen(page, "projects-no-match");
+  await clickButton(page, "Clear search");
   await clickButton(page, "Open menu");
   await captureScreen(page, "projects-drawer");
 });

@@ -1,8 +1,5 @@
-import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
-import { Pressable } from "react-native";
-import { Icon } from "@/components/Icon";
 import { MaterialIcon } from "@/components/MaterialIcon";
-import { Text } from "@/components/Text";
+import { Row } from "@/components/Row";
 import type { Material } from "@/core/model/catalog";
 import { formatCatalogName } from "@/core/model/displayNames";
 import { useUnit } from "@/lib/settingsStore";
@@ -44,25 +41,14 @@ export function MaterialRow({
       value={selectedMaterial}
       onChange={onChange}
       renderTrigger={(openPicker) => (
-        <Pressable
-          role="button"
-          aria-label={`${label}, ${valueText}`}
+        <Row
+          label={label}
+          value={valueText}
+          valueIcon={
+            selectedMaterial && <MaterialIcon color={selectedMaterial.color} />
+          }
           onPress={openPicker}
-          className="min-h-14 flex-row items-center gap-2 px-4 py-1.5 active:bg-gray-2"
-        >
-          <Text variant="label">{label}</Text>
-          <Text
-            variant="label"
-            weight="regular"
-            tone="secondary"
-            numberOfLines={3}
-            className="flex-1 text-right"
-          >
-            {valueText}
-          </Text>
-          {selectedMaterial && <MaterialIcon color={selectedMaterial.color} />}
-          <Icon icon={CaretRightIcon} tone="muted" size={16} weight="bold" />
-        </Pressable>
+        />
       )}
     />
   );

@@ -20,7 +20,7 @@ import { CheckMark } from "@/components/CheckMark";
 import { Overlay } from "@/components/Overlay";
 import { Row } from "@/components/Row";
 import { CloseButton } from "@/components/Screen";
-import { Text } from "@/components/Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/Text";
 import { useTheme } from "@/lib/theme";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 
@@ -62,7 +62,12 @@ function OptionList<Value>({
   const header = (
     <View style={variables}>
       <View className="flex-row items-center gap-3 bg-overlay pt-5 pr-4 pb-4 pl-5">
-        <Text role="heading" variant="figure" className="flex-1">
+        <Text
+          role="heading"
+          variant="figure"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="flex-1"
+        >
           {title}
         </Text>
         <CloseButton onPress={onClose} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { AdaptiveRow } from "@/components/AdaptiveRow";
 import { Badge, type BadgeProps } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { SwipeToDelete } from "@/components/SwipeToDelete";
@@ -24,14 +25,14 @@ function PriceLabel({ price, priceUnitName }: PriceProps) {
   const { currencySymbol } = useSettingsStore();
   if (price === null) return <Text tone="muted">No price</Text>;
   return (
-    <View className="max-w-[40%] items-end">
+    <>
       <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
         {formatMoney(price, currencySymbol)}
       </Text>
       <Text variant="caption" tone="secondary">
         per {priceUnitName}
       </Text>
-    </View>
+    </>
   );
 }
 
@@ -76,7 +77,10 @@ export function CatalogRow({
             className="min-h-16 flex-1 flex-row items-center gap-3 py-2 pr-4 pl-3 active:bg-gray-2"
           >
             {glyph}
-            <View className="flex-1">
+            <AdaptiveRow
+              className="flex-1"
+              detail={!entry.isArchived && <PriceLabel {...priceProps} />}
+            >
               <Text
                 variant="title"
                 tone={entry.isArchived ? "secondary" : "primary"}
@@ -90,8 +94,7 @@ export function CatalogRow({
                 </Text>
                 {badge && <Badge {...badge} />}
               </View>
-            </View>
-            {!entry.isArchived && <PriceLabel {...priceProps} />}
+            </AdaptiveRow>
           </Pressable>
           {entry.isArchived && (
             <Button

@@ -40,7 +40,7 @@ function InstructionRow({ glyph, caption, name, size }: InstructionRowProps) {
       <View className="flex-1">
         <Text tone="secondary">{caption}</Text>
         <View className="flex-row flex-wrap justify-between gap-x-4">
-          <Text variant="title" numberOfLines={1} className="max-w-full">
+          <Text variant="title" numberOfLines={2} className="max-w-full">
             {name}
           </Text>
           {sizeText !== undefined && <Text variant="title">{sizeText}</Text>}

@@ -1,15 +1,13 @@
 import { type ComponentProps, useEffect } from "react";
-import { AccessibilityInfo, useWindowDimensions } from "react-native";
+import { AccessibilityInfo } from "react-native";
 import { Notice } from "@/components/Notice";
 import type { LayoutStatus } from "@/core/editor/layoutStatus";
 import { isPlacementError } from "@/core/layout/validateSheet";
 import { formatLengthWithUnit } from "@/core/units/formatLength";
 import { useUnit } from "@/lib/settingsStore";
+import { useIsLargeText } from "@/lib/useIsLargeText";
 import { useEditorSession, useEditorState } from "../hooks/useEditor";
 import { describeIssue } from "../issueText";
-
-/** With larger text, a hint would take the canvas's room. */
-const MAX_HINT_FONT_SCALE = 1.3;
 
 function useNoticeProps({
   issue,
@@ -18,7 +16,8 @@ function useNoticeProps({
 }: LayoutStatus): ComponentProps<typeof Notice> {
   const { option, partsById, store } = useEditorSession();
   const sheetIndex = useEditorState((state) => state.sheetIndex);
-  const hasHint = useWindowDimensions().fontScale <= MAX_HINT_FONT_SCALE;
+  // With large text, a hint would take the canvas's room.
+  const hasHint = !useIsLargeText();
   const getHint = (text: string) => (hasHint ? text : undefined);
   const kerfText = formatLengthWithUnit(option.kerfMm, useUnit());
 

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
-import { MAX_FONT_SCALE } from "@/components/Text";
+import { MAX_CONTROL_FONT_SCALE } from "@/components/Text";
 import { estimateTextWidth } from "@/core/drawing/textWidth";
 import type { TabStrip } from "@/core/editor/dragScene";
 import { useScreenInsets } from "@/lib/useScreenInsets";
@@ -17,7 +17,8 @@ export function useTabStrip(): TabStrip {
   const count = useEditorState((state) => state.sheets.length);
   const { horizontal, contentWidth } = useScreenInsets();
   const fontSize =
-    TAB_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    TAB_FONT_SIZE *
+    Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE);
   const widestLabel = `Sheet ${count}`.replace(/\d/g, "0");
   const pitch =
     Math.ceil(estimateTextWidth(widestLabel, fontSize)) +

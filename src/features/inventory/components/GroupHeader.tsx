@@ -4,6 +4,7 @@ import { CaretUpIcon } from "phosphor-react-native/src/icons/CaretUp";
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { TrayIcon } from "phosphor-react-native/src/icons/Tray";
 import { Pressable, View } from "react-native";
+import { AdaptiveRow } from "@/components/AdaptiveRow";
 import { RowGroupItem } from "@/components/Card";
 import { Icon, type IconComponent } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -34,17 +35,18 @@ function ToggleButton({
       className={clsx("flex-row items-center gap-2", className)}
     >
       {icon && <Icon icon={icon} size={18} weight="bold" />}
-      <Text weight="semibold" numberOfLines={2} className="flex-1">
-        {title}
-      </Text>
-      <Text
-        variant="caption"
-        tone="secondary"
-        numberOfLines={2}
-        className="max-w-[45%] text-right"
+      <AdaptiveRow
+        className="flex-1"
+        detail={
+          <Text variant="caption" tone="secondary">
+            {detail}
+          </Text>
+        }
       >
-        {detail}
-      </Text>
+        <Text weight="semibold" numberOfLines={2}>
+          {title}
+        </Text>
+      </AdaptiveRow>
       <Icon
         icon={group.isCollapsed ? CaretDownIcon : CaretUpIcon}
         tone="muted"

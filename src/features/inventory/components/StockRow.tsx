@@ -1,5 +1,6 @@
 import clsx from "clsx";
 import { Pressable, type PressableProps, View } from "react-native";
+import { AdaptiveRow } from "@/components/AdaptiveRow";
 import { Badge, type BadgeProps } from "@/components/Badge";
 import { CheckMark } from "@/components/CheckMark";
 import { StockGlyph } from "@/components/StockGlyph";
@@ -39,14 +40,10 @@ function formatQuantity({ kind, count }: Quantity): string {
 
 function QuantityLabel({ quantity }: { quantity: Quantity }) {
   const label = formatQuantity(quantity);
-  return (
-    <View className="max-w-[45%]">
-      {quantity.kind === "remnant" ? (
-        <Badge label={label} tone="success" />
-      ) : (
-        <Text weight="semibold">{label}</Text>
-      )}
-    </View>
+  return quantity.kind === "remnant" ? (
+    <Badge label={label} tone="success" />
+  ) : (
+    <Text weight="semibold">{label}</Text>
   );
 }
 
@@ -77,8 +74,8 @@ export function StockRow({
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
       <StockGlyph stock={stock} material={material} />
       <View className="flex-1">
-        <View className="flex-row items-start gap-1.5">
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <AdaptiveRow detail={quantity && <QuantityLabel quantity={quantity} />}>
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="title">{sizeText}</Text>
             {tag ? (
               <Text variant="caption" weight="mono" tone="secondary">
@@ -86,8 +83,7 @@ export function StockRow({
               </Text>
             ) : null}
           </View>
-          {quantity && <QuantityLabel quantity={quantity} />}
-        </View>
+        </AdaptiveRow>
         <Text variant="caption" tone="secondary" numberOfLines={2}>
           {description}
         </Text>

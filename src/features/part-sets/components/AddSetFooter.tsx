@@ -2,7 +2,7 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { Button } from "@/components/Button";
 import { Footer } from "@/components/Footer";
 import { Notice } from "@/components/Notice";
-import { Text } from "@/components/Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/Text";
 import {
   canAddPartSet,
   type PartSet,
@@ -63,7 +63,11 @@ export function AddSetFooter({
         />
       )}
       {limitMessage === null && sideEffects !== "" && (
-        <Text tone="secondary" className="text-center">
+        <Text
+          tone="secondary"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="text-center"
+        >
           {sideEffects}
         </Text>
       )}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { DotGrid } from "@/components/DotGrid";
 import type { NumberedPart } from "@/components/PartGlyph";
-import { Text } from "@/components/Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/Text";
 import {
   type Edge,
   hasSingleDimension,
@@ -57,7 +57,12 @@ export function BandDiagram({
       <DotGrid />
       <View className="min-h-11 flex-row items-center">
         <View className="flex-1">
-          <Text variant="caption" tone="secondary" className="pl-3">
+          <Text
+            variant="caption"
+            tone="secondary"
+            className="pl-3"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {HINTS[part.shape]}
           </Text>
         </View>

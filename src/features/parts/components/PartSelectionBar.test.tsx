@@ -44,6 +44,20 @@ describe("Selection mode", () => {
     ]);
   });
 
+  it("hides Calculate", async () => {
+    await selectSideAndDoor();
+
+    expect(screen.queryByRole("button", { name: "Calculate" })).toBeNull();
+  });
+
+  it("ends when another tab opens", async () => {
+    await selectSideAndDoor();
+
+    await pressControl("tab", "Sheets");
+
+    expect(screen.getByRole("button", { name: "Calculate" })).toBeOnTheScreen();
+  });
+
   it("multiplies quantities", async () => {
     const { readValues } = await selectSideAndDoor();
     await pressButton("Multiply");

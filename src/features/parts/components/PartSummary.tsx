@@ -68,7 +68,7 @@ export function PartSummary({
       {leading}
       <PartGlyph part={part} isNumberVisible={isNumberVisible} />
       <View className="flex-1 gap-0.5">
-        <Text variant="title" numberOfLines={1}>
+        <Text variant="title" numberOfLines={2}>
           {formatPartName(part)}
         </Text>
         <View className="flex-row flex-wrap items-center gap-1">

@@ -1,4 +1,5 @@
 import { Pressable, View } from "react-native";
+import { AdaptiveRow } from "@/components/AdaptiveRow";
 import { Badge } from "@/components/Badge";
 import { Text } from "@/components/Text";
 import type { Material } from "@/core/model/catalog";
@@ -42,16 +43,19 @@ export function ProjectRow({
     >
       <ProjectThumbnail project={project} width={84} />
       <View className="flex-1">
-        <View className="flex-row gap-2">
-          <Text variant="title" numberOfLines={1} className="flex-1">
+        <AdaptiveRow
+          detail={
+            project.bestEfficiencyPct !== null && (
+              <Text variant="title">
+                {formatPercent(project.bestEfficiencyPct)}
+              </Text>
+            )
+          }
+        >
+          <Text variant="title" numberOfLines={2}>
             {project.name}
           </Text>
-          {project.bestEfficiencyPct !== null && (
-            <Text variant="title">
-              {formatPercent(project.bestEfficiencyPct)}
-            </Text>
-          )}
-        </View>
+        </AdaptiveRow>
         <Text tone="secondary" numberOfLines={1} ellipsizeMode="middle">
           {formatMaterialSummary(project.materials, unit)}
         </Text>

@@ -1,5 +1,6 @@
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { Pressable, View } from "react-native";
+import { AdaptiveRow } from "@/components/AdaptiveRow";
 import { Badge } from "@/components/Badge";
 import { Card, Divider } from "@/components/Card";
 import { Icon } from "@/components/Icon";
@@ -20,7 +21,7 @@ import {
 } from "@/features/catalog/catalogRoutes";
 import { useSettingsStore } from "@/lib/settingsStore";
 
-const LINE_CLASS_NAME = "min-h-12 flex-row items-center gap-3 px-4 py-1.5";
+const LINE_CLASS_NAME = "min-h-12 justify-center px-4 py-1.5";
 
 interface CostLineProps {
   label: string;
@@ -33,19 +34,20 @@ interface CostLineProps {
 function CostLine({ label, description, cost, onSetPrice }: CostLineProps) {
   const costText = formatCost(cost, useSettingsStore().currencySymbol);
   const heading = (
-    <View className="flex-1">
+    <>
       <Text numberOfLines={2}>{label}</Text>
       <Text variant="caption" tone="secondary">
         {description}
       </Text>
-    </View>
+    </>
   );
 
   if (cost !== null || !onSetPrice) {
     return (
       <View accessible className={LINE_CLASS_NAME}>
-        {heading}
-        <Text weight="medium">{costText}</Text>
+        <AdaptiveRow detail={<Text weight="medium">{costText}</Text>}>
+          {heading}
+        </AdaptiveRow>
       </View>
     );
   }
@@ -56,16 +58,26 @@ function CostLine({ label, description, cost, onSetPrice }: CostLineProps) {
       onPress={onSetPrice}
       className={`${LINE_CLASS_NAME} active:bg-gray-2`}
     >
-      {heading}
-      <View className="items-end">
-        <Text tone="secondary">{costText}</Text>
-        <View className="flex-row items-center gap-0.5">
-          <Text variant="caption" weight="semibold" tone="accent">
-            Set price
-          </Text>
-          <Icon icon={CaretRightIcon} tone="accent" size={12} weight="bold" />
-        </View>
-      </View>
+      <AdaptiveRow
+        detail={
+          <>
+            <Text tone="secondary">{costText}</Text>
+            <View className="flex-row items-center gap-0.5">
+              <Text variant="caption" weight="semibold" tone="accent">
+                Set price
+              </Text>
+              <Icon
+                icon={CaretRightIcon}
+                tone="accent"
+                size={12}
+                weight="bold"
+              />
+            </View>
+          </>
+        }
+      >
+        {heading}
+      </AdaptiveRow>
     </Pressable>
   );
 }

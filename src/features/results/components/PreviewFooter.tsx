@@ -1,7 +1,7 @@
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { Button } from "@/components/Button";
 import { Footer } from "@/components/Footer";
-import { Text } from "@/components/Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/Text";
 
 interface PreviewFooterProps {
   hasReservations: boolean;
@@ -14,7 +14,12 @@ export function PreviewFooter({
 }: PreviewFooterProps) {
   return (
     <Footer>
-      <Text variant="caption" tone="secondary" className="text-center">
+      <Text
+        variant="caption"
+        tone="secondary"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="text-center"
+      >
         {hasReservations
           ? "Preview only. Switching releases your stock."
           : "Preview only. You saved another option’s remnants."}

@@ -73,7 +73,7 @@ export function TableCard({ title, columns, rows, footnote }: TableCardProps) {
               <View className="flex-1">
                 <Text numberOfLines={2}>{label}</Text>
                 {description !== undefined && (
-                  <Text variant="caption" tone="secondary">
+                  <Text variant="caption" tone="secondary" numberOfLines={5}>
                     {description}
                   </Text>
                 )}

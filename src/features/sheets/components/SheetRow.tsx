@@ -12,6 +12,7 @@ import type { StockKind } from "@/core/model/stock";
 import { formatSize } from "@/core/units/formatLength";
 import { formatCount } from "@/core/units/formatNumber";
 import { useUnit } from "@/lib/settingsStore";
+import { useIsLargeText } from "@/lib/useIsLargeText";
 import { useDeleteSheet, useSaveSheet } from "../hooks/useSheetMutations";
 
 interface SheetRowProps {
@@ -41,6 +42,7 @@ export function SheetRow({
 }: SheetRowProps) {
   const saveSheet = useSaveSheet(sheet.projectId, sheet.id);
   const deleteSheet = useDeleteSheet(sheet.projectId);
+  const isStacked = useIsLargeText();
   const { count } = sheet;
   const sizeText = formatSize(sheet, useUnit());
   const countText =
@@ -59,16 +61,16 @@ export function SheetRow({
       onDelete={() => deleteSheet.mutate(sheet.id)}
     >
       {(isSwiped) => (
-        <View className="flex-row items-center">
+        <View className={isStacked ? "flex-col" : "flex-row items-center"}>
           <Pressable
             role="button"
             aria-label={`${sizeText}, ${description}, ${countText}`}
             disabled={disabled || isSwiped}
             onPress={onPress}
-            className="min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pl-3 active:bg-gray-2"
+            className="min-h-16 shrink grow flex-row items-center gap-3 py-2.5 pl-3 active:bg-gray-2"
           >
             <StockGlyph stock={sheet} material={material} />
-            <View className="flex-1">
+            <View className="shrink grow">
               <Text variant="title">{sizeText}</Text>
               <Text
                 variant="caption"
@@ -77,8 +79,11 @@ export function SheetRow({
               >
                 {description}
               </Text>
+              {!hasStepper && isStacked && (
+                <Text weight="medium">{countText}</Text>
+              )}
             </View>
-            {!hasStepper && (
+            {!hasStepper && !isStacked && (
               <View className="max-w-[34%] flex-row items-center gap-2 pr-3">
                 <Text
                   variant="caption"
@@ -100,7 +105,7 @@ export function SheetRow({
             )}
           </Pressable>
           {hasStepper && (
-            <View className="pr-2">
+            <View className={isStacked ? "items-end pr-3 pb-3" : "pr-2"}>
               <Stepper
                 label={`count of ${sizeText}`}
                 valueText={String(count)}
