@@ -57,7 +57,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       className={clsx(
-        "flex-row items-center justify-center gap-2 rounded-full py-1.5",
+        "max-w-full flex-row items-center justify-center gap-2 rounded-full py-1.5",
         size === "large" ? "min-h-14" : "min-h-11",
         size === "large" && !isLargeText ? "px-5" : "px-3.5",
         variantClassName,

@@ -62,11 +62,12 @@ function ScreenHeader({
           )}
         </View>
         <View
-          className="flex-1 flex-row justify-end"
+          className="min-h-11 flex-1 flex-row items-center"
           style={{ minWidth: trailingWidth }}
         >
+          {/* Absolute, because Yoga limits a child in the flow to its parent's width. */}
           <View
-            className="min-w-11 flex-row gap-2"
+            className="absolute right-0 min-w-11 flex-row gap-2"
             onLayout={(event) =>
               setTrailingWidth(event.nativeEvent.layout.width)
             }

@@ -34,7 +34,7 @@ export function DocumentRow({
       <View
         className={clsx(
           "h-11 w-11 items-center justify-center rounded-field",
-          isSelected ? "bg-accent-4" : "bg-gray-3",
+          isSelected ? "bg-accent-4" : "bg-neutral-tint",
         )}
       >
         <Icon icon={icon} size={22} />

@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMemo } from "react";
 import { useController, useForm } from "react-hook-form";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
+import { FieldRow } from "@/components/fields/FieldRow";
 import { NumberField } from "@/components/fields/NumberField";
 import { TextField } from "@/components/fields/TextField";
 import {
@@ -82,7 +83,7 @@ export function QuoteSheet({
         />
       }
     >
-      <View className="flex-row gap-2">
+      <FieldRow>
         <TextField
           {...customerProps}
           label="Customer"
@@ -90,7 +91,6 @@ export function QuoteSheet({
           autoCapitalize="words"
           returnKeyType="next"
           submitBehavior="submit"
-          className="flex-[2]"
           onSubmitEditing={() => setFocus("markupPct")}
         />
         <NumberField
@@ -98,9 +98,8 @@ export function QuoteSheet({
           label="Markup"
           suffix="%"
           placeholder="0"
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <SegmentedControl
         label="Charge material by"
         options={BASIS_OPTIONS}

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { AdaptiveRow } from "@/components/AdaptiveRow";
 import { Badge } from "@/components/Badge";
 import { Card, Divider } from "@/components/Card";
 import { Text } from "@/components/Text";
@@ -17,16 +18,22 @@ export function QuoteSummary({
     <Card>
       <View className="gap-2 px-4 py-3">
         {quote.lines.map(({ id, label, quantityText, cost }) => (
-          <View key={id} accessible className="flex-row items-center gap-3">
-            <View className="flex-1">
+          <View key={id} accessible>
+            <AdaptiveRow
+              detail={
+                <Text
+                  weight="medium"
+                  tone={cost === null ? "warning" : "primary"}
+                >
+                  {formatCost(cost, currencySymbol)}
+                </Text>
+              }
+            >
               <Text numberOfLines={2}>{label}</Text>
               <Text variant="caption" tone="secondary">
                 {quantityText}
               </Text>
-            </View>
-            <Text weight="medium" tone={cost === null ? "warning" : "primary"}>
-              {formatCost(cost, currencySymbol)}
-            </Text>
+            </AdaptiveRow>
           </View>
         ))}
       </View>
