@@ -1,7 +1,8 @@
-import { desc, eq, type SQL, sql } from "drizzle-orm";
+import { desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { getRequired, groupBy, indexById } from "@/core/collections";
 import type { InventoryItem, Location } from "@/core/model/stock";
 import type { Database } from "@/db/database";
+import { decodeRows } from "@/db/decodeRows";
 import { locations, projects, reservations, stockItems } from "@/db/schema";
 import { getCatalog } from "./catalog";
 import { listLocations } from "./locations";
@@ -34,8 +35,9 @@ export function listInventoryItems(
   condition?: SQL,
 ): InventoryItem[] {
   const { orm } = database;
-  const items = orm
-    .select()
+  const columns = getTableColumns(stockItems);
+  const tuples = orm
+    .select(columns)
     .from(stockItems)
     .where(condition)
     .orderBy(
@@ -43,8 +45,8 @@ export function listInventoryItems(
       stockItems.materialId,
       desc(sql`${stockItems.widthMm} * ${stockItems.heightMm}`),
     )
-    .all();
-  if (items.length === 0) return [];
+    .values();
+  if (tuples.length === 0) return [];
 
   const materialsById = indexById(getCatalog(database).materials);
   const locationsById = indexById(orm.select().from(locations).all());
@@ -60,7 +62,7 @@ export function listInventoryItems(
       ),
   );
 
-  return items.map((item) =>
+  return decodeRows(columns, tuples).map((item) =>
     Object.assign(item, {
       material: getRequired(materialsById, item.materialId),
       location: locationsById.get(item.locationId ?? "") ?? null,

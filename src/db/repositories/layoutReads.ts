@@ -6,6 +6,7 @@ import type {
   LayoutOptionSummary,
 } from "@/core/model/layoutOption";
 import type { Database } from "@/db/database";
+import { decodeRows } from "@/db/decodeRows";
 import {
   layoutOptions,
   layoutSheets,
@@ -37,26 +38,22 @@ export function listLayoutSheets(
     table: typeof layoutSheets | typeof placements | typeof offcuts,
   ) => and(eq(table.optionId, optionId), lt(table.sheetIndex, maxSheetCount));
 
-  const placementRows = orm
-    .select({
-      sheetIndex: placements.sheetIndex,
-      value: omitKeyColumns(getTableColumns(placements)),
-    })
-    .from(placements)
-    .where(matchRows(placements))
-    .orderBy(placements.sheetIndex, placements.id)
-    .all();
-  const offcutRows = orm
-    .select({
-      sheetIndex: offcuts.sheetIndex,
-      value: omitKeyColumns(getTableColumns(offcuts)),
-    })
-    .from(offcuts)
-    .where(matchRows(offcuts))
-    .orderBy(offcuts.sheetIndex, offcuts.id)
-    .all();
-  const placementsBySheet = groupBy(placementRows, (row) => row.sheetIndex);
-  const offcutsBySheet = groupBy(offcutRows, (row) => row.sheetIndex);
+  function groupTuplesBySheet(table: typeof placements | typeof offcuts) {
+    const tuples = orm
+      .select({
+        ...omitKeyColumns(getTableColumns(table)),
+        sheetIndex: table.sheetIndex,
+      })
+      .from(table)
+      .where(matchRows(table))
+      .orderBy(table.sheetIndex, table.id)
+      .values();
+    return groupBy(tuples, (tuple) => tuple.at(-1));
+  }
+  const placementTuples = groupTuplesBySheet(placements);
+  const offcutTuples = groupTuplesBySheet(offcuts);
+  const placementColumns = omitKeyColumns(getTableColumns(placements));
+  const offcutColumns = omitKeyColumns(getTableColumns(offcuts));
 
   return orm
     .select(omitKeyColumns(getTableColumns(layoutSheets)))
@@ -64,12 +61,13 @@ export function listLayoutSheets(
     .where(matchRows(layoutSheets))
     .orderBy(layoutSheets.sheetIndex)
     .all()
-    .map((sheet, sheetIndex) => ({
+    .map((sheet, index) => ({
       ...sheet,
-      placements: (placementsBySheet.get(sheetIndex) ?? []).map(
-        (row) => row.value,
+      placements: decodeRows(
+        placementColumns,
+        placementTuples.get(index) ?? [],
       ),
-      offcuts: (offcutsBySheet.get(sheetIndex) ?? []).map((row) => row.value),
+      offcuts: decodeRows(offcutColumns, offcutTuples.get(index) ?? []),
     }));
 }
 

@@ -1,9 +1,10 @@
-import { eq, sql } from "drizzle-orm";
+import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { Project } from "@/core/model/project";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import { resolveParts } from "@/core/model/resolvedPart";
 import { UserError } from "@/core/model/UserError";
 import type { Database } from "@/db/database";
+import { decodeRows } from "@/db/decodeRows";
 import { parts, projectSheets, projects } from "@/db/schema";
 import { getCatalog } from "./catalog";
 
@@ -31,12 +32,14 @@ export function getEditableProject(
 }
 
 export function listParts({ orm }: Database, projectId: string) {
-  return orm
-    .select()
+  const columns = getTableColumns(parts);
+  const tuples = orm
+    .select(columns)
     .from(parts)
     .where(eq(parts.projectId, projectId))
     .orderBy(parts.sortOrder)
-    .all();
+    .values();
+  return decodeRows(columns, tuples);
 }
 
 export function listProjectSheets({ orm }: Database, projectId: string) {
