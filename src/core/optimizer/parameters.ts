@@ -241,8 +241,8 @@ export const VALUE_ANNEALING = {
 };
 
 export const RUNNER_UPS = {
-  /** Different solutions to find for a task, the best one included. */
-  solutionCount: 3,
+  /** Different solutions to find; some may repeat an existing option. */
+  solutionCount: 5,
   /** Limits on the moves tried for one task: in all, and times its pieces. */
   maxMoveCount: 1200,
   maxMovePieceProduct: 400_000,
