@@ -28,6 +28,7 @@ export default defineConfig({
       testDir: "test/screenshots",
       use: { deviceScaleFactor: 2 },
     },
+    { name: "bench", testDir: "bench/screens" },
   ],
   webServer: {
     command: `npm run preview -- --no-dev --port ${PREVIEW_PORT}`,
