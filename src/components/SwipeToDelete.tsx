@@ -1,5 +1,5 @@
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { Pressable, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Icon } from "./Icon";
@@ -25,12 +25,15 @@ export function SwipeToDelete({
   children,
 }: SwipeToDeleteProps) {
   const [isOpen, setIsOpen] = useState(false);
+  // Swipeable rebuilds its gestures and worklets when these callbacks change.
+  const handleOpen = useCallback(() => setIsOpen(true), []);
+  const handleClose = useCallback(() => setIsOpen(false), []);
   return (
     <Swipeable
       enabled={!disabled}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableClose={() => setIsOpen(false)}
+      onSwipeableOpenStartDrag={handleOpen}
+      onSwipeableClose={handleClose}
       renderRightActions={(_progress, _translation, { close }) => (
         <View className="w-20">
           {isOpen && (

@@ -1,11 +1,12 @@
 import {
   type QueryKey,
+  type UseQueryOptions,
   useMutation,
   useQuery,
   useQueryClient,
 } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
-import { createContext, use } from "react";
+import { useNavigation } from "expo-router";
+import { createContext, use, useEffect } from "react";
 import type { Database } from "@/db/database";
 
 export const DatabaseContext = createContext<Database | null>(null);
@@ -17,17 +18,27 @@ export function useDatabase(): Database {
   return database;
 }
 
-/** A screen that is not focused defers refetching until it is focused again. */
+/**
+ * A screen that is not focused defers refetching until it is focused again.
+ * `useIsFocused` would re-render the covered screen on every navigation.
+ */
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
   read: (database: Database) => Data,
+  options?: Pick<
+    UseQueryOptions<NoInfer<Data>>,
+    "placeholderData" | "structuralSharing"
+  >,
 ) {
   const database = useDatabase();
-  return useQuery({
-    queryKey,
-    queryFn: () => read(database),
-    enabled: useIsFocused(),
-  });
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const queryOptions = { ...options, queryKey, queryFn: () => read(database) };
+
+  const fetchIfStale = () => queryClient.prefetchQuery(queryOptions);
+  useEffect(() => navigation.addListener("focus", fetchIfStale));
+
+  return useQuery({ ...queryOptions, enabled: () => navigation.isFocused() });
 }
 
 /** Success invalidates every query; failure shows a message. */

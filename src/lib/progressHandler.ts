@@ -2,6 +2,11 @@ import type { ProgressHandler } from "@/core/documents/documentSource";
 
 const SLICE_DURATION_MS = 40;
 
+/** Resolves after pending renders and input have had their turn. */
+export function yieldThread(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
 /** Calls `onSliceEnd` and yields the thread every 40 ms, so that the screen stays responsive. */
 export function createProgressHandler(
   onSliceEnd: (fraction: number) => void,
@@ -10,7 +15,7 @@ export function createProgressHandler(
   return async (fraction) => {
     if (Date.now() - sliceStartMs < SLICE_DURATION_MS) return;
     onSliceEnd(fraction);
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldThread();
     sliceStartMs = Date.now();
   };
 }

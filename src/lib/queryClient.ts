@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 import { ZodError } from "zod";
 import { UserError } from "@/core/model/UserError";
 import { showToast } from "./toastStore";
@@ -17,7 +17,21 @@ export function showWriteError(error: unknown): void {
   showToast({ message: getWriteErrorMessage(error), isError: true });
 }
 
+const pendingNotifications: (() => void)[] = [];
+
+/**
+ * Delivers all waiting notifications in one task, so that a write renders a
+ * screen once instead of once for each state of its mutation and queries.
+ */
+function scheduleNotification(notification: () => void): void {
+  pendingNotifications.push(notification);
+  setTimeout(() => {
+    for (const notify of pendingNotifications.splice(0)) notify();
+  });
+}
+
 export function createQueryClient(): QueryClient {
+  notifyManager.setScheduler(scheduleNotification);
   // The default network mode pauses while the phone is offline.
   const sharedOptions = {
     networkMode: "always",

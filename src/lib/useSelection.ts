@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 export interface Selection {
   /** True in selection mode, even while no row is selected. */
@@ -6,7 +6,7 @@ export interface Selection {
   selectedIds: ReadonlySet<string>;
   /** Enters selection mode with exactly `ids` selected. */
   select(ids: Iterable<string>): void;
-  /** Enters selection mode if necessary. */
+  /** Enters selection mode if necessary. Its identity is stable. */
   toggle(id: string): void;
   exit(): void;
 }
@@ -23,14 +23,18 @@ const NO_IDS: ReadonlySet<string> = new Set();
 /** The state of a list's selection mode. */
 export function useSelection(): Selection {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const toggle = useCallback(
+    (id: string) => setIds((current) => toggleId(current ?? NO_IDS, id)),
+    [],
+  );
   return useMemo(
     () => ({
       isActive: ids !== null,
       selectedIds: ids ?? NO_IDS,
       select: (nextIds) => setIds(new Set(nextIds)),
-      toggle: (id) => setIds((current) => toggleId(current ?? NO_IDS, id)),
+      toggle,
       exit: () => setIds(null),
     }),
-    [ids],
+    [ids, toggle],
   );
 }

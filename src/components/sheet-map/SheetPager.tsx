@@ -1,6 +1,6 @@
 import clsx from "clsx";
 import { RecycleIcon } from "phosphor-react-native/src/icons/Recycle";
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { FlatList, Pressable, View } from "react-native";
 import {
   formatSheetNumbers,
@@ -85,7 +85,7 @@ interface SheetPagerProps {
 }
 
 /** A row of sheet thumbnails that keeps the selected one in view. */
-export function SheetPager({
+export const SheetPager = memo(function SheetPager({
   stacks,
   partsById,
   stackIndex,
@@ -130,4 +130,4 @@ export function SheetPager({
       )}
     />
   );
-}
+});

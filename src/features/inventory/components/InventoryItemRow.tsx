@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { RowGroupItem } from "@/components/Card";
 import { SwipeToDelete } from "@/components/SwipeToDelete";
@@ -8,27 +9,34 @@ import { formatCatalogName } from "@/core/model/displayNames";
 import type { InventoryItem } from "@/core/model/stock";
 import { formatSize } from "@/core/units/formatLength";
 import { useUnit } from "@/lib/settingsStore";
-import type { Selection } from "@/lib/useSelection";
 import { listOnHandBadges, listUsageBadges } from "../stockBadges";
 import { StockRow } from "./StockRow";
 
 export interface ItemRowOptions {
   /** Used stock is a record: it can be opened, but not selected or deleted. */
   isUsed: boolean;
-  selection: Selection;
   onOpen(item: InventoryItem): void;
   onDelete(item: InventoryItem): void;
 }
 
-export function InventoryItemRow({
+interface InventoryItemRowProps extends ItemRowOptions {
+  row: ItemRow;
+  /** Undefined outside selection mode. */
+  isChecked: boolean | undefined;
+  onToggle(itemId: string): void;
+}
+
+export const InventoryItemRow = memo(function InventoryItemRow({
   row: { item, shelfName, isFirst, isLast },
   isUsed,
-  selection,
+  isChecked,
+  onToggle,
   onOpen,
   onDelete,
-}: ItemRowOptions & { row: ItemRow }) {
+}: InventoryItemRowProps) {
   const unit = useUnit();
-  const toggle = () => selection.toggle(item.id);
+  const isSelecting = isChecked !== undefined;
+  const toggle = () => onToggle(item.id);
   return (
     <View className={isLast ? "pb-2" : "pb-0"}>
       <RowGroupItem isFirst={isFirst} isLast={isLast}>
@@ -47,7 +55,7 @@ export function InventoryItemRow({
         <SwipeToDelete
           key={item.id}
           itemName={formatSize(item, unit)}
-          disabled={isUsed || selection.isActive}
+          disabled={isUsed || isSelecting}
           onDelete={() => onDelete(item)}
         >
           {(isSwiped) => (
@@ -61,13 +69,9 @@ export function InventoryItemRow({
                 count: getListedCount(item, isUsed),
               }}
               badges={isUsed ? listUsageBadges(item) : listOnHandBadges(item)}
-              isChecked={
-                selection.isActive
-                  ? selection.selectedIds.has(item.id)
-                  : undefined
-              }
-              disabled={isSwiped && !selection.isActive}
-              onPress={selection.isActive ? toggle : () => onOpen(item)}
+              isChecked={isChecked}
+              disabled={isSwiped && !isSelecting}
+              onPress={isSelecting ? toggle : () => onOpen(item)}
               onLongPress={isUsed ? undefined : toggle}
             />
           )}
@@ -75,4 +79,4 @@ export function InventoryItemRow({
       </RowGroupItem>
     </View>
   );
-}
+});

@@ -1,18 +1,20 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
+import { VirtualList } from "@/components/VirtualList";
 import { listInventoryRows } from "@/core/inventory/inventoryRows";
 import { getListedCount } from "@/core/inventory/stockFilter";
 import { formatStockTotals } from "@/core/inventory/stockText";
 import type { InventoryItem } from "@/core/model/stock";
 import type { Inventory } from "@/db/repositories/inventory";
 import { useScreenInsets } from "@/lib/useScreenInsets";
+import type { Selection } from "@/lib/useSelection";
 import { GroupHeader } from "./GroupHeader";
 import { InventoryItemRow, type ItemRowOptions } from "./InventoryItemRow";
 
 interface InventoryListProps extends Inventory, ItemRowOptions {
+  selection: Selection;
   collapsedKeys: ReadonlySet<string>;
   onToggleGroup(key: string): void;
 }
@@ -20,11 +22,12 @@ interface InventoryListProps extends Inventory, ItemRowOptions {
 export function InventoryList({
   items,
   locations,
+  selection,
   collapsedKeys,
   onToggleGroup,
   ...rowOptions
 }: InventoryListProps) {
-  const { isUsed, selection } = rowOptions;
+  const { isUsed } = rowOptions;
   const insets = useScreenInsets();
   const rows = useMemo(
     () => listInventoryRows(items, locations, collapsedKeys),
@@ -34,13 +37,10 @@ export function InventoryList({
     formatStockTotals(groupItems, (item) => getListedCount(item, isUsed));
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: insets.horizontal,
         paddingBottom: insets.bottomWithFloatingButton,
@@ -62,7 +62,16 @@ export function InventoryList({
       }
       renderItem={({ item: row }) =>
         row.type === "item" ? (
-          <InventoryItemRow row={row} {...rowOptions} />
+          <InventoryItemRow
+            row={row}
+            isChecked={
+              selection.isActive
+                ? selection.selectedIds.has(row.item.id)
+                : undefined
+            }
+            onToggle={selection.toggle}
+            {...rowOptions}
+          />
         ) : (
           <GroupHeader
             group={row}

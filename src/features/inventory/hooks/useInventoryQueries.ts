@@ -1,16 +1,10 @@
-import { useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { getCatalog } from "@/db/repositories/catalog";
 import { findInventoryItem, getInventory } from "@/db/repositories/inventory";
 import { listLocations } from "@/db/repositories/locations";
-import { useDatabase, useDatabaseQuery } from "@/lib/databaseHooks";
+import { useDatabaseQuery } from "@/lib/databaseHooks";
 
 export function useInventory() {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: ["inventory"],
-    queryFn: () => getInventory(database),
-    enabled: useIsFocused(),
+  return useDatabaseQuery(["inventory"], getInventory, {
     // Comparing thousands of joined items takes longer than reading them.
     structuralSharing: false,
   });

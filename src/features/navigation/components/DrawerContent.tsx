@@ -4,6 +4,7 @@ import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { WarehouseIcon } from "phosphor-react-native/src/icons/Warehouse";
+import { memo } from "react";
 import { ScrollView, View } from "react-native";
 import { Logo } from "@/components/Logo";
 import { Text } from "@/components/Text";
@@ -19,7 +20,7 @@ interface DrawerContentProps {
   onClose(): void;
 }
 
-export function DrawerContent({
+export const DrawerContent = memo(function DrawerContent({
   activeRouteName,
   isOpen,
   onClose,
@@ -85,4 +86,4 @@ export function DrawerContent({
       </ScrollView>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Pressable, View } from "react-native";
 import { SectionCaption } from "@/components/SectionHeader";
 import { Text } from "@/components/Text";
@@ -9,7 +10,11 @@ import { getStatusBadge } from "@/features/projects/projectStatus";
 
 const RECENT_PROJECT_COUNT = 5;
 
-export function RecentProjects({ onOpenProject }: { onOpenProject(): void }) {
+export const RecentProjects = memo(function RecentProjects({
+  onOpenProject,
+}: {
+  onOpenProject(): void;
+}) {
   const projects =
     useProjectSummaries().data?.slice(0, RECENT_PROJECT_COUNT) ?? [];
   if (projects.length === 0) return null;
@@ -44,4 +49,4 @@ export function RecentProjects({ onOpenProject }: { onOpenProject(): void }) {
       ))}
     </>
   );
-}
+});

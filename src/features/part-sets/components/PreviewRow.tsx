@@ -4,6 +4,7 @@ import { MinusCircleIcon } from "phosphor-react-native/src/icons/MinusCircle";
 import { TableIcon } from "phosphor-react-native/src/icons/Table";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import { memo } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -62,7 +63,11 @@ function MessageRow({
   );
 }
 
-export function PreviewRow({ line }: { line: PreviewLine }) {
+export const PreviewRow = memo(function PreviewRow({
+  line,
+}: {
+  line: PreviewLine;
+}) {
   const unit = useUnit();
   if (line.kind !== "part") return <MessageRow {...line} />;
   const { listedMaterial } = line.part;
@@ -85,4 +90,4 @@ export function PreviewRow({ line }: { line: PreviewLine }) {
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { GroupedList } from "@/components/GroupedList";
 import { MaterialIcon } from "@/components/MaterialIcon";
 import { SectionHeader } from "@/components/SectionHeader";
@@ -24,6 +24,42 @@ function groupByMaterial({ parts, catalog }: ProjectDetails) {
   }));
 }
 
+interface EditablePartRowProps {
+  part: ResolvedPart;
+  /** Undefined outside selection mode. */
+  isChecked: boolean | undefined;
+  onToggle(partId: string): void;
+  onDelete(parts: ResolvedPart[]): void;
+}
+
+const EditablePartRow = memo(function EditablePartRow({
+  part,
+  isChecked,
+  onToggle,
+  onDelete,
+}: EditablePartRowProps) {
+  const isSelecting = isChecked !== undefined;
+  const togglePart = () => onToggle(part.id);
+  const openPart = () => openPartForm(part.projectId, part.id);
+  return (
+    <SwipeToDelete
+      itemName={formatPartName(part)}
+      disabled={isSelecting}
+      onDelete={() => onDelete([part])}
+    >
+      {(isSwiped) => (
+        <PartRow
+          part={part}
+          isChecked={isChecked}
+          disabled={isSwiped && !isSelecting}
+          onPress={isSelecting ? togglePart : openPart}
+          onLongPress={togglePart}
+        />
+      )}
+    </SwipeToDelete>
+  );
+});
+
 interface PartListProps {
   details: ProjectDetails;
   selection: Selection;
@@ -37,28 +73,14 @@ export function PartList({ details, selection }: PartListProps) {
   function renderPart(part: ResolvedPart) {
     if (details.project.cutAt !== null) return <PartRow part={part} />;
     const { isActive, selectedIds } = selection;
-    const togglePart = () => selection.toggle(part.id);
     return (
-      <SwipeToDelete
+      <EditablePartRow
         key={part.id}
-        itemName={formatPartName(part)}
-        disabled={isActive}
-        onDelete={() => deleteParts([part])}
-      >
-        {(isSwiped) => (
-          <PartRow
-            part={part}
-            isChecked={isActive ? selectedIds.has(part.id) : undefined}
-            disabled={isSwiped && !isActive}
-            onPress={
-              isActive
-                ? togglePart
-                : () => openPartForm(part.projectId, part.id)
-            }
-            onLongPress={togglePart}
-          />
-        )}
-      </SwipeToDelete>
+        part={part}
+        isChecked={isActive ? selectedIds.has(part.id) : undefined}
+        onToggle={selection.toggle}
+        onDelete={deleteParts}
+      />
     );
   }
 

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { formatPartName } from "@/core/model/displayNames";
 import type { Part, PartInput } from "@/core/model/part";
 import type { ResolvedPart } from "@/core/model/resolvedPart";
@@ -35,26 +36,31 @@ export function useRenamePart(projectId: string) {
 
 /** Returns a function that deletes parts and then offers to undo that. */
 export function useDeleteParts(projectId: string) {
-  const deletion = useGeometryMutation(projectId, (database, parts: Part[]) =>
-    deleteParts(
-      database,
-      projectId,
-      parts.map(({ id }) => id),
-    ),
+  const { mutate: runDeletion } = useGeometryMutation(
+    projectId,
+    (database, parts: Part[]) =>
+      deleteParts(
+        database,
+        projectId,
+        parts.map(({ id }) => id),
+      ),
   );
-  const restoration = useGeometryMutation(
+  const { mutate: runRestoration } = useGeometryMutation(
     projectId,
     (database, parts: Part[]) => restoreParts(database, projectId, parts),
   );
 
-  return (parts: ResolvedPart[], onDeleted?: () => void) =>
-    deletion.mutate(parts, {
-      onSuccess: () => {
-        onDeleted?.();
-        showToast({
-          message: `Deleted ${parts.length === 1 ? `“${formatPartName(parts[0])}”` : formatPieceCount(parts)}`,
-          action: { label: "Undo", onPress: () => restoration.mutate(parts) },
-        });
-      },
-    });
+  return useCallback(
+    (parts: ResolvedPart[], onDeleted?: () => void) =>
+      runDeletion(parts, {
+        onSuccess: () => {
+          onDeleted?.();
+          showToast({
+            message: `Deleted ${parts.length === 1 ? `“${formatPartName(parts[0])}”` : formatPieceCount(parts)}`,
+            action: { label: "Undo", onPress: () => runRestoration(parts) },
+          });
+        },
+      }),
+    [runDeletion, runRestoration],
+  );
 }

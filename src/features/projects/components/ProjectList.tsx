@@ -1,5 +1,5 @@
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/fields/SearchField";
 import { GroupedList } from "@/components/GroupedList";
@@ -25,6 +25,28 @@ function groupByPeriod(projects: ProjectSummary[]) {
   );
   return [...groups].map(([key, items]) => ({ key, items }));
 }
+
+const DeletableProjectRow = memo(function DeletableProjectRow({
+  project,
+  onOpenMenu,
+  onDelete,
+}: {
+  project: ProjectSummary;
+  onOpenMenu(project: ProjectSummary): void;
+  onDelete(project: ProjectSummary): void;
+}) {
+  return (
+    <SwipeToDelete itemName={project.name} onDelete={() => onDelete(project)}>
+      {(isSwiped) => (
+        <ProjectRow
+          project={project}
+          disabled={isSwiped}
+          onOpenMenu={() => onOpenMenu(project)}
+        />
+      )}
+    </SwipeToDelete>
+  );
+});
 
 export function ProjectList({ projects }: { projects: ProjectSummary[] }) {
   const [searchText, setSearchText] = useState("");
@@ -61,19 +83,12 @@ export function ProjectList({ projects }: { projects: ProjectSummary[] }) {
             <SectionCaption title={section.key} />
           )}
           renderItem={(project) => (
-            <SwipeToDelete
+            <DeletableProjectRow
               key={project.id}
-              itemName={project.name}
-              onDelete={() => deleteProject.mutate(project)}
-            >
-              {(isSwiped) => (
-                <ProjectRow
-                  project={project}
-                  disabled={isSwiped}
-                  onOpenMenu={() => setMenuProject(project)}
-                />
-              )}
-            </SwipeToDelete>
+              project={project}
+              onOpenMenu={setMenuProject}
+              onDelete={deleteProject.mutate}
+            />
           )}
         />
       )}

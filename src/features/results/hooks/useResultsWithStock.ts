@@ -1,18 +1,15 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
+import { keepPreviousData } from "@tanstack/react-query";
 import { findResultsWithStock } from "@/db/repositories/projectResults";
-import { useDatabase } from "@/lib/databaseHooks";
+import { useDatabaseQuery } from "@/lib/databaseHooks";
 
 /** Reads the option at `previewIndex`, or the selected one when that is null. */
 export function useResultsWithStock(
   projectId: string,
   previewIndex: number | null,
 ) {
-  const database = useDatabase();
-  return useQuery({
-    queryKey: ["resultsWithStock", projectId, previewIndex],
-    queryFn: () => findResultsWithStock(database, projectId, previewIndex),
-    enabled: useIsFocused(),
-    placeholderData: keepPreviousData,
-  });
+  return useDatabaseQuery(
+    ["resultsWithStock", projectId, previewIndex],
+    (database) => findResultsWithStock(database, projectId, previewIndex),
+    { placeholderData: keepPreviousData },
+  );
 }
