@@ -13,14 +13,15 @@ export function insertRows<Table extends SQLiteTable>(
   rows: Table["$inferInsert"][],
 ): void {
   if (rows.length === 0) return;
-  const columns = Object.entries(getTableColumns(table));
+  const columns = getTableColumns(table);
+  const keys = Object.keys(columns);
   const tuples = rows.map((row: Record<string, unknown>) =>
-    columns.map(([key, column]) => {
+    keys.map((key) => {
       const value = row[key] ?? null;
-      return value === null ? null : column.mapToDriverValue(value);
+      return value === null ? null : columns[key].mapToDriverValue(value);
     }),
   );
-  const selectList = columns.map((_, index) => `value ->> ${index}`).join(", ");
+  const selectList = keys.map((_, index) => `value ->> ${index}`).join(", ");
   database.orm
     .insert(table)
     .select(

@@ -1,5 +1,8 @@
+const NORMALIZED_PATTERN = /^[a-z\d]*$/;
+
 /** Drops letter case, accents, spaces and punctuation: "Qté." becomes "qte". */
 export function normalizeKeyword(text: string): string {
+  if (NORMALIZED_PATTERN.test(text)) return text;
   return text
     .toLowerCase()
     .normalize("NFD")
@@ -37,9 +40,11 @@ export function isNegative(text: string): boolean {
   return noKeywords.has(normalizeKeyword(text));
 }
 
+const PLACEHOLDER_PATTERN = /^[-–—]*$/;
+
 /** False for an empty cell and for a placeholder such as "-", "0" or "none". */
 export function hasValue(text: string): boolean {
-  return !/^[-–—]*$/.test(text) && !isNegative(text);
+  return !PLACEHOLDER_PATTERN.test(text) && !isNegative(text);
 }
 
 const TOTAL_PATTERN =

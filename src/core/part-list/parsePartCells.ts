@@ -84,9 +84,6 @@ export function parsePartCells(
       convertRangeInMessage(message, unit === "in" ? "in" : "mm"),
     );
   }
-  return createSuccess({
-    ...data,
-    shape,
-    isQuantityPositional: cells.isQuantityPositional,
-  });
+  const { isQuantityPositional } = cells;
+  return createSuccess(Object.assign(data, { shape, isQuantityPositional }));
 }

@@ -107,7 +107,7 @@ export function parsePartList(text: string, unit: ListUnit): ParsedPartList {
         : parseRow(rowText, currentHeader, unit);
     if ("skipReason" in result)
       list.skippedLines.push({ lineNumber, message: result.skipReason });
-    else if (result.success) list.parts.push({ ...result.value, lineNumber });
+    else if (result.success) list.parts.push({ lineNumber, ...result.value });
     else list.errors.push({ lineNumber, message: result.message });
   }
   return list;

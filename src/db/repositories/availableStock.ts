@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, gt, ne, sql } from "drizzle-orm";
 import { indexById } from "@/core/collections";
 import type { AvailableStockItem } from "@/core/model/stock";
 import type { Database } from "@/db/database";
+import { decodeRows } from "@/db/decodeRows";
 import { locations, reservations, stockItems } from "@/db/schema";
 
 /**
@@ -26,15 +27,17 @@ export function listAvailableStock(
   const hasOtherSource = sql`${stockItems.sourceProjectId} is not ${projectId}`;
   const locationsById = indexById(orm.select().from(locations).all());
 
-  return orm
-    .select({ ...getTableColumns(stockItems), availableCount })
+  const columns = getTableColumns(stockItems);
+  const tuples = orm
+    .select({ ...columns, availableCount })
     .from(stockItems)
     .where(and(gt(availableCount, 0), hasOtherSource))
     .orderBy(sql`${stockItems.widthMm} * ${stockItems.heightMm}`)
-    .all()
-    .map((item) =>
-      Object.assign(item, {
-        location: locationsById.get(item.locationId ?? "") ?? null,
-      }),
-    );
+    .values();
+  return decodeRows(columns, tuples).map((item, index) =>
+    Object.assign(item, {
+      availableCount: Number(tuples[index].at(-1)),
+      location: locationsById.get(item.locationId ?? "") ?? null,
+    }),
+  );
 }

@@ -29,9 +29,9 @@ export function insertLayoutOption(
       tables.placements,
       sheets.flatMap((sheet, sheetIndex) =>
         sheet.placements.map((placement) => ({
-          ...placement,
           optionId,
           sheetIndex,
+          ...placement,
         })),
       ),
     );
@@ -39,7 +39,7 @@ export function insertLayoutOption(
       database,
       tables.offcuts,
       sheets.flatMap((sheet, sheetIndex) =>
-        sheet.offcuts.map((offcut) => ({ ...offcut, optionId, sheetIndex })),
+        sheet.offcuts.map((offcut) => ({ optionId, sheetIndex, ...offcut })),
       ),
     );
     insertRows(

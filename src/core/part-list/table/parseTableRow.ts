@@ -93,6 +93,6 @@ export function parseTableRow(
   if (!values.success) return values;
   const attributes = parseAttributes(readCell, hasLength, sizeUnit ?? unit);
   return attributes.success
-    ? createSuccess({ ...values.value, ...attributes.value })
+    ? createSuccess(Object.assign(values.value, attributes.value))
     : attributes;
 }
