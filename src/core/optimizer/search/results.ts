@@ -4,7 +4,7 @@ import { groupBy, sumBy } from "@/core/collections";
 import { createEncodedSheet, type EncodedSheet } from "../model/encodedSheet";
 import { createSheet, type Valuation } from "../model/objective";
 import { convertPatternToNodes, type Pattern } from "../model/pattern";
-import type { Sheet } from "../model/sheet";
+import { countPieces, type Sheet } from "../model/sheet";
 import { createSolution, type Solution } from "../model/solution";
 import type { Task } from "../model/task";
 import { isStockOptimal, type TaskSearch } from "./context";
@@ -17,7 +17,19 @@ export interface ResultCodec {
   decodeResult(valuation: Valuation, result: TaskResult): Solution;
 }
 
-/** Remnants come first, smallest first, and then new sheets, fullest first. */
+/** Look-alike sheets share a key; a hash alone could confuse their pieces. */
+function getStackKey(sheet: Sheet, { compactHash }: EncodedSheet): string {
+  return [
+    sheet.typeIndex,
+    compactHash,
+    ...[...countPieces([sheet])].sort(),
+  ].join();
+}
+
+/**
+ * Cuts sheets that look alike in the way of the best of them. Remnants come
+ * first, smallest first, and then new sheets, fullest first.
+ */
 function stackSheets(
   task: Task,
   sheets: Sheet[],
@@ -26,26 +38,37 @@ function stackSheets(
   const entries = [...groupBy(sheets, (sheet) => sheet).values()].map(
     (copies) => {
       const sheet = copies[0];
-      const { typeIndex, freeArea } = sheet;
-      const encoded = encodeSheet(task, sheet);
-      const stockRank = task.sheetTypes[typeIndex].isRemnant
-        ? typeIndex
+      const stockRank = task.sheetTypes[sheet.typeIndex].isRemnant
+        ? sheet.typeIndex
         : task.sheetTypes.length;
-      return { encoded, count: copies.length, stockRank, freeArea };
+      return {
+        sheet,
+        encoded: encodeSheet(task, sheet),
+        count: copies.length,
+        stockRank,
+      };
     },
   );
   entries.sort(
     (first, second) =>
       first.stockRank - second.stockRank ||
-      first.freeArea - second.freeArea ||
-      first.encoded.hash - second.encoded.hash,
+      first.sheet.freeArea - second.sheet.freeArea ||
+      second.sheet.value - first.sheet.value,
   );
-  return [
-    ...groupBy(entries, (entry) => entry.encoded.patternJson).values(),
-  ].map((group) => ({
-    ...group[0].encoded,
-    count: sumBy(group, (entry) => entry.count),
-  }));
+  return [...groupBy(entries, ({ encoded }) => encoded.compactHash).values()]
+    .flatMap((group) =>
+      group.length === 1
+        ? [group]
+        : [
+            ...groupBy(group, ({ sheet, encoded }) =>
+              getStackKey(sheet, encoded),
+            ).values(),
+          ],
+    )
+    .map((group) => ({
+      ...group[0].encoded,
+      count: sumBy(group, (entry) => entry.count),
+    }));
 }
 
 export function createResultCodec(): ResultCodec {

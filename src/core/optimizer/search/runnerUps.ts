@@ -63,9 +63,14 @@ function findDifferentResults(
   }
   for (let index = 0; index < FIRST_PASS_VARIANT_COUNT; index++) {
     if (entries.length === solutionCount || moveCount < maxMoveCount) break;
-    const solution = runFirstPass(search, index);
-    if (solution.score.unplacedArea < best.score.unplacedArea + AREA_TOLERANCE)
-      addSolution(solution);
+    for (const keptSheets of [[], best.sheets.slice(0, -1)]) {
+      const solution = runFirstPass(search, index, keptSheets);
+      if (
+        solution.score.unplacedArea <
+        best.score.unplacedArea + AREA_TOLERANCE
+      )
+        addSolution(solution);
+    }
   }
   return entries.map((entry) => entry.result);
 }
