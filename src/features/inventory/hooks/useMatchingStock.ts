@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 import { filterStock, type StockFilter } from "@/core/inventory/stockFilter";
 import { createStockSearch } from "@/core/inventory/stockSearch";
 import type { InventoryItem } from "@/core/model/stock";
@@ -11,14 +11,13 @@ export function useMatchingStock(
   searchText: string | null,
 ): InventoryItem[] {
   const unit = useUnit();
-  const query = useDeferredValue(searchText);
-  const isSearching = query !== null;
+  const isSearching = searchText !== null;
   const search = useMemo(
     () => (isSearching ? createStockSearch(items, unit) : null),
     [items, unit, isSearching],
   );
   return useMemo(
-    () => filterStock(search?.(query ?? "") ?? items, filter),
-    [items, filter, search, query],
+    () => filterStock(search?.(searchText ?? "") ?? items, filter),
+    [items, filter, search, searchText],
   );
 }
