@@ -48,6 +48,15 @@ const FAULTS: Record<string, Fault> = {
     throw new CancelledError({ silent: true });
   }),
   "stalled-worker": replaceSearch(stallCall),
+  // The first round reports its layouts and never completes.
+  "stalled-round": ({ optimizerWorkers }) => ({
+    optimizerWorkers: optimizerWorkers.map((worker) => ({
+      startSearch: (request, sendReport) => ({
+        ...worker.startSearch(request, sendReport),
+        completion: stallCall(),
+      }),
+    })),
+  }),
   "stalled-file": () => ({
     pickFile: async () => ({ size: 0, text: stallCall }),
   }),

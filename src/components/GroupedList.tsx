@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 import { RowGroupItem } from "./Card";
+import { VirtualList } from "./VirtualList";
 
 interface ListSection {
   key: string;
@@ -76,14 +76,11 @@ export function GroupedList<Section extends ListSection>({
   const entries = useMemo(() => flattenSections(sections), [sections]);
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       ListHeaderComponent={header}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         ...insets.contentPadding,
         paddingBottom: hasFloatingButton

@@ -16,8 +16,11 @@ const REFUSED_TEXTS = {
 
 test("restore", async ({ page }) => {
   await openPreview(page, "/settings?sample=kitchen");
-  await page.getByText(/stays on this phone/).scrollIntoViewIfNeeded();
-  await captureScreen(page, "backup-rows");
+  await captureScreen(
+    page,
+    "backup-rows",
+    page.getByText(/stays on this phone/),
+  );
   await pickFile(page, "Restore", BACKUP_PATH);
   await getButton(page, "Replace everything").waitFor();
   await captureScreen(page, "backup-confirmation");

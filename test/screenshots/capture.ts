@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { listAccessibilityViolations } from "../e2e/audit";
 
 const VIEWPORTS = {
@@ -16,13 +16,20 @@ const requestedSizes =
  * Writes screenshots/NAME.SIZE.SCHEME.png for each viewport and colour scheme,
  * then audits the screen. A violation fails the test without stopping it.
  */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  scrollTarget?: Locator,
+): Promise<void> {
   for (const [size, viewport] of Object.entries(VIEWPORTS)) {
     if (!requestedSizes.includes(size)) continue;
     await page.setViewportSize(viewport);
     for (const colorScheme of ["dark", "light"] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await scrollTarget?.evaluate((element) =>
+        element.scrollIntoView({ block: "center" }),
+      );
       await page.screenshot({
         path: `screenshots/${name}.${size}.${colorScheme}.png`,
       });

@@ -41,6 +41,7 @@ test("inventory filters", async ({ page }) => {
   await captureScreen(page, "inventory-used");
   await clickButton(page, "Search");
   await page.getByRole("searchbox").fill("walnut");
+  await getButton(page, "Clear filters").waitFor();
   await captureScreen(page, "inventory-no-match");
 });
 
@@ -100,15 +101,21 @@ test("stock actions", async ({ page }) => {
   await openKitchen(page);
   await clickButton(page, "View results");
   await clickButton(page, "Reserve stock");
-  await getButton(page, "Mark as cut").scrollIntoViewIfNeeded();
-  await captureScreen(page, "inventory-results-actions");
+  await captureScreen(
+    page,
+    "inventory-results-actions",
+    getButton(page, "Mark as cut"),
+  );
   await clickButton(page, "Mark as cut");
   await captureScreen(page, "inventory-mark-as-cut");
   await clickButton(page, "Mark as cut");
   await captureScreen(page, "inventory-codes");
   await clickButton(page, "Done");
-  await getButton(page, "Undo mark as cut").scrollIntoViewIfNeeded();
-  await captureScreen(page, "inventory-results-cut");
+  await captureScreen(
+    page,
+    "inventory-results-cut",
+    getButton(page, "Undo mark as cut"),
+  );
 });
 
 test("stock conflict and option preview", async ({ page }) => {
