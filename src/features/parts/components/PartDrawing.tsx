@@ -75,13 +75,13 @@ export function PartDrawing({ part, size, onPressEdge }: PartDrawingProps) {
   const { gray } = useTheme().colors;
   const figure = fitFigure(part, size - 2 * MARGIN, MIN_SIZE);
   const bandPath = createBandPath(part, figure, -BAND_WIDTH);
+  const width = figure.width + 2 * MARGIN;
+  const height = figure.height + 2 * MARGIN;
 
   return (
-    <View aria-hidden>
-      <Svg
-        width={figure.width + 2 * MARGIN}
-        height={figure.height + 2 * MARGIN}
-      >
+    // Without a size, Yoga resolves `TOUCH_AREAS` against the available space.
+    <View aria-hidden style={{ width, height }}>
+      <Svg width={width} height={height}>
         <G transform={`translate(${MARGIN} ${MARGIN})`}>
           <PartShape part={part} figure={figure} />
           {bandPath !== "" && (
