@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { Keyboard } from "react-native";
 import { FloatingButton } from "@/components/FloatingButton";
 import { SearchField } from "@/components/fields/SearchField";
@@ -48,7 +48,7 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
   const [collapsedKeys, setCollapsedKeys] = useState(NO_KEYS);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const selection = useSelection();
-  const deleteItems = useDeleteStockItems();
+  const { mutate: deleteItems } = useDeleteStockItems();
   const items = useMatchingStock(allItems, filter, searchText);
   const openItem = allItems.find(({ id }) => id === openItemId);
   const isSearching = searchText !== null;
@@ -61,9 +61,16 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
     selection.exit();
   }
 
-  function deleteItem(item: InventoryItem) {
-    deleteItems.mutate([item], { onSuccess: () => setOpenItemId(null) });
-  }
+  // The rows are memoized, so their callbacks must be stable.
+  const showItem = useCallback((item: InventoryItem) => {
+    Keyboard.dismiss();
+    setOpenItemId(item.id);
+  }, []);
+  const deleteItem = useCallback(
+    (item: InventoryItem) =>
+      deleteItems([item], { onSuccess: () => setOpenItemId(null) }),
+    [deleteItems],
+  );
 
   const header = selection.isActive
     ? getSelectionHeader(
@@ -116,10 +123,7 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
           onToggleGroup={(key) =>
             setCollapsedKeys(toggleId(collapsedKeys, key))
           }
-          onOpen={(item) => {
-            Keyboard.dismiss();
-            setOpenItemId(item.id);
-          }}
+          onOpen={showItem}
           onDelete={deleteItem}
         />
       )}
