@@ -1,29 +1,26 @@
-import { insertCalculatedProject, openTestDatabase } from "@test/database";
 import { fillField, flushUpdates, pressButton } from "@test/interactions";
-import { renderApp } from "@test/renderApp";
 import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  within,
-} from "@testing-library/react-native";
+  focusField,
+  getButton,
+  getLargestPadding,
+  getNativeScreenProps,
+  openRenameSheet,
+  openScreen,
+  pushRoute,
+  setKeyboardVisible,
+} from "@test/phoneSteps";
+import { renderApp } from "@test/renderApp";
+import { act, render, screen, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 import {
   Appearance,
   Keyboard,
   Platform,
   StatusBar,
-  StyleSheet,
   Text,
   TextInput,
 } from "react-native";
-import {
-  KeyboardController,
-  useKeyboardState,
-} from "react-native-keyboard-controller";
 import { RowGroupItem } from "@/components/Card";
-import type { Settings } from "@/core/model/settings";
 
 const mockSafeArea = { top: 59, right: 0, bottom: 34, left: 0 };
 
@@ -41,69 +38,6 @@ Object.assign(jest.requireMock("react-native-reanimated"), {
   useReducedMotion,
 });
 
-type Element = ReturnType<typeof screen.getByRole>;
-
-/** Pushes `path` above Projects; ":id" stands for a calculated project. */
-async function openScreen(path: string, settings?: Partial<Settings>) {
-  const database = await openTestDatabase();
-  const projectId = insertCalculatedProject(database);
-  const app = await renderApp({ database, settings });
-  await pushRoute(path.replace(":id", projectId));
-  return app;
-}
-
-async function pushRoute(path: string) {
-  act(() => router.push(path));
-  await flushUpdates();
-}
-
-async function openRenameSheet() {
-  const app = await openScreen("/projects/:id/parts");
-  await pressButton("Project menu");
-  await pressButton("Rename");
-  return app;
-}
-
-async function focusField(label: string) {
-  fireEvent(screen.getByLabelText(label), "focus");
-  await flushUpdates();
-}
-
-const getButton = (name: string | RegExp) =>
-  screen.getByRole("button", { name });
-
-function listHostAncestors({ parent }: Element): Element[] {
-  if (!parent) return [];
-  const ancestors = listHostAncestors(parent);
-  return typeof parent.type === "string" ? [parent, ...ancestors] : ancestors;
-}
-
-function getLargestPadding(
-  element: Element,
-  side: "paddingTop" | "paddingBottom",
-): number {
-  return Math.max(
-    ...listHostAncestors(element).map(
-      ({ props }) => StyleSheet.flatten(props.style)?.[side] ?? 0,
-    ),
-  );
-}
-
-/** Returns the props that the native stack receives for the visible screen. */
-function getNativeScreenProps() {
-  return listHostAncestors(screen.getAllByRole("heading")[0]).find(
-    ({ props }) => "stackAnimation" in props,
-  )?.props;
-}
-
-function setKeyboardVisible(isVisible: boolean) {
-  jest
-    .mocked(useKeyboardState)
-    .mockImplementation((select) =>
-      select?.({ ...KeyboardController.state(), isVisible }),
-    );
-}
-
 beforeEach(() => {
   jest.clearAllMocks();
   useReducedMotion.mockReturnValue(false);
@@ -111,44 +45,33 @@ beforeEach(() => {
 });
 
 const NUMBER_FORMS = [
-  {
-    path: "/projects/:id/part-form",
-    label: "Quantity",
-    keyboardType: "number-pad",
-  },
-  {
-    path: "/projects/:id/sheet-form",
-    label: "Count",
-    keyboardType: "number-pad",
-  },
-  { path: "/stock-form", label: "Count", keyboardType: "number-pad" },
-  { path: "/material-form", label: "Price", keyboardType: "decimal-pad" },
-  { path: "/edge-band-form", label: "Price", keyboardType: "decimal-pad" },
+  ["/projects/:id/part-form", "Quantity", "number-pad"],
+  ["/projects/:id/sheet-form", "Count", "number-pad"],
+  ["/stock-form", "Count", "number-pad"],
+  ["/material-form", "Price", "decimal-pad"],
+  ["/edge-band-form", "Price", "decimal-pad"],
 ];
 
 describe("Safe areas", () => {
   it("keep the header below the status bar", async () => {
     await openScreen("/material-form");
 
-    expect(
-      getLargestPadding(getButton("Close"), "paddingTop"),
-    ).toBeGreaterThanOrEqual(mockSafeArea.top);
+    const padding = getLargestPadding(getButton("Close"), "paddingTop");
+    expect(padding).toBeGreaterThanOrEqual(mockSafeArea.top);
   });
 
   it("keep a form's Save button above the home indicator", async () => {
     await openScreen("/material-form");
 
-    expect(
-      getLargestPadding(getButton("Save"), "paddingBottom"),
-    ).toBeGreaterThanOrEqual(mockSafeArea.bottom);
+    const padding = getLargestPadding(getButton("Save"), "paddingBottom");
+    expect(padding).toBeGreaterThanOrEqual(mockSafeArea.bottom);
   });
 
   it("keep a sheet's Save button above the home indicator", async () => {
     await openRenameSheet();
 
-    expect(
-      getLargestPadding(getButton("Save"), "paddingBottom"),
-    ).toBeGreaterThanOrEqual(mockSafeArea.bottom);
+    const padding = getLargestPadding(getButton("Save"), "paddingBottom");
+    expect(padding).toBeGreaterThanOrEqual(mockSafeArea.bottom);
   });
 });
 
@@ -156,20 +79,18 @@ describe("The keyboard", () => {
   beforeEach(() => setKeyboardVisible(true));
 
   it.each(NUMBER_FORMS)(
-    "is a $keyboardType for $label on $path",
-    async ({ path, label, keyboardType }) => {
+    "on %s gives %s a %s",
+    async (path, label, keyboardType) => {
       await openScreen(path);
 
-      expect(screen.getByLabelText(label)).toHaveProp(
-        "keyboardType",
-        keyboardType,
-      );
+      const field = screen.getByLabelText(label);
+      expect(field).toHaveProp("keyboardType", keyboardType);
     },
   );
 
   it.each(NUMBER_FORMS)(
-    "closes with Done, which uncovers Save on $path",
-    async ({ path, label }) => {
+    "closes with Done, which uncovers Save on %s",
+    async (path, label) => {
       const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
       await openScreen(path);
       await focusField(label);
@@ -226,10 +147,8 @@ describe("A prefilled field", () => {
   it("leaves selectTextOnFocus off on Android, where a layout selects typed text", async () => {
     await openRenameSheet();
 
-    expect(screen.getByLabelText("Project name")).toHaveProp(
-      "selectTextOnFocus",
-      Platform.OS === "ios",
-    );
+    const field = screen.getByLabelText("Project name");
+    expect(field).toHaveProp("selectTextOnFocus", Platform.OS === "ios");
   });
 });
 
@@ -273,18 +192,18 @@ describe("Android's back button", () => {
 });
 
 describe("Going back", () => {
-  it.each([
-    ...NUMBER_FORMS,
-    { path: "/projects/:id/add-set", label: "Part list" },
-  ])("asks before it discards the text on $path", async ({ path, label }) => {
-    await openScreen(path);
-    await fillField(label, "7");
+  it.each([...NUMBER_FORMS, ["/projects/:id/add-set", "Part list"]])(
+    "asks before it discards the text on %s",
+    async (path, label) => {
+      await openScreen(path);
+      await fillField(label, "7");
 
-    act(() => router.back());
-    await flushUpdates();
+      act(() => router.back());
+      await flushUpdates();
 
-    expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
-  });
+      expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+    },
+  );
 });
 
 // Android has no swipe of its own: its back gesture is the back button.
@@ -295,10 +214,7 @@ if (Platform.OS === "ios") {
 
       await fillField("Price", "7");
 
-      expect(getNativeScreenProps()).toHaveProperty(
-        "preventNativeDismiss",
-        true,
-      );
+      expect(getNativeScreenProps()?.preventNativeDismiss).toBe(true);
     });
 
     it("is disabled while a sheet is open", async () => {
@@ -353,10 +269,8 @@ describe("Large text", () => {
   it("scales a field up to 200%", async () => {
     await openScreen("/material-form");
 
-    expect(screen.getByLabelText("Price")).toHaveProp(
-      "maxFontSizeMultiplier",
-      2,
-    );
+    const field = screen.getByLabelText("Price");
+    expect(field).toHaveProp("maxFontSizeMultiplier", 2);
   });
 
   it("has an upper limit for every text on Results", async () => {

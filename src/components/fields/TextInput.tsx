@@ -7,8 +7,10 @@ import {
 import { MAX_FONT_SCALE } from "@/components/Text";
 import { useTheme } from "@/lib/theme";
 
+type InputHandle = NativeTextInput | null;
+
 export interface TextInputProps extends NativeTextInputProps {
-  ref?: Ref<NativeTextInput | null>;
+  ref?: Ref<NativeTextInput>;
 }
 
 /** A themed input without a frame; its container shows the focus. */
@@ -21,7 +23,11 @@ export function TextInput({
 }: TextInputProps) {
   const { scheme, colors, tones } = useTheme();
   const inputRef = useRef<NativeTextInput>(null);
-  useImperativeHandle(ref, () => inputRef.current, []);
+  useImperativeHandle<InputHandle, InputHandle>(
+    ref,
+    () => inputRef.current,
+    [],
+  );
 
   return (
     <NativeTextInput
