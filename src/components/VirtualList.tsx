@@ -1,7 +1,23 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useState } from "react";
+import { useImperativeHandle, useRef, useState } from "react";
+import { type LayoutChangeEvent, View, type ViewProps } from "react-native";
 
 const DRAW_DISTANCE = 250;
+
+interface CellProps extends ViewProps {
+  index: number;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+/**
+ * Passes a late layout event to the cell's current handler, if it still has one.
+ * FlashList's handler throws for an index that the data no longer has.
+ */
+function Cell({ index: _index, onLayout, ...props }: CellProps) {
+  const handlerRef = useRef<CellProps["onLayout"]>(null);
+  useImperativeHandle(handlerRef, () => onLayout, [onLayout]);
+  return <View {...props} onLayout={(event) => handlerRef.current?.(event)} />;
+}
 
 /**
  * A screen's main list. It paints the visible rows before it mounts any others.
@@ -15,6 +31,7 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
+      CellRendererComponent={Cell}
       drawDistance={isLoaded ? DRAW_DISTANCE : 0}
       onLoad={() => setIsLoaded(true)}
       {...props}
