@@ -44,7 +44,7 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 180_000,
-  workerIdleMemoryLimit: "1500MB",
+
   projects: [
     {
       ...sharedConfig,
