@@ -8,6 +8,8 @@ import { Text } from "./Text";
 interface SwipeToDeleteProps {
   /** Completes the action's label: "Delete Oak kitchen". */
   itemName: string;
+  /** The item's id. Unlike a `key`, it lets a list reuse the row's views. */
+  recyclingKey?: string;
   onDelete(): void;
   disabled?: boolean;
   /** Renders the row, which must be disabled while `isSwiped`. */
@@ -15,21 +17,32 @@ interface SwipeToDeleteProps {
 }
 
 /**
- * Give it a `key` in a recycling list. The same deletion must also be reachable
- * without a swipe, from a menu or the item's form.
+ * Give it a `recyclingKey` or a `key` in a recycling list. The same deletion must
+ * also be reachable without a swipe, from a menu or the item's form.
  */
 export function SwipeToDelete({
   itemName,
+  recyclingKey,
   onDelete,
   disabled = false,
   children,
 }: SwipeToDeleteProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const [mountCount, setMountCount] = useState(0);
+  const [previousKey, setPreviousKey] = useState(recyclingKey);
+  if (recyclingKey !== previousKey) {
+    setPreviousKey(recyclingKey);
+    // An open row is remounted, so that it starts closed for its next item.
+    if (isOpen) setMountCount(mountCount + 1);
+    setIsOpen(false);
+  }
+
   // Swipeable rebuilds its gestures and worklets when these callbacks change.
   const handleOpen = useCallback(() => setIsOpen(true), []);
   const handleClose = useCallback(() => setIsOpen(false), []);
   return (
     <Swipeable
+      key={mountCount}
       enabled={!disabled}
       overshootRight={false}
       onSwipeableOpenStartDrag={handleOpen}

@@ -53,7 +53,7 @@ export const InventoryItemRow = memo(function InventoryItemRow({
           </Text>
         )}
         <SwipeToDelete
-          key={item.id}
+          recyclingKey={item.id}
           itemName={formatSize(item, unit)}
           disabled={isUsed || isSelecting}
           onDelete={() => onDelete(item)}

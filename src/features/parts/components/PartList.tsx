@@ -43,6 +43,7 @@ const EditablePartRow = memo(function EditablePartRow({
   const openPart = () => openPartForm(part.projectId, part.id);
   return (
     <SwipeToDelete
+      recyclingKey={part.id}
       itemName={formatPartName(part)}
       disabled={isSelecting}
       onDelete={() => onDelete([part])}
@@ -75,7 +76,6 @@ export function PartList({ details, selection }: PartListProps) {
     const { isActive, selectedIds } = selection;
     return (
       <EditablePartRow
-        key={part.id}
         part={part}
         isChecked={isActive ? selectedIds.has(part.id) : undefined}
         onToggle={selection.toggle}

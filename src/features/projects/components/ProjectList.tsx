@@ -36,7 +36,11 @@ const DeletableProjectRow = memo(function DeletableProjectRow({
   onDelete(project: ProjectSummary): void;
 }) {
   return (
-    <SwipeToDelete itemName={project.name} onDelete={() => onDelete(project)}>
+    <SwipeToDelete
+      recyclingKey={project.id}
+      itemName={project.name}
+      onDelete={() => onDelete(project)}
+    >
       {(isSwiped) => (
         <ProjectRow
           project={project}
@@ -84,7 +88,6 @@ export function ProjectList({ projects }: { projects: ProjectSummary[] }) {
           )}
           renderItem={(project) => (
             <DeletableProjectRow
-              key={project.id}
               project={project}
               onOpenMenu={setMenuProject}
               onDelete={deleteProject.mutate}
