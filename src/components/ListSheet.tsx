@@ -13,6 +13,8 @@ interface ListSheetProps<Item>
   items: Item[];
   getKey(item: Item): string;
   renderItem(item: Item): ReactElement;
+  /** Shown instead of the list while `items` is empty. */
+  emptyContent?: ReactElement;
 }
 
 /** A bottom sheet that fits a short list and virtualizes a long one. */
@@ -20,8 +22,11 @@ export function ListSheet<Item>({
   items,
   getKey,
   renderItem,
+  emptyContent,
   ...sheetProps
 }: ListSheetProps<Item>) {
+  if (items.length === 0)
+    return <BottomSheet {...sheetProps}>{emptyContent}</BottomSheet>;
   if (items.length <= MAX_UNVIRTUALIZED_COUNT) {
     return (
       <BottomSheet {...sheetProps}>

@@ -1,6 +1,6 @@
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
-import { BottomSheet } from "@/components/BottomSheet";
 import { EmptyState } from "@/components/EmptyState";
+import { ListSheet } from "@/components/ListSheet";
 import { QueryBoundary } from "@/components/QueryBoundary";
 import { Row } from "@/components/Row";
 import { StockGlyph } from "@/components/StockGlyph";
@@ -18,7 +18,6 @@ import { useUnit } from "@/lib/settingsStore";
 import { applyEdit } from "../editorActions";
 import { useEditorSession, useEditorState } from "../hooks/useEditor";
 import { useStockSupplies } from "../hooks/useStockSupplies";
-import { isLongList, RowList } from "./RowList";
 
 function describeSource({ kind, stockItemId, count }: StockSupply): string {
   const inventorySource = kind === "remnant" ? "Remnant" : "In stock";
@@ -59,25 +58,24 @@ export function AddStockSheet({ onClose }: { onClose(): void }) {
   }
 
   return (
-    <BottomSheet
+    <ListSheet
       title="Add sheet"
       subtitle="A sheet left empty is not saved"
-      isFullHeight={isLongList(items)}
       onClose={onClose}
-    >
-      <QueryBoundary query={query}>
-        {() =>
-          items.length > 0 ? (
-            <RowList items={items} renderItem={renderSupply} />
-          ) : (
+      items={items}
+      getKey={(item) => item.id}
+      renderItem={renderSupply}
+      emptyContent={
+        <QueryBoundary query={query}>
+          {() => (
             <EmptyState
               icon={StackIcon}
               title="No sheets left"
               message="This layout uses all of the project’s stock. Add more on the project’s Sheets tab."
             />
-          )
-        }
-      </QueryBoundary>
-    </BottomSheet>
+          )}
+        </QueryBoundary>
+      }
+    />
   );
 }

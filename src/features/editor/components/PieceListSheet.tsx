@@ -1,5 +1,5 @@
 import { Badge } from "@/components/Badge";
-import { BottomSheet } from "@/components/BottomSheet";
+import { ListSheet } from "@/components/ListSheet";
 import { PartGlyph } from "@/components/PartGlyph";
 import { Row } from "@/components/Row";
 import { getRequired } from "@/core/collections";
@@ -12,7 +12,6 @@ import { useUnit } from "@/lib/settingsStore";
 import { useEditorSession, useVisibleSheet } from "../hooks/useEditor";
 import { ISSUE_LABELS } from "../issueText";
 import { formatPosition } from "../positionText";
-import { isLongList, RowList } from "./RowList";
 
 export function PieceListSheet({ onClose }: { onClose(): void }) {
   const { store, partsById, materialsById, getValidation } = useEditorSession();
@@ -53,13 +52,13 @@ export function PieceListSheet({ onClose }: { onClose(): void }) {
   }
 
   return (
-    <BottomSheet
+    <ListSheet
       title="Select a part"
       subtitle={`${formatCatalogName(material, unit)}\n${formatSize(sheet, unit)} ${unit}`}
-      isFullHeight={isLongList(items)}
       onClose={onClose}
-    >
-      <RowList items={items} renderItem={renderPiece} />
-    </BottomSheet>
+      items={items}
+      getKey={(item) => item.id}
+      renderItem={renderPiece}
+    />
   );
 }

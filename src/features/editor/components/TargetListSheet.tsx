@@ -1,5 +1,5 @@
 import { Badge } from "@/components/Badge";
-import { BottomSheet } from "@/components/BottomSheet";
+import { ListSheet } from "@/components/ListSheet";
 import { Row } from "@/components/Row";
 import { StockGlyph } from "@/components/StockGlyph";
 import { getRequired } from "@/core/collections";
@@ -9,7 +9,6 @@ import { formatSize } from "@/core/units/formatLength";
 import { formatCount } from "@/core/units/formatNumber";
 import { useUnit } from "@/lib/settingsStore";
 import { useEditorSession, useEditorState } from "../hooks/useEditor";
-import { isLongList, RowList } from "./RowList";
 
 interface TargetListSheetProps {
   piece: Piece;
@@ -58,13 +57,13 @@ export function TargetListSheet({
   }
 
   return (
-    <BottomSheet
+    <ListSheet
       title="Move to sheet"
       subtitle={formatPartName(piece.part)}
-      isFullHeight={isLongList(items)}
       onClose={onClose}
-    >
-      <RowList items={items} renderItem={renderSheet} />
-    </BottomSheet>
+      items={items}
+      getKey={(item) => item.id}
+      renderItem={renderSheet}
+    />
   );
 }

@@ -81,7 +81,7 @@ function OptionCard({
       >
         {title}
       </Text>
-      <View className="flex-row flex-wrap items-baseline justify-between pb-0.5">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-0.5 pb-0.5">
         <Text variant="input" weight="bold" style={{ letterSpacing: -0.6 }}>
           {efficiency}
         </Text>

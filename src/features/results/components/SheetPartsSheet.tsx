@@ -1,8 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
-import { BottomSheet } from "@/components/BottomSheet";
-import { RowGroupItem } from "@/components/Card";
+import { ListSheet } from "@/components/ListSheet";
 import { PartGlyph } from "@/components/PartGlyph";
 import { Row } from "@/components/Row";
 import { Text } from "@/components/Text";
@@ -82,32 +80,19 @@ export function SheetPartsSheet({
     [sheet, remnants, partsById],
   );
   return (
-    <BottomSheet
-      isFullHeight
+    <ListSheet
       title={formatStackName(stack)}
       subtitle={`${formatCount(sheet.placements.length, "part")}${sheetCount > 1 ? " on each" : ""} · Cut sizes`}
       onClose={onClose}
-    >
-      <FlashList
-        data={rows}
-        keyExtractor={(row) => ("part" in row ? row.id : `R${row.numbers[0]}`)}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
-        renderItem={({ item, index }) => (
-          <RowGroupItem
-            isFirst={index === 0}
-            isLast={index === rows.length - 1}
-          >
-            {"part" in item ? (
-              <PieceGroupRow
-                group={item}
-                onPress={() => onSelect(item.placements)}
-              />
-            ) : (
-              <RemnantRow remnant={item} />
-            )}
-          </RowGroupItem>
-        )}
-      />
-    </BottomSheet>
+      items={rows}
+      getKey={(row) => ("part" in row ? row.id : `R${row.numbers[0]}`)}
+      renderItem={(row) =>
+        "part" in row ? (
+          <PieceGroupRow group={row} onPress={() => onSelect(row.placements)} />
+        ) : (
+          <RemnantRow remnant={row} />
+        )
+      }
+    />
   );
 }
