@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const transformedPackages = [
   "(jest-)?react-native",
   "@react-native",
@@ -43,7 +45,10 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 180_000,
+  // A test may pay for a cold Babel transform of the whole app.
+  testTimeout: 300_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: Math.min(8, availableParallelism()),
 
   projects: [
     {

@@ -12,7 +12,7 @@ interface ListSheetProps<Item>
   > {
   items: Item[];
   getKey(item: Item): string;
-  renderItem(item: Item): ReactElement;
+  renderItem(item: NoInfer<Item>): ReactElement;
   /** Shown instead of the list while `items` is empty. */
   emptyContent?: ReactElement;
 }
