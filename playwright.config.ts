@@ -31,12 +31,11 @@ export default defineConfig({
     { name: "bench", testDir: "bench/screens" },
   ],
   webServer: {
-    command: `npm run preview -- --no-dev --port ${PREVIEW_PORT}`,
+    command: `npx expo export -p web --output-dir dist dev && npx sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`,
     url: baseURL,
     reuseExistingServer: !process.env.CI,
-    timeout: 240_000,
+    timeout: 600_000,
     env: {
-      BROWSER: "none",
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_UNSTABLE_HEADLESS: "1",

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ComponentProps, Fragment, type ReactElement } from "react";
 import { BottomSheet } from "./BottomSheet";
 import { RowGroup, RowGroupItem } from "./Card";
+import { VirtualList } from "./VirtualList";
 
 const MAX_UNVIRTUALIZED_COUNT = 8;
 
@@ -40,7 +40,7 @@ export function ListSheet<Item>({
   }
   return (
     <BottomSheet {...sheetProps} isFullHeight>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={getKey}
         contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}

@@ -20,7 +20,7 @@ function Cell({ index: _index, onLayout, ...props }: CellProps) {
 }
 
 /**
- * A screen's main list. It paints the visible rows before it mounts any others.
+ * A virtualized list that paints the visible rows before it mounts any others.
  * `data` must not change in a transition or come from `useDeferredValue`:
  * FlashList throws when a render with new data is interrupted.
  */

@@ -1,15 +1,8 @@
 import { expect, type Page } from "@playwright/test";
-import { addProductionStyles } from "./productionStyles";
-
-/** The first request waits for Metro to build the bundle. */
-const STARTUP_TIMEOUT_MS = 200_000;
 
 /** Opens `path`, such as "/?sample=kitchen", and waits for the first screen. */
 export async function openPreview(page: Page, path = "/"): Promise<void> {
-  // Without its socket, Fast Refresh cannot reload the page during a test.
-  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
-  await addProductionStyles(page);
-  await page.goto(path, { timeout: STARTUP_TIMEOUT_MS });
+  await page.goto(path);
   await page.getByRole("heading").first().waitFor();
 }
 

@@ -1,39 +1,16 @@
 import type { Database } from "@/db/database";
 import { getCatalog } from "@/db/repositories/catalog";
 import { removeCatalogEntry } from "@/db/repositories/catalogArchive";
-import {
-  createMaterial,
-  updateEdgeBandType,
-  updateMaterial,
-} from "@/db/repositories/catalogWrites";
+import { createMaterial } from "@/db/repositories/catalogWrites";
 import { addProjectSheet } from "@/db/repositories/projectSheets";
+import { setSamplePrices } from "../setSamplePrices";
 import { insertSample as insertKitchen } from "./kitchen";
-
-const PRICES_BY_ID = new Map([
-  ["white-chipboard", 66.5],
-  ["oak-chipboard", 94],
-  ["mdf", 57],
-  ["plywood", 78],
-  ["glass", 29],
-  ["mirror", 36],
-  ["acrylic", 54],
-  ["composite-panel", 86],
-  ["abs-1", 0.45],
-  ["abs-2", 0.9],
-]);
 
 /** Inserts the kitchen with prices, several sheet sizes and an archived material. */
 export function insertSample(database: Database): void {
   const projectId = insertKitchen(database);
-  const { materials, edgeBandTypes } = getCatalog(database);
-  for (const material of materials) {
-    const price = PRICES_BY_ID.get(material.id) ?? null;
-    updateMaterial(database, material.id, { ...material, price });
-  }
-  for (const band of edgeBandTypes) {
-    const pricePerM = PRICES_BY_ID.get(band.id) ?? null;
-    updateEdgeBandType(database, band.id, { ...band, pricePerM });
-  }
+  setSamplePrices(database);
+  const { materials } = getCatalog(database);
 
   const walnutId = createMaterial(database, {
     ...materials[0],

@@ -1,5 +1,5 @@
 import { getCutInterval } from "@/core/layout/cuts";
-import { listNodes } from "@/core/layout/cutTree";
+import { listNodes, listPlacementIndexes } from "@/core/layout/cutTree";
 import { getTrimmedRect } from "@/core/layout/rect";
 import { containsRect, convertRectToTicks } from "@/core/layout/tickRect";
 import type { CutNode, LayoutSheet, Rect } from "@/core/model/layout";
@@ -11,11 +11,6 @@ function containsAll(outer: Rect, rects: Rect[]): boolean {
   return rects.every((rect) =>
     containsRect(outerTicks, convertRectToTicks(rect)),
   );
-}
-
-function listPlacementIndexes(node: CutNode): number[] {
-  if (node.kind === "piece") return [node.placementIndex];
-  return node.kind === "cluster" ? node.placementIndexes : [];
 }
 
 function listsEachPlacementOnce(nodes: CutNode[], sheet: LayoutSheet): boolean {

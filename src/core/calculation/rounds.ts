@@ -38,7 +38,7 @@ async function minimizeStock(
  * Each worker pursues one objective. When one of them saves stock on the way,
  * the round restarts from its result, so that all options use equally little.
  */
-async function pursueObjectives(
+async function runObjectiveRound(
   pool: WorkerPool,
   starts: Candidate[],
   deadlineMs: number,
@@ -65,7 +65,7 @@ async function pursueObjectives(
   );
   const equalized = equalizeStock(candidates);
   return hasSavedStock
-    ? pursueObjectives(pool, equalized, deadlineMs)
+    ? runObjectiveRound(pool, equalized, deadlineMs)
     : equalized;
 }
 
@@ -102,7 +102,7 @@ export async function runRounds(
 ): Promise<Candidate[]> {
   const starts = await minimizeStock(pool, taskCount, budget.stockDeadlineMs);
   const candidates = selectDifferent(
-    await pursueObjectives(pool, starts, budget.searchDeadlineMs),
+    await runObjectiveRound(pool, starts, budget.searchDeadlineMs),
   );
   if (candidates.length === OBJECTIVES.length) return candidates;
   return selectDifferent([

@@ -9,6 +9,7 @@ import {
   type Workpiece,
 } from "./cutSteps";
 import { addTrimStages } from "./cuts";
+import { listPlacementIndexes } from "./cutTree";
 import { mergeByFence } from "./fenceOrder";
 
 function isSplitNode(node: CutNode): node is SplitNode {
@@ -32,11 +33,6 @@ export function listCutSteps(sheet: LayoutSheet, kerfMm: number): CutStep[] {
   return stages.flat();
 }
 
-function listPlacementIndexes(workpiece: Workpiece): number[] {
-  if (workpiece.kind === "piece") return [workpiece.placementIndex];
-  return workpiece.kind === "cluster" ? workpiece.placementIndexes : [];
-}
-
 /** Lists every placement of `sheet` once, in the order in which the cuts free them. */
 export function listPlacementsInCuttingOrder(
   sheet: LayoutSheet,
@@ -46,6 +42,7 @@ export function listPlacementsInCuttingOrder(
   const workpieces: Workpiece[] =
     steps.length > 0 ? steps.flatMap(listStepOutputs) : [sheet.cutTree];
   return workpieces
+    .filter((workpiece) => workpiece.kind !== "remainder")
     .flatMap(listPlacementIndexes)
     .map((placementIndex) => sheet.placements[placementIndex]);
 }

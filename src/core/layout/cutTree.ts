@@ -48,3 +48,9 @@ export function listRemnantsBySheet(sheets: LayoutSheet[]): Remnant[][] {
       }),
   );
 }
+
+/** Lists the placements that `node` itself holds; a split or an offcut has none. */
+export function listPlacementIndexes(node: CutNode): number[] {
+  if (node.kind === "piece") return [node.placementIndex];
+  return node.kind === "cluster" ? node.placementIndexes : [];
+}

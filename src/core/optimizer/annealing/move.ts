@@ -1,6 +1,6 @@
 "worklet";
 
-import { obeysCutMode } from "../model/cutMode";
+import { satisfiesCutMode } from "../model/cutMode";
 import { createSheet } from "../model/objective";
 import { NO_INDEX, type Sheet, type StripNode } from "../model/sheet";
 import { WORK } from "../parameters";
@@ -87,7 +87,7 @@ export function evaluateMove(
     const { sheetIndex, typeIndex, nodes, isChanged } = drafts[index];
     if (!isChanged) continue;
     const isEmpty = nodes.length === 1;
-    if (!isEmpty && !obeysCutMode(task, typeIndex, nodes)) return null;
+    if (!isEmpty && !satisfiesCutMode(task, typeIndex, nodes)) return null;
     const oldSheet = sheetIndex === NO_INDEX ? null : oldSheets[sheetIndex];
     const sheet = createSheet(context, typeIndex, nodes);
     sheets[oldSheet ? sheetIndex : sheets.length] = sheet;

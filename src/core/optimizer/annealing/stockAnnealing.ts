@@ -6,7 +6,11 @@ import { createSolution } from "../model/solution";
 import { AREA_TOLERANCE, STOCK_ANNEALING, WORK } from "../parameters";
 import { countMissingPieces } from "../patterns/demand";
 import { drawInteger } from "../random";
-import { offerSolution, type Step, type TaskSearch } from "../search/context";
+import {
+  type Step,
+  type TaskSearch,
+  updateBestSolution,
+} from "../search/context";
 import { startCooling } from "./cooling";
 import { evaluateMove } from "./move";
 import { recreateSheets } from "./recreate";
@@ -120,7 +124,7 @@ export function startStockAnnealing(
         continue;
       const { sheets, unplacedPieces } = attempt;
       if (unplacedPieces.length === 0) {
-        offerSolution(search, createSolution(search, sheets, 0));
+        updateBestSolution(search, createSolution(search, sheets, 0));
         attempt = createAttempt(search);
         break;
       }
@@ -132,7 +136,10 @@ export function startStockAnnealing(
       );
       clock.workUnits += WORK.visitedEntry * unplacedPieces.length;
       if (unplacedArea < bestUnplacedArea - AREA_TOLERANCE)
-        offerSolution(search, createSolution(search, sheets, unplacedArea));
+        updateBestSolution(
+          search,
+          createSolution(search, sheets, unplacedArea),
+        );
     }
     return true;
   };

@@ -6,10 +6,10 @@ import { createSolution } from "../model/solution";
 import { VALUE_ANNEALING, WORK } from "../parameters";
 import { drawInteger } from "../random";
 import {
-  offerSolution,
   type SearchContext,
   type Step,
   type TaskSearch,
+  updateBestSolution,
 } from "../search/context";
 import { startCooling } from "./cooling";
 import { mergeOffcuts } from "./merging";
@@ -106,7 +106,7 @@ export function startValueAnnealing(
       const sheets = groups.flatMap(({ bestSheets, copyCount }) =>
         new Array<Sheet[]>(copyCount).fill(bestSheets).flat(),
       );
-      offerSolution(
+      updateBestSolution(
         search,
         createSolution(search, sheets, best.score.unplacedArea),
       );

@@ -21,7 +21,7 @@ export function getMaxFirstStripWidth(
   return isRootAlongX ? narrowerSheet.width : narrowerSheet.height;
 }
 
-export function obeysCutMode(
+export function satisfiesCutMode(
   task: Task,
   typeIndex: number,
   nodes: StripNode[],

@@ -6,10 +6,10 @@ import { countUnusedSheets } from "../model/stock";
 import { COLUMN_GENERATION } from "../parameters";
 import { isExpired } from "../search/clock";
 import {
-  offerSolution,
   type SearchContext,
   type Step,
   type TaskSearch,
+  updateBestSolution,
 } from "../search/context";
 import { countMissingPieces, createMissingDemands } from "./demand";
 import { runPass } from "./pass";
@@ -91,7 +91,7 @@ export function startColumnGeneration(
       maxNewStockArea: Infinity,
       deadlineMs: isExpired(clock, deadlineMs) ? null : deadlineMs,
     });
-    offerSolution(
+    updateBestSolution(
       search,
       createSolution(
         search,

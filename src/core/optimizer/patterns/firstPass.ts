@@ -4,9 +4,9 @@ import type { Sheet } from "../model/sheet";
 import { createSolution, type Solution } from "../model/solution";
 import { countUnusedSheets } from "../model/stock";
 import {
-  offerSolution,
   type SearchContext,
   type TaskSearch,
+  updateBestSolution,
 } from "../search/context";
 import { createMissingDemands } from "./demand";
 import { runPass } from "./pass";
@@ -47,5 +47,5 @@ export function fillUnusedSheets(search: TaskSearch): void {
   const { sheets, score } = search.best;
   if (score.unplacedArea === 0) return;
   if (countUnusedSheets(search.task, sheets).some((count) => count > 0))
-    offerSolution(search, runFirstPass(search, 0, sheets));
+    updateBestSolution(search, runFirstPass(search, 0, sheets));
 }

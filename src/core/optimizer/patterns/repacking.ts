@@ -10,7 +10,11 @@ import {
 import { countUnusedSheets } from "../model/stock";
 import { AREA_TOLERANCE, REPACKING, WORK } from "../parameters";
 import { drawInteger } from "../random";
-import { offerSolution, type Step, type TaskSearch } from "../search/context";
+import {
+  type Step,
+  type TaskSearch,
+  updateBestSolution,
+} from "../search/context";
 import { computePartValue, countMissingPieces, createDemands } from "./demand";
 import { runPass } from "./pass";
 
@@ -167,7 +171,7 @@ export function startValueRepacking(
       return true;
     const { sheets, score } = search.best;
     const newSheets = replaceAllCopies(sheets, releasedSheets, repacked.sheets);
-    offerSolution(
+    updateBestSolution(
       search,
       createSolution(search, newSheets, score.unplacedArea),
     );

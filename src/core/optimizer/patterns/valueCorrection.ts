@@ -4,7 +4,11 @@ import { NO_INDEX, type Sheet } from "../model/sheet";
 import { countUnusedSheets } from "../model/stock";
 import type { Task } from "../model/task";
 import { GENERATOR, VALUE_CORRECTION } from "../parameters";
-import { offerSolution, type Step, type TaskSearch } from "../search/context";
+import {
+  type Step,
+  type TaskSearch,
+  updateBestSolution,
+} from "../search/context";
 import { computePartValue, countMissingPieces, createDemands } from "./demand";
 import { runPass } from "./pass";
 
@@ -56,7 +60,7 @@ export function startValueCorrection(
       maxNewStockArea: Infinity,
       deadlineMs,
     });
-    offerSolution(search, solution);
+    updateBestSolution(search, solution);
     const factors = computeCorrectionFactors(task, solution.sheets);
     values = values.map(
       (value, index) =>

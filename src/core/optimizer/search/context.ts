@@ -22,7 +22,10 @@ export interface TaskSearch extends SearchContext {
 export type Step = () => boolean;
 
 /** Keeps `solution` as the best one unless it is worse. */
-export function offerSolution(search: TaskSearch, solution: Solution): void {
+export function updateBestSolution(
+  search: TaskSearch,
+  solution: Solution,
+): void {
   if (compareScores(solution.score, search.best.score) <= 0)
     search.best = solution;
 }

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { View } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Card, RowGroupItem } from "@/components/Card";
 import { Row } from "@/components/Row";
 import { SheetPager } from "@/components/sheet-map/SheetPager";
+import { VirtualList } from "@/components/VirtualList";
 import { formatStackName, type SheetStack } from "@/core/drawing/sheetStacks";
 import type { GuidePosition } from "@/core/layout/guidePosition";
 import { formatCatalogName } from "@/core/model/displayNames";
@@ -77,7 +77,7 @@ export function StepListSheet({
           />
         </Card>
       </View>
-      <FlashList
+      <VirtualList
         key={sheetIndex}
         data={steps}
         initialScrollIndex={

@@ -1,12 +1,9 @@
 import { insertProject, openTestDatabase, rejectWrites } from "@test/database";
 import { fillField, pressButton, pressControl } from "@test/interactions";
+import { setKeyboardVisible } from "@test/phoneSteps";
 import { renderApp } from "@test/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { TextInput } from "react-native";
-import {
-  KeyboardController,
-  useKeyboardState,
-} from "react-native-keyboard-controller";
 import type { Settings } from "@/core/model/settings";
 import { listParts } from "@/db/repositories/projectDetails";
 
@@ -35,14 +32,6 @@ async function renderFilledForm() {
 async function pickOption(buttonName: string | RegExp, optionName: string) {
   await pressButton(buttonName);
   await pressControl("radio", optionName);
-}
-
-function setKeyboardVisible(isVisible: boolean) {
-  jest
-    .mocked(useKeyboardState)
-    .mockImplementation((selector) =>
-      selector?.({ ...KeyboardController.state(), isVisible }),
-    );
 }
 
 describe("New part", () => {

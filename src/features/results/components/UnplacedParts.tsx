@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Notice } from "@/components/Notice";
+import { VirtualList } from "@/components/VirtualList";
 import { sumBy } from "@/core/collections";
 import type { UnplacedPart } from "@/core/model/layout";
 import type { Project } from "@/core/model/project";
@@ -88,7 +88,7 @@ export function UnplacedParts({
           title={title}
           onClose={() => setIsListOpen(false)}
         >
-          <FlashList
+          <VirtualList
             data={notices}
             keyExtractor={(notice) => notice.partId}
             renderItem={({ item }) => (
