@@ -31,7 +31,7 @@ export default defineConfig({
     { name: "bench", testDir: "bench/screens" },
   ],
   webServer: {
-    command: `npx expo export -p web --output-dir dist dev && npx sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`,
+    command: `npm run preview:static -- --port ${PREVIEW_PORT}`,
     url: baseURL,
     reuseExistingServer: !process.env.CI,
     timeout: 600_000,
