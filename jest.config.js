@@ -50,6 +50,8 @@ module.exports = {
   // The default leaves one core idle, which is half of a small CI machine.
   maxWorkers: Math.min(8, availableParallelism()),
 
+  // A larger worker takes longer to exit than Jest waits for it.
+  workerIdleMemoryLimit: "800MB",
   projects: [
     {
       ...sharedConfig,
