@@ -1,4 +1,5 @@
 import { buildLayoutSheet, buildPlacement } from "@test/builders";
+import { isolateWorklet } from "@test/optimizer/isolateWorklet";
 import { computeZoomLimits, createMapView, projectRect } from "./projection";
 import { applyPan, applyPinch, NO_ZOOM } from "./zoom";
 
@@ -42,5 +43,20 @@ describe("map zoom", () => {
     expect(
       computeZoomLimits({ ...sheet, placements }, viewport).maxFactor,
     ).toBeCloseTo(50);
+  });
+});
+
+describe("the serialized zoom worklets", () => {
+  const worklets = { applyPinch, applyPan };
+
+  function simulateZoom(functions: typeof worklets) {
+    const zoom = functions.applyPinch(NO_ZOOM, 2, focus, limits);
+    return functions.applyPan(zoom, { x: -20, y: 10 }, limits);
+  }
+
+  it("give the same zoom as the direct calls", () => {
+    expect(simulateZoom(isolateWorklet(worklets))).toEqual(
+      simulateZoom(worklets),
+    );
   });
 });
