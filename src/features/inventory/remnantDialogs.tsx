@@ -6,13 +6,13 @@ import {
   type Confirmation,
   requestConfirmation,
 } from "@/lib/confirmationStore";
+import { requireConfirmation } from "@/lib/requireConfirmation";
 import {
   RemnantChecklist,
   type RemnantChoice,
 } from "./components/RemnantChecklist";
 import { RemnantCodes } from "./components/RemnantCodes";
 import { openInventory } from "./inventoryRoutes";
-import { requireConfirmation } from "./requireConfirmation";
 
 /** Adds a checklist to `confirmation`, if it has rows, and returns the ticked ids. */
 async function confirmWithChecklist(

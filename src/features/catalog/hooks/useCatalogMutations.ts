@@ -14,9 +14,8 @@ import {
   updateEdgeBandType,
   updateMaterial,
 } from "@/db/repositories/catalogWrites";
-import { requestConfirmation } from "@/lib/confirmationStore";
 import { useDatabaseMutation } from "@/lib/databaseHooks";
-import { MutationCancelledError } from "@/lib/queryClient";
+import { requireConfirmation } from "@/lib/requireConfirmation";
 import { useUnit } from "@/lib/settingsStore";
 import { type CatalogEntry, ENTRY_NOUNS } from "../catalogEntries";
 import { confirmCatalogUpdate } from "../confirmCatalogUpdate";
@@ -52,7 +51,7 @@ export function useRemoveCatalogEntry(kind: CatalogKind) {
   return useDatabaseMutation(async (database, entry: CatalogEntry) => {
     const isInUse = isCatalogEntryInUse(database, kind, entry.id);
     const verb = isInUse ? "Archive" : "Delete";
-    const isConfirmed = await requestConfirmation({
+    await requireConfirmation({
       title: `${verb} “${formatCatalogName(entry, unit)}”?`,
       message: isInUse
         ? "It is in use, so it can’t be deleted. Archiving keeps it where it is used and hides it from new choices. You can restore it later."
@@ -60,7 +59,6 @@ export function useRemoveCatalogEntry(kind: CatalogKind) {
       confirmLabel: `${verb} ${ENTRY_NOUNS[kind]}`,
       isDestructive: true,
     });
-    if (!isConfirmed) throw new MutationCancelledError();
     removeCatalogEntry(database, kind, entry.id);
   });
 }

@@ -10,7 +10,7 @@ import {
   renameLocation,
 } from "@/db/repositories/locations";
 import { useDatabaseMutation } from "@/lib/databaseHooks";
-import { requireConfirmation } from "../requireConfirmation";
+import { requireConfirmation } from "@/lib/requireConfirmation";
 
 const CONTENT_WARNINGS: Record<LocationLevel, string> = {
   zone: "Its racks and shelves are deleted too. ",

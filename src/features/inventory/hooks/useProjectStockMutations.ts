@@ -6,9 +6,9 @@ import { releaseStock, reserveStock } from "@/db/repositories/reservations";
 import { listSavedRemnants } from "@/db/repositories/savedRemnants";
 import { useDatabaseMutation } from "@/lib/databaseHooks";
 import { MutationCancelledError } from "@/lib/queryClient";
+import { requireConfirmation } from "@/lib/requireConfirmation";
 import { showStockConflict } from "../conflictDialogs";
 import { confirmRemnantsToSave } from "../remnantDialogs";
-import { requireConfirmation } from "../requireConfirmation";
 
 export function useReserveStock(projectId: string) {
   return useDatabaseMutation((database) => {

@@ -8,7 +8,7 @@ import {
   updateStockItem,
 } from "@/db/repositories/stockItems";
 import { useDatabaseMutation } from "@/lib/databaseHooks";
-import { requireConfirmation } from "../requireConfirmation";
+import { requireConfirmation } from "@/lib/requireConfirmation";
 
 /** Updates `itemId`, or adds an item when it is undefined. Resolves with the item. */
 export function useSaveStockItem(itemId: string | undefined) {

@@ -1,8 +1,5 @@
-import {
-  type Confirmation,
-  requestConfirmation,
-} from "@/lib/confirmationStore";
-import { MutationCancelledError } from "@/lib/queryClient";
+import { type Confirmation, requestConfirmation } from "./confirmationStore";
+import { MutationCancelledError } from "./queryClient";
 
 /** Asks inside a mutation, and cancels the mutation if the user declines. */
 export async function requireConfirmation(
