@@ -55,12 +55,13 @@ export async function getBackupData(
 }
 
 function insertBackupProject(database: Database, project: BackupProject): void {
-  const addProjectId = <Row>(row: Row) => ({ ...row, projectId: project.id });
+  const parentIds = { projectId: project.id };
   insertRows(database, tables.projects, [project]);
-  insertRows(database, tables.parts, project.parts.map(addProjectId));
-  insertRows(database, tables.projectSheets, project.sheets.map(addProjectId));
-  for (const option of project.options)
-    insertLayoutOption(database, addProjectId(option));
+  insertRows(database, tables.parts, project.parts, parentIds);
+  insertRows(database, tables.projectSheets, project.sheets, parentIds);
+  for (const option of project.options) {
+    insertLayoutOption(database, { ...option, ...parentIds });
+  }
 }
 
 /** Replaces every record in one transaction, which `onProgress` can reject to roll back. */

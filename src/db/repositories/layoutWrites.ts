@@ -16,37 +16,23 @@ export function insertLayoutOption(
   option: LayoutOption,
 ): void {
   const { sheets, unplacedParts, ...optionRow } = option;
-  const optionId = option.id;
+  const parentIds = { optionId: option.id };
+  const sheetRows = sheets.map((sheet, sheetIndex) => ({
+    ...sheet,
+    sheetIndex,
+  }));
+  const placementRows = sheetRows.flatMap(({ placements, sheetIndex }) =>
+    placements.map((placement) => ({ sheetIndex, ...placement })),
+  );
+  const offcutRows = sheetRows.flatMap(({ offcuts, sheetIndex }) =>
+    offcuts.map((offcut) => ({ sheetIndex, ...offcut })),
+  );
   database.runTransaction(() => {
     database.orm.insert(tables.layoutOptions).values(optionRow).run();
-    insertRows(
-      database,
-      tables.layoutSheets,
-      sheets.map((sheet, sheetIndex) => ({ ...sheet, optionId, sheetIndex })),
-    );
-    insertRows(
-      database,
-      tables.placements,
-      sheets.flatMap((sheet, sheetIndex) =>
-        sheet.placements.map((placement) => ({
-          optionId,
-          sheetIndex,
-          ...placement,
-        })),
-      ),
-    );
-    insertRows(
-      database,
-      tables.offcuts,
-      sheets.flatMap((sheet, sheetIndex) =>
-        sheet.offcuts.map((offcut) => ({ optionId, sheetIndex, ...offcut })),
-      ),
-    );
-    insertRows(
-      database,
-      tables.unplacedParts,
-      unplacedParts.map((part) => ({ ...part, optionId })),
-    );
+    insertRows(database, tables.layoutSheets, sheetRows, parentIds);
+    insertRows(database, tables.placements, placementRows, parentIds);
+    insertRows(database, tables.offcuts, offcutRows, parentIds);
+    insertRows(database, tables.unplacedParts, unplacedParts, parentIds);
   });
 }
 

@@ -1,4 +1,5 @@
 import { and, count, eq, gte, inArray, max, sql, sum } from "drizzle-orm";
+import { getRequired } from "@/core/collections";
 import { formatPartName } from "@/core/model/displayNames";
 import type { Part, PartInput } from "@/core/model/part";
 import { findPartLimitMessage } from "@/core/model/partLimits";
@@ -89,28 +90,37 @@ export function addParts(
       (input, index) => ({
         ...input,
         id: database.createId(),
-        projectId,
         sortOrder: (lastSortOrder ?? 0) + index + 1,
       }),
     );
-    insertRows(database, parts, rows);
+    insertRows(database, parts, rows, { projectId });
   });
 }
 
+function matchParts(projectId: string, partIds: string[]) {
+  return and(inArray(parts.id, partIds), eq(parts.projectId, projectId));
+}
+
+/** Replaces the rows, which takes two statements for any number of parts. */
 export function updateParts(
   database: Database,
   projectId: string,
   updatedParts: (PartInput & { id: string })[],
 ): void {
   changeParts(database, projectId, () => {
-    const inputs = parsePartInputs(database, projectId, updatedParts);
-    for (const [index, { id }] of updatedParts.entries()) {
-      database.orm
-        .update(parts)
-        .set(inputs[index])
-        .where(and(eq(parts.id, id), eq(parts.projectId, projectId)))
-        .run();
-    }
+    const inputsById = new Map(
+      parsePartInputs(database, projectId, updatedParts).map((input, index) => [
+        updatedParts[index].id,
+        input,
+      ]),
+    );
+    const rows = database.orm
+      .delete(parts)
+      .where(matchParts(projectId, [...inputsById.keys()]))
+      .returning({ id: parts.id, sortOrder: parts.sortOrder })
+      .all()
+      .map((row) => ({ ...getRequired(inputsById, row.id), ...row }));
+    insertRows(database, parts, rows, { projectId });
   });
 }
 
@@ -120,10 +130,7 @@ export function deleteParts(
   partIds: string[],
 ): void {
   changeParts(database, projectId, () => {
-    database.orm
-      .delete(parts)
-      .where(and(inArray(parts.id, partIds), eq(parts.projectId, projectId)))
-      .run();
+    database.orm.delete(parts).where(matchParts(projectId, partIds)).run();
   });
 }
 

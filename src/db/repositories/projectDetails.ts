@@ -51,29 +51,31 @@ export function listProjectSheets({ orm }: Database, projectId: string) {
     .all();
 }
 
+function readDetails(database: Database, project: Project): ProjectDetails {
+  const catalog = project.catalogSnapshot ?? getCatalog(database);
+  return {
+    project,
+    parts: resolveParts(
+      listParts(database, project.id),
+      catalog.edgeBandTypes,
+      project.deductBandThickness,
+    ),
+    sheets: listProjectSheets(database, project.id),
+    catalog,
+  };
+}
+
 export function findProjectDetails(
   database: Database,
   projectId: string,
 ): ProjectDetails | null {
-  return findProject(database, projectId)
-    ? getProjectDetails(database, projectId)
-    : null;
+  const project = findProject(database, projectId);
+  return project ? readDetails(database, project) : null;
 }
 
 export function getProjectDetails(
   database: Database,
   projectId: string,
 ): ProjectDetails {
-  const project = getProject(database, projectId);
-  const catalog = project.catalogSnapshot ?? getCatalog(database);
-  return {
-    project,
-    parts: resolveParts(
-      listParts(database, projectId),
-      catalog.edgeBandTypes,
-      project.deductBandThickness,
-    ),
-    sheets: listProjectSheets(database, projectId),
-    catalog,
-  };
+  return readDetails(database, getProject(database, projectId));
 }

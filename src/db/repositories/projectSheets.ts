@@ -43,6 +43,7 @@ export function addAutomaticSheets(
   projectId: string,
   materialIds: string[],
 ): void {
+  if (materialIds.length === 0) return;
   const suppliedMaterialIds = listProjectSheets(database, projectId).map(
     (sheet) => sheet.materialId,
   );

@@ -1,8 +1,9 @@
-import { desc, max, min } from "drizzle-orm";
+import { desc, getTableColumns, max, min } from "drizzle-orm";
 import { getRequired, groupBy, indexById } from "@/core/collections";
 import type { Material } from "@/core/model/catalog";
 import type { Project } from "@/core/model/project";
 import type { Database } from "@/db/database";
+import { decodeRows } from "@/db/decodeRows";
 import { layoutOptions, parts, projects } from "@/db/schema";
 import { getCatalog } from "./catalog";
 
@@ -10,6 +11,16 @@ export interface ProjectSummary extends Project {
   /** The materials of the project's parts, in parts list order. */
   materials: Material[];
   bestEfficiencyPct: number | null;
+}
+
+function listProjects({ orm }: Database): Project[] {
+  const columns = getTableColumns(projects);
+  const tuples = orm
+    .select(columns)
+    .from(projects)
+    .orderBy(desc(projects.updatedAt))
+    .values();
+  return decodeRows(columns, tuples);
 }
 
 function listMaterialUsages({ orm }: Database) {
@@ -42,22 +53,17 @@ export function listProjectSummaries(database: Database): ProjectSummary[] {
   );
   const bestEfficiencies = getBestEfficiencies(database);
 
-  return database.orm
-    .select()
-    .from(projects)
-    .orderBy(desc(projects.updatedAt))
-    .all()
-    .map((project) => {
-      const materialsById = project.catalogSnapshot
-        ? indexById(project.catalogSnapshot.materials)
-        : catalogMaterialsById;
-      const usages = usagesByProjectId.get(project.id) ?? [];
-      return {
-        ...project,
-        materials: usages.map((usage) =>
-          getRequired(materialsById, usage.materialId),
-        ),
-        bestEfficiencyPct: bestEfficiencies.get(project.id) ?? null,
-      };
-    });
+  return listProjects(database).map((project) => {
+    const materialsById = project.catalogSnapshot
+      ? indexById(project.catalogSnapshot.materials)
+      : catalogMaterialsById;
+    const usages = usagesByProjectId.get(project.id) ?? [];
+    return {
+      ...project,
+      materials: usages.map((usage) =>
+        getRequired(materialsById, usage.materialId),
+      ),
+      bestEfficiencyPct: bestEfficiencies.get(project.id) ?? null,
+    };
+  });
 }
