@@ -24,11 +24,13 @@ const APOSTROPHE_GROUPED_PATTERN = /^\d{1,2}'\d{3}(?!\d)/;
 /** Bounds the time that the patterns can spend on pasted text. */
 const MAX_TEXT_LENGTH = 100;
 const FRACTION_PATTERN = /^(?:(\d+)(?: ?- ?| ))?(\d+) ?\/ ?(0*[1-9]\d*)$/;
+/** Without a space before its fraction, "1³⁄₁₆" would normalize to "13/16". */
+const FRACTION_START_PATTERN = /[¼-¾⅐-⅟]|[⁰¹²³⁴-⁹]+/g;
 
-/** Maps vulgar fractions, typographic quotes and Unicode spaces to ASCII. */
+/** Maps typographic fractions and quotes, and Unicode spaces to ASCII. */
 function normalizeLengthText(text: string): string {
   return text
-    .replace(/[¼-¾⅐-⅞]/g, " $&")
+    .replace(FRACTION_START_PATTERN, " $&")
     .normalize("NFKC")
     .replaceAll("⁄", "/")
     .replace(/[‐-–]/g, "-")
@@ -47,6 +49,7 @@ function parseAmount(
 ): ParseResult {
   const fraction = FRACTION_PATTERN.exec(text);
   if (!fraction) {
+    // Three decimals are usual in inches and metres, but rare in millimetres.
     return parseNumber(text, {
       ambiguousMarks: unit === "mm" ? ".," : ",",
       maxGroupedValue: unit === "m" ? 0 : maxMm,
