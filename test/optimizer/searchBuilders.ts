@@ -147,8 +147,11 @@ export function formatNodes(
   context: SearchContext,
   nodes: StripNode[],
 ): string {
-  const { strips } = arrangeSheet(context.task, createSheet(context, 0, nodes));
-  return formatStrips(convertStrips(strips, convertTicksToMm));
+  const { pattern } = arrangeSheet(
+    context.task,
+    createSheet(context, 0, nodes),
+  );
+  return formatStrips(convertStrips(pattern.strips, convertTicksToMm));
 }
 
 /** Runs a phase to its deadline, starting from `sheets`, and returns its best solution. */

@@ -1,7 +1,7 @@
 "worklet";
 
 import type { Pattern, PatternStrip } from "./pattern";
-import { NO_INDEX, type Sheet } from "./sheet";
+import { NO_INDEX, type Sheet, type StripNode } from "./sheet";
 import type { Task } from "./task";
 
 type Content = PatternStrip[1];
@@ -37,7 +37,12 @@ function compareStrips(first: ArrangedStrip, second: ArrangedStrip): number {
 
 /** Sorts `strips` in place and returns the area of their largest remnant. */
 function sortStrips(strips: ArrangedStrip[]): number {
-  strips.sort(compareStrips);
+  // On Hermes, checking a long row of equal pieces is far faster than sorting it.
+  const isSorted = strips.every(
+    (strip, index) =>
+      index === 0 || compareStrips(strips[index - 1], strip) <= 0,
+  );
+  if (!isSorted) strips.sort(compareStrips);
   let remnantIndex = 0;
   for (let index = 1; index < strips.length; index++) {
     if (strips[index].remnantArea >= strips[remnantIndex].remnantArea)
@@ -76,15 +81,24 @@ function createStrip(
   return { strip: [width, content], freeLength, remnantArea, children };
 }
 
-/**
- * Orders the strips of `sheet` as a saw operator would: from wide to narrow,
- * like strips side by side, and the one with the largest remnant last, which
- * moves that remnant towards the far corner. No offcut gets smaller.
- */
-export function arrangeSheet(
-  { minRemnantSide }: Task,
-  { nodes, typeIndex }: Sheet,
-): Pattern {
+/** Undoes the moves of `sortStrips`, which only a strip with a remnant has. */
+function restoreWidthOrder(strips: ArrangedStrip[]): PatternStrip[] {
+  const restoredStrips: ArrangedStrip[] = [];
+  for (const arranged of strips) {
+    const { strip, remnantArea, children } = arranged;
+    restoredStrips.push(
+      remnantArea > 0
+        ? { ...arranged, strip: [strip[0], restoreWidthOrder(children)] }
+        : arranged,
+    );
+  }
+  return restoredStrips.sort(compareStrips).map(({ strip }) => strip);
+}
+
+function listFirstStageStrips(
+  nodes: StripNode[],
+  minRemnantSide: number,
+): ArrangedStrip[] {
   const childLists = nodes.map((): ArrangedStrip[] => []);
   for (let index = nodes.length - 1; index > 0; index--) {
     const node = nodes[index];
@@ -105,6 +119,23 @@ export function arrangeSheet(
     else siblings.push(...children[0].children);
   }
   sortStrips(childLists[0]);
-  const strips = childLists[0].map((child) => child.strip);
-  return { typeIndex, isRootAlongX: nodes[0].isAlongX, strips };
+  return childLists[0];
+}
+
+/**
+ * Orders the strips of `sheet` as a saw operator would: from wide to narrow,
+ * like strips side by side, and the one with the largest remnant last, which
+ * moves that remnant towards the far corner. No offcut gets smaller.
+ * `patternByWidth` has the same order without the exception for remnants.
+ */
+export function arrangeSheet(
+  { minRemnantSide }: Task,
+  { nodes, typeIndex }: Sheet,
+): { pattern: Pattern; patternByWidth: Pattern } {
+  const strips = listFirstStageStrips(nodes, minRemnantSide);
+  const root = { typeIndex, isRootAlongX: nodes[0].isAlongX };
+  return {
+    pattern: { ...root, strips: strips.map(({ strip }) => strip) },
+    patternByWidth: { ...root, strips: restoreWidthOrder(strips) },
+  };
 }

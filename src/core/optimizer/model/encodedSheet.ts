@@ -81,12 +81,7 @@ function computePatternHash(
 }
 
 export function createEncodedSheet(task: Task, sheet: Sheet): EncodedSheet {
-  const pattern = arrangeSheet(task, sheet);
-  // Without remnants, no strip leaves its position in the order by width.
-  const patternByWidth =
-    sheet.reusableArea > 0
-      ? arrangeSheet({ ...task, minRemnantSide: Infinity }, sheet)
-      : pattern;
+  const { pattern, patternByWidth } = arrangeSheet(task, sheet);
   return {
     patternJson: JSON.stringify(pattern),
     hash: computePatternHash(task, pattern, false),
