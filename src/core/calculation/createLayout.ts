@@ -23,7 +23,9 @@ function createQueue<Item>(items: Item[], getCount: (item: Item) => number) {
 }
 
 /** Returns a function that assigns the next piece of `parts` to a rectangle. */
-function createPlacer(parts: ResolvedPart[]): (rect: Rect) => Placement {
+function createPlacementFactory(
+  parts: ResolvedPart[],
+): (rect: Rect) => Placement {
   const takePiece = createQueue(
     parts.map((part) => ({
       part,
@@ -52,7 +54,7 @@ function createSheets(
   result: TaskResult,
   minRemnantMm: number,
 ): LayoutSheet[] {
-  const placers = job.partsByType.map(createPlacer);
+  const placementFactories = job.partsByType.map(createPlacementFactory);
   const supplyQueues = job.suppliesByType.map((supplies) =>
     createQueue(supplies, (supply) => supply.count ?? Infinity),
   );
@@ -69,7 +71,7 @@ function createSheets(
       const { count: _supplyCount, ...stock } =
         supplyQueues[pattern.typeIndex]().item;
       const placements = pieces.map(({ partIndex, rect }) =>
-        placers[partIndex](rect),
+        placementFactories[partIndex](rect),
       );
       return { ...stock, cutTree, placements, offcuts };
     });

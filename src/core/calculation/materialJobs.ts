@@ -19,13 +19,13 @@ export interface MaterialJob {
 }
 
 /** A part that may rotate lies on its long side, so equal parts share a type. */
-function getPartShape(part: ResolvedPart, kerf: number) {
+function getPartExtents(part: ResolvedPart, kerf: number) {
   const { widthMm, heightMm } = orientSize(computeCutSize(part), false);
   const canRotate = !part.grainLocked && widthMm !== heightMm;
-  const isTurned = canRotate && heightMm > widthMm;
+  const isRotated = canRotate && heightMm > widthMm;
   return {
-    width: convertMmToTicks(isTurned ? heightMm : widthMm) + kerf,
-    height: convertMmToTicks(isTurned ? widthMm : heightMm) + kerf,
+    width: convertMmToTicks(isRotated ? heightMm : widthMm) + kerf,
+    height: convertMmToTicks(isRotated ? widthMm : heightMm) + kerf,
     canRotate,
   };
 }
@@ -35,28 +35,29 @@ function createPartTypes(
   sheetTypes: SheetType[],
   kerf: number,
 ): PartType[] {
-  const shapes = partsByType.map((parts) => {
-    const { width, height, canRotate } = getPartShape(parts[0], kerf);
+  const partTypes = partsByType.map((parts) => {
+    const { width, height, canRotate } = getPartExtents(parts[0], kerf);
     const quantity = sumBy(parts, (part) => part.quantity);
     return { width, height, area: width * height, quantity, canRotate };
   });
-  const pieceArea = sumBy(shapes, ({ area, quantity }) => area * quantity);
-  return shapes.map((shape) => {
+  const pieceArea = sumBy(partTypes, ({ area, quantity }) => area * quantity);
+  return partTypes.map((partType) => {
     const usableTypes = sheetTypes.filter((sheetType) =>
-      fitsIn(shape, sheetType),
+      fitsIn(partType, sheetType),
     );
     const usableArea = sumBy(
       usableTypes,
       ({ stockArea, count }) => stockArea * count,
     );
     return {
-      ...shape,
+      ...partType,
       isScarce:
         usableTypes.length < sheetTypes.length && usableArea < pieceArea,
     };
   });
 }
 
+/** Returns `SheetType.isRootAlongX`. Crosswise strips lie side by side along the length. */
 function getRootDirection(
   supply: StockSupply,
   cutMode: CutMode,
@@ -95,7 +96,7 @@ function createMaterialJob({
   const pieceCount = sumBy(parts, (part) => part.quantity);
   const partsByType = [
     ...groupBy(parts, (part) =>
-      Object.values(getPartShape(part, kerf)).join(),
+      Object.values(getPartExtents(part, kerf)).join(),
     ).values(),
   ];
   const suppliesByType = groupSupplies(supplies);
@@ -142,7 +143,7 @@ export function createMaterialJobs(input: CalculationInput): MaterialJob[] {
       usableSizes.some(fitTests[index]),
     );
     const supplies = allSupplies.filter((_, index) =>
-      fitTests.some((fitsIn) => fitsIn(usableSizes[index])),
+      fitTests.some((testFit) => testFit(usableSizes[index])),
     );
     return parts.length > 0
       ? createMaterialJob({ ...input, parts, supplies })

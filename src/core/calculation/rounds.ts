@@ -11,7 +11,7 @@ import type { TimeBudget } from "./timeBudget";
 import type { WorkerPool } from "./workerPool";
 
 /** Every worker minimizes stock, until each task reaches its lower bound. */
-async function minimizeStock(
+async function runStockRound(
   pool: WorkerPool,
   taskCount: number,
   deadlineMs: number,
@@ -30,8 +30,13 @@ async function minimizeStock(
     })),
     pool.getRemainingMs(deadlineMs),
   );
-  const reported = candidates.filter((candidate) => candidate.length > 0);
-  return OBJECTIVES.map((objective) => selectStart(reported, objective));
+  // A worker can be stopped before its first report.
+  const reportedCandidates = candidates.filter(
+    (candidate) => candidate.length > 0,
+  );
+  return OBJECTIVES.map((objective) =>
+    selectStart(reportedCandidates, objective),
+  );
 }
 
 /**
@@ -70,7 +75,7 @@ async function runObjectiveRound(
 }
 
 /** Varies one task of `best` at a time. */
-async function findRunnerUps(
+async function runRunnerUpRound(
   pool: WorkerPool,
   best: Candidate,
 ): Promise<Candidate[]> {
@@ -100,13 +105,13 @@ export async function runRounds(
   taskCount: number,
   budget: TimeBudget,
 ): Promise<Candidate[]> {
-  const starts = await minimizeStock(pool, taskCount, budget.stockDeadlineMs);
+  const starts = await runStockRound(pool, taskCount, budget.stockDeadlineMs);
   const candidates = selectDifferent(
     await runObjectiveRound(pool, starts, budget.searchDeadlineMs),
   );
   if (candidates.length === OBJECTIVES.length) return candidates;
   return selectDifferent([
     ...candidates,
-    ...(await findRunnerUps(pool, candidates[0])),
+    ...(await runRunnerUpRound(pool, candidates[0])),
   ]);
 }

@@ -57,20 +57,14 @@ export function findLastGroove(parts: PartInput[]): Groove | undefined {
 }
 
 /** A part of a grain material is locked by default. */
-function getMaterialDefaults(material: Material | undefined) {
-  return {
-    materialId: material?.id ?? "",
-    grainLocked: material?.hasGrain ?? false,
-  };
-}
-
 export function createEmptyDraft(material: Material | undefined): PartDraft {
   const { diameterMm: _diameterMm, ...defaults } = PART_DEFAULTS;
   return {
     ...defaults,
     widthMm: null,
     heightMm: null,
-    ...getMaterialDefaults(material),
+    materialId: material?.id ?? "",
+    grainLocked: material?.hasGrain ?? false,
   };
 }
 

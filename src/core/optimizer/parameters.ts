@@ -188,8 +188,8 @@ export const RUIN_AND_RECREATE = {
   /** Chance of skipping a better insertion. */
   blinkProbability: 0.05,
   /** Chance that a move's insertions keep offcuts reusable, and how strongly. */
-  remnantGuardProbability: 0.85,
-  remnantGuardWeight: 2,
+  remnantPenaltyProbability: 0.85,
+  remnantPenaltyWeight: 2,
 };
 
 export interface AnnealingParameters {

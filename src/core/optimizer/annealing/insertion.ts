@@ -19,7 +19,7 @@ interface Insertion {
 interface InsertionScan {
   partType: PartType;
   /** Weight of the offcut area that an insertion makes non-reusable. */
-  remnantGuard: number;
+  remnantPenalty: number;
   best: Insertion | null;
   bestLoss: number;
 }
@@ -32,7 +32,7 @@ function scanOffcut(
   nodeIndex: number,
 ): void {
   const { minRemnantSide } = task;
-  const { remnantGuard } = scan;
+  const { remnantPenalty } = scan;
   const { width, height, area, canRotate } = scan.partType;
   const { freeLength, stripWidth, depth, isAlongX } = draft.nodes[nodeIndex];
   const oldArea = freeLength * stripWidth;
@@ -42,8 +42,12 @@ function scanOffcut(
     depth + 2 <= MAX_STAGE_COUNT &&
     (draft.nodes.length > 1 ||
       task.sheetTypes[draft.typeIndex].isRootAlongX === null);
-  for (let turnCount = canRotate ? 1 : 0; turnCount >= 0; turnCount--) {
-    const mainSize = isAlongX === (turnCount === 0) ? width : height;
+  for (
+    let rotationCount = canRotate ? 1 : 0;
+    rotationCount >= 0;
+    rotationCount--
+  ) {
+    const mainSize = isAlongX === (rotationCount === 0) ? width : height;
     const crossSize = width + height - mainSize;
     const endLength = freeLength - mainSize;
     const sideWidth = stripWidth - crossSize;
@@ -61,11 +65,11 @@ function scanOffcut(
       let loss = oldArea * oldArea - endArea * endArea - sideArea * sideArea;
       if (wasReusable) {
         if (endLength < minRemnantSide || endWidth < minRemnantSide)
-          loss += remnantGuard * endArea;
+          loss += remnantPenalty * endArea;
         if (sideLength < minRemnantSide || sideWidth < minRemnantSide)
-          loss += remnantGuard * sideArea;
+          loss += remnantPenalty * sideArea;
       } else {
-        loss -= remnantGuard * area;
+        loss -= remnantPenalty * area;
       }
       if (loss >= scan.bestLoss) continue;
       const isSkipped = random() < RUIN_AND_RECREATE.blinkProbability;
@@ -81,7 +85,7 @@ export function findInsertion(
   context: SearchContext,
   drafts: Draft[],
   partIndex: number,
-  remnantGuard: number,
+  remnantPenalty: number,
 ): Insertion | null {
   const { minRemnantSide, partTypes } = context.task;
   const partType = partTypes[partIndex];
@@ -90,7 +94,7 @@ export function findInsertion(
   const longSide = width + height - shortSide;
   const scan: InsertionScan = {
     partType,
-    remnantGuard,
+    remnantPenalty,
     best: null,
     bestLoss: Infinity,
   };
@@ -112,7 +116,7 @@ export function findInsertion(
       // The loss is least when the rest of the offcut stays in one piece.
       let minLoss = area * (2 * freeLength * stripWidth - area);
       if (freeLength < minRemnantSide || stripWidth < minRemnantSide)
-        minLoss -= remnantGuard * area;
+        minLoss -= remnantPenalty * area;
       if (minLoss >= scan.bestLoss || depth >= MAX_STAGE_COUNT) continue;
       scanOffcut(context, scan, draft, nodeIndex);
       workUnits += WORK.scannedOffcut;

@@ -33,7 +33,7 @@ function sortPieces(
   return entries.sort((first, second) => second.key - first.key);
 }
 
-/** Adds a random run of the other sheets, as further places for the pieces. */
+/** Adds a random run of the other sheets, as further insertion targets. */
 function addScannedSheets(
   { task, random, clock }: SearchContext,
   sheets: Sheet[],
@@ -75,9 +75,9 @@ export function recreateSheets(
   const { task, weights, random } = context;
   const { stockArea } = task.sheetTypes[task.sheetTypes.length - 1];
   addScannedSheets(context, sheets, move, parameters.scannedSheetCount);
-  const remnantGuard =
-    random() < RUIN_AND_RECREATE.remnantGuardProbability
-      ? RUIN_AND_RECREATE.remnantGuardWeight * weights.remnantArea * stockArea
+  const remnantPenalty =
+    random() < RUIN_AND_RECREATE.remnantPenaltyProbability
+      ? RUIN_AND_RECREATE.remnantPenaltyWeight * weights.remnantArea * stockArea
       : 0;
   const entries = sortPieces(context, move.loosePieces, partWeights);
   const loosePieces: number[] = [];
@@ -87,7 +87,7 @@ export function recreateSheets(
     const hasFailed = looseWeight > 0 && loosePieces.includes(partIndex);
     const insertion = hasFailed
       ? null
-      : findInsertion(context, move.drafts, partIndex, remnantGuard);
+      : findInsertion(context, move.drafts, partIndex, remnantPenalty);
     if (insertion) {
       insertPiece(context, insertion, partIndex);
       continue;

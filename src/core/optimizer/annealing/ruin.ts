@@ -16,9 +16,9 @@ import { tightenStrips } from "./tightening";
 function drawSheetIndex(random: Random, sheets: Sheet[]): number {
   const index = (random() * sheets.length) | 0;
   if (random() >= RUIN_AND_RECREATE.tournamentProbability) return index;
-  const rivalIndex = (random() * sheets.length) | 0;
-  return sheets[rivalIndex].maxOffcutArea > sheets[index].maxOffcutArea
-    ? rivalIndex
+  const otherIndex = (random() * sheets.length) | 0;
+  return sheets[otherIndex].maxOffcutArea > sheets[index].maxOffcutArea
+    ? otherIndex
     : index;
 }
 

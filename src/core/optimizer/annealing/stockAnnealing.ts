@@ -70,10 +70,10 @@ function tryMove(
   if (task.sheetTypes.length > 1)
     addSpareSheets(search, sheets, move, attempt.limit);
 
-  const waitingPieces = attempt.unplacedPieces.slice();
+  const deferredPieces = attempt.unplacedPieces.slice();
   const { retriedPieceCount } = STOCK_ANNEALING;
-  const lastStartIndex = Math.max(0, waitingPieces.length - retriedPieceCount);
-  const retriedPieces = waitingPieces.splice(
+  const lastStartIndex = Math.max(0, deferredPieces.length - retriedPieceCount);
+  const retriedPieces = deferredPieces.splice(
     drawInteger(random, 0, lastStartIndex),
     retriedPieceCount,
   );
@@ -103,7 +103,7 @@ function tryMove(
   if (looseWeight > 0 && looseWeight - outcome.valueGain > maxLooseWeight)
     return false;
   attempt.sheets = outcome.sheets;
-  attempt.unplacedPieces = waitingPieces.concat(move.loosePieces);
+  attempt.unplacedPieces = deferredPieces.concat(move.loosePieces);
   attempt.remnantPieceAreaGain += outcome.remnantPieceAreaGain;
   return true;
 }

@@ -24,17 +24,25 @@ function computeMinSheetCount(task: Task, sheet: SheetType): number {
   const orderCount = FUNCTION_ORDERS.length;
   const bounds = new Array<number>(orderCount * orderCount).fill(0);
   for (const { width, height, canRotate, quantity } of task.partTypes) {
-    const fitsUpright = width <= sheet.width && height <= sheet.height;
-    const fitsTurned =
+    const fitsUnrotated = width <= sheet.width && height <= sheet.height;
+    const fitsRotated =
       canRotate && height <= sheet.width && width <= sheet.height;
-    const firstX = listShares(fitsUpright ? width : height, sheet.width);
-    const firstY = listShares(fitsUpright ? height : width, sheet.height);
-    const secondX = fitsTurned ? listShares(height, sheet.width) : firstX;
-    const secondY = fitsTurned ? listShares(width, sheet.height) : firstY;
+    const xShares = listShares(fitsUnrotated ? width : height, sheet.width);
+    const yShares = listShares(fitsUnrotated ? height : width, sheet.height);
+    const rotatedXShares = fitsRotated
+      ? listShares(height, sheet.width)
+      : xShares;
+    const rotatedYShares = fitsRotated
+      ? listShares(width, sheet.height)
+      : yShares;
     for (let x = 0; x < orderCount; x++) {
       for (let y = 0; y < orderCount; y++)
         bounds[x * orderCount + y] +=
-          quantity * Math.min(firstX[x] * firstY[y], secondX[x] * secondY[y]);
+          quantity *
+          Math.min(
+            xShares[x] * yShares[y],
+            rotatedXShares[x] * rotatedYShares[y],
+          );
     }
   }
   return Math.max(1, Math.ceil(Math.max(...bounds) - ROUNDING_MARGIN));

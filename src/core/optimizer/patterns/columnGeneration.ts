@@ -84,7 +84,7 @@ export function startColumnGeneration(
       fixedSheets,
       solveRelaxation(search, demands, pool, failureLimit, deadlineMs),
     );
-    const rest = runPass(search, createMissingDemands(task, fixedSheets), {
+    const remainder = runPass(search, createMissingDemands(task, fixedSheets), {
       sheetCounts: countUnusedSheets(task, fixedSheets),
       rootDirections: [true, false],
       offcutCredit: 0,
@@ -95,11 +95,11 @@ export function startColumnGeneration(
       search,
       createSolution(
         search,
-        [...fixedSheets, ...rest.sheets],
-        rest.score.unplacedArea,
+        [...fixedSheets, ...remainder.sheets],
+        remainder.score.unplacedArea,
       ),
     );
-    if (rest.sheets.length <= 1) fixedSheets = [];
+    if (remainder.sheets.length <= 1) fixedSheets = [];
     return true;
   };
 }

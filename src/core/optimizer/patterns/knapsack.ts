@@ -60,7 +60,11 @@ export function solveKnapsack(
   let bestValue = 0;
   let nodeCount = 0;
 
-  function branch(firstIndex: number, freeLength: number, value: number): void {
+  function exploreBranch(
+    firstIndex: number,
+    freeLength: number,
+    value: number,
+  ): void {
     let index = firstIndex;
     for (; index < columns.length; index++) {
       const { orientation, pieceCount } = columns[index];
@@ -87,7 +91,7 @@ export function solveKnapsack(
       const usedCount = copyCount * pieceCount;
       copyCounts[index] = copyCount;
       demand.remaining -= usedCount;
-      branch(
+      exploreBranch(
         index + 1,
         freeLength - copyCount * mainSize,
         value + usedCount * demand.value,
@@ -97,7 +101,7 @@ export function solveKnapsack(
     }
   }
 
-  branch(0, length, 0);
+  exploreBranch(0, length, 0);
   clock.workUnits += WORK.knapsackNode * nodeCount;
   return bestCopyCounts;
 }

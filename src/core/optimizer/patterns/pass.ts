@@ -17,7 +17,7 @@ interface PassOptions {
   /** One pattern is built for each entry, with that `isRootAlongX`. */
   rootDirections: boolean[];
   offcutCredit: number;
-  /** The pass gives up once it cannot finish within this area of new sheets. */
+  /** The pass aborts once it cannot finish within this area of new sheets. */
   maxNewStockArea: number;
   /** Null for a first pass, which is greedy and always completes. */
   deadlineMs: number | null;

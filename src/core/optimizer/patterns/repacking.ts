@@ -36,18 +36,18 @@ function releaseSheets(
   );
   const releasedSheets: Sheet[] = [];
   while (releasedSheets.length < releasedCount) {
-    let topIndex = 0;
+    let maxIndex = 0;
     for (let index = 1; index < weights.length; index++) {
-      if (weights[index] > weights[topIndex]) topIndex = index;
+      if (weights[index] > weights[maxIndex]) maxIndex = index;
     }
-    weights.splice(topIndex, 1);
-    releasedSheets.push(...keptSheets.splice(topIndex, 1));
+    weights.splice(maxIndex, 1);
+    releasedSheets.push(...keptSheets.splice(maxIndex, 1));
   }
   clock.workUnits += WORK.sortedEntry * best.sheets.length;
   return { keptSheets, releasedSheets };
 }
 
-function repack(
+function repackPieces(
   search: TaskSearch,
   pieceCounts: Map<number, number>,
   options: {
@@ -100,7 +100,7 @@ export function startStockRepacking(
         ? countMissingPieces(task, keptSheets)
         : countPieces(releasedSheets);
     const released = createSolution(search, releasedSheets, unplacedArea);
-    const repacked = repack(search, pieceCounts, {
+    const repacked = repackPieces(search, pieceCounts, {
       sheetCounts: countUnusedSheets(task, keptSheets),
       offcutCredit: 0,
       maxNewStockArea:
@@ -156,7 +156,7 @@ export function startValueRepacking(
     );
     const sheetCounts = task.sheetTypes.map(() => 0);
     for (const sheet of releasedSheets) sheetCounts[sheet.typeIndex]++;
-    const repacked = repack(search, countPieces(releasedSheets), {
+    const repacked = repackPieces(search, countPieces(releasedSheets), {
       sheetCounts,
       offcutCredit: random(),
       maxNewStockArea: sumUsableArea(releasedSheets),

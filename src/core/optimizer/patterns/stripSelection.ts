@@ -45,8 +45,12 @@ function listInitialParts(
     if ((width > maxWidth && height > maxWidth) || demand.remaining === 0)
       continue;
     const previousLength = orientations.length;
-    for (let turnCount = 0; turnCount <= (canRotate ? 1 : 0); turnCount++) {
-      const mainSize = isAlongX === (turnCount === 0) ? width : height;
+    for (
+      let rotationCount = 0;
+      rotationCount <= (canRotate ? 1 : 0);
+      rotationCount++
+    ) {
+      const mainSize = isAlongX === (rotationCount === 0) ? width : height;
       const crossSize = width + height - mainSize;
       if (mainSize > length || crossSize > maxWidth) continue;
       if (

@@ -17,17 +17,24 @@ export interface ResultCodec {
   decodeResult(valuation: Valuation, result: TaskResult): Solution;
 }
 
-/** Look-alike sheets share a key; a hash alone could confuse their pieces. */
-function getStackKey(sheet: Sheet, { compactHash }: EncodedSheet): string {
-  return [
-    sheet.typeIndex,
-    compactHash,
-    ...[...countPieces([sheet])].sort(),
-  ].join();
+/** The copies of one sheet in a solution. */
+interface SheetCopies {
+  sheet: Sheet;
+  encoded: EncodedSheet;
+  count: number;
+}
+
+/** Splits sheets of equal hash by type and pieces, in case the hashes collide. */
+function splitByContent(entries: SheetCopies[]): SheetCopies[][] {
+  if (entries.length === 1) return [entries];
+  const groups = groupBy(entries, ({ sheet }) =>
+    [sheet.typeIndex, ...[...countPieces([sheet])].sort()].join(),
+  );
+  return [...groups.values()];
 }
 
 /**
- * Cuts sheets that look alike in the way of the best of them. Remnants come
+ * Gives sheets that look alike the cuts of the best of them. Remnants come
  * first, smallest first, and then new sheets, fullest first.
  */
 function stackSheets(
@@ -35,19 +42,15 @@ function stackSheets(
   sheets: Sheet[],
   encodeSheet: ResultCodec["encodeSheet"],
 ): PatternStack[] {
-  const entries = [...groupBy(sheets, (sheet) => sheet).values()].map(
-    (copies) => {
-      const sheet = copies[0];
-      const stockRank = task.sheetTypes[sheet.typeIndex].isRemnant
-        ? sheet.typeIndex
-        : task.sheetTypes.length;
-      return {
-        sheet,
-        encoded: encodeSheet(task, sheet),
-        count: copies.length,
-        stockRank,
-      };
-    },
+  const getStockRank = ({ typeIndex }: Sheet) =>
+    task.sheetTypes[typeIndex].isRemnant ? typeIndex : task.sheetTypes.length;
+  const entries = [...groupBy(sheets, (sheet) => sheet)].map(
+    ([sheet, copies]) => ({
+      sheet,
+      encoded: encodeSheet(task, sheet),
+      count: copies.length,
+      stockRank: getStockRank(sheet),
+    }),
   );
   entries.sort(
     (first, second) =>
@@ -56,15 +59,7 @@ function stackSheets(
       second.sheet.value - first.sheet.value,
   );
   return [...groupBy(entries, ({ encoded }) => encoded.compactHash).values()]
-    .flatMap((group) =>
-      group.length === 1
-        ? [group]
-        : [
-            ...groupBy(group, ({ sheet, encoded }) =>
-              getStackKey(sheet, encoded),
-            ).values(),
-          ],
-    )
+    .flatMap(splitByContent)
     .map((group) => ({
       ...group[0].encoded,
       count: sumBy(group, (entry) => entry.count),

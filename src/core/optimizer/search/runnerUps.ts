@@ -18,7 +18,8 @@ import type { ResultCodec } from "./results";
 
 /**
  * Returns the best different solutions near `search.best`, best first. They come
- * from rearranging it and, where that gives too few, from first passes.
+ * from rearranging it and, where that gives a small task too few, from first
+ * passes. Those may use more stock.
  */
 function findDifferentResults(
   search: TaskSearch,
@@ -61,8 +62,9 @@ function findDifferentResults(
     if (outcome)
       addSolution(createSolution(search, outcome.sheets, score.unplacedArea));
   }
+  const isLargeTask = moveCount < maxMoveCount;
   for (let index = 0; index < FIRST_PASS_VARIANT_COUNT; index++) {
-    if (entries.length === solutionCount || moveCount < maxMoveCount) break;
+    if (entries.length === solutionCount || isLargeTask) break;
     for (const keptSheets of [[], best.sheets.slice(0, -1)]) {
       const solution = runFirstPass(search, index, keptSheets);
       if (
