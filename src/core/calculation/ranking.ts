@@ -1,20 +1,22 @@
 import { indexById } from "@/core/collections";
-import { computeLayoutMetrics } from "@/core/layout/metrics";
+import {
+  type AreaMetrics,
+  computeAreaMetrics,
+  computeCutMetrics,
+} from "@/core/layout/metrics";
 import type { Layout } from "@/core/model/layout";
-import type { LayoutMetrics } from "@/core/model/layoutOption";
 import type { ResolvedPart } from "@/core/model/resolvedPart";
 
 /** Absorbs floating-point error in sums that differ only in their order. */
 const COST_TOLERANCE = 1e-7;
 
-/** The ranking criteria in order of priority; lower is better. */
-function listCosts(metrics: LayoutMetrics): number[] {
+/** In order of priority; lower is better. */
+function listAreaCosts(metrics: AreaMetrics): number[] {
   return [
     -metrics.partsAreaM2,
     metrics.newSheetAreaM2,
     metrics.stockAreaM2 - metrics.newSheetAreaM2,
     -metrics.netEfficiencyPct,
-    metrics.cutLengthM,
   ];
 }
 
@@ -25,7 +27,11 @@ function compareCosts(first: number[], second: number[]): number {
   );
 }
 
-/** Sorts `layouts` best first. */
+function listCutCosts(layout: Layout): number[] {
+  return [computeCutMetrics(layout).cutLengthM];
+}
+
+/** Sorts `layouts` best first. Cuts are slow to measure, so only a tie measures them. */
 export function rankLayouts(
   layouts: Layout[],
   parts: ResolvedPart[],
@@ -34,8 +40,12 @@ export function rankLayouts(
   return layouts
     .map((layout) => ({
       layout,
-      costs: listCosts(computeLayoutMetrics(layout, partsById)),
+      areaCosts: listAreaCosts(computeAreaMetrics(layout.sheets, partsById)),
     }))
-    .sort((first, second) => compareCosts(first.costs, second.costs))
+    .sort(
+      (first, second) =>
+        compareCosts(first.areaCosts, second.areaCosts) ||
+        compareCosts(listCutCosts(first.layout), listCutCosts(second.layout)),
+    )
     .map(({ layout }) => layout);
 }

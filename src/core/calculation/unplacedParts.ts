@@ -1,4 +1,5 @@
 import { groupBy } from "@/core/collections";
+import { createUnplacedCounter } from "@/core/layout/draftSheet";
 import { getTrimmedRect, orientSize } from "@/core/layout/rect";
 import type { LayoutSheet, Size, UnplacedPart } from "@/core/model/layout";
 import { computeCutSize, type ResolvedPart } from "@/core/model/resolvedPart";
@@ -35,10 +36,7 @@ export function listUnplacedParts(
   input: CalculationInput,
   sheets: LayoutSheet[],
 ): UnplacedPart[] {
-  const placementsByPart = groupBy(
-    sheets.flatMap((sheet) => sheet.placements),
-    (placement) => placement.partId,
-  );
+  const countUnplaced = createUnplacedCounter(sheets);
   const suppliesByMaterial = groupBy(
     input.supplies,
     (supply) => supply.materialId,
@@ -50,8 +48,7 @@ export function listUnplacedParts(
     ]),
   );
   return input.parts.flatMap((part) => {
-    const quantity =
-      part.quantity - (placementsByPart.get(part.id)?.length ?? 0);
+    const quantity = countUnplaced(part);
     if (quantity === 0) return [];
     const reason = findReason(
       part,

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { getRequired, groupBy, indexById, sumBy } from "@/core/collections";
-import { computeShapeAreaM2 } from "@/core/layout/rect";
+import { getRequired, groupBy, indexById } from "@/core/collections";
+import { computePartsAreaM2 } from "@/core/layout/metrics";
 import { formatCatalogName } from "@/core/model/displayNames";
 import { createRangeSchema, optionalNameSchema } from "@/core/model/fields";
 import type { LayoutOption } from "@/core/model/layoutOption";
@@ -59,14 +59,7 @@ function listAreaLines(
   );
   return [...sheetsByMaterialId].map(([id, sheets]) => {
     const material = getRequired(materialsById, id);
-    const areaM2 = sumBy(
-      sheets.flatMap((sheet) => sheet.placements),
-      (placement) =>
-        computeShapeAreaM2(
-          getRequired(partsById, placement.partId).shape,
-          placement,
-        ),
-    );
+    const areaM2 = computePartsAreaM2(sheets, partsById);
     return {
       id,
       label: formatCatalogName(material, unit),

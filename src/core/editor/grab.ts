@@ -6,6 +6,7 @@ import {
   MIN_HIT_RADIUS,
 } from "@/core/drawing/hitDistance";
 import {
+  convertSizeToTicks,
   getTickSize,
   type TickRect,
   type TickSize,
@@ -100,10 +101,7 @@ export function grabTrayPiece(
 ): Grab {
   return {
     pieceIndex: -1,
-    size: {
-      width: convertMmToTicks(widthMm),
-      height: convertMmToTicks(heightMm),
-    },
+    size: convertSizeToTicks({ widthMm, heightMm }),
     offset: { x: (widthMm * view.scale) / 2, y: (heightMm * view.scale) / 2 },
   };
 }

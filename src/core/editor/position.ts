@@ -2,10 +2,13 @@ import { z } from "zod";
 import { createSheetSpace, type DraftSheet } from "@/core/layout/draftSheet";
 import { listFreeRects } from "@/core/layout/freeRects";
 import { listBlockingPieces } from "@/core/layout/guillotine";
-import { convertRectToMm, createTickRect } from "@/core/layout/tickRect";
+import {
+  convertRectToMm,
+  convertSizeToTicks,
+  createTickRect,
+} from "@/core/layout/tickRect";
 import { createLengthSchema } from "@/core/model/fields";
 import type { Rect, Size } from "@/core/model/layout";
-import { convertMmToTicks } from "@/core/units/ticks";
 
 export type Position = Pick<Rect, "xMm" | "yMm">;
 
@@ -27,10 +30,7 @@ export function findFreePosition(
   kerfMm: number,
 ): Position | null {
   const space = createSheetSpace(sheet, kerfMm);
-  const tickSize = {
-    width: convertMmToTicks(size.widthMm),
-    height: convertMmToTicks(size.heightMm),
-  };
+  const tickSize = convertSizeToTicks(size);
   const candidates = listFreeRects(space, tickSize)
     .reverse()
     .map(({ left, top }) => createTickRect(left, top, tickSize));

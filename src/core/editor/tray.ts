@@ -1,5 +1,7 @@
-import { groupBy } from "@/core/collections";
-import type { DraftSheet } from "@/core/layout/draftSheet";
+import {
+  createUnplacedCounter,
+  type DraftSheet,
+} from "@/core/layout/draftSheet";
 import { orientSize } from "@/core/layout/rect";
 import type { Size } from "@/core/model/layout";
 import { computeCutSize, type ResolvedPart } from "@/core/model/resolvedPart";
@@ -11,23 +13,13 @@ export interface TrayEntry {
   quantity: number;
 }
 
-function groupPlacementsByPart(sheets: DraftSheet[]) {
-  return groupBy(
-    sheets.flatMap((sheet) => sheet.placements),
-    ({ partId }) => partId,
-  );
-}
-
 export function listTrayEntries(
   sheets: DraftSheet[],
   parts: ResolvedPart[],
 ): TrayEntry[] {
-  const placementsByPart = groupPlacementsByPart(sheets);
+  const countUnplaced = createUnplacedCounter(sheets);
   return parts
-    .map((part) => ({
-      part,
-      quantity: part.quantity - (placementsByPart.get(part.id)?.length ?? 0),
-    }))
+    .map((part) => ({ part, quantity: countUnplaced(part) }))
     .filter(({ quantity }) => quantity > 0);
 }
 
@@ -41,7 +33,9 @@ export function createTrayPiece(
   sheets: DraftSheet[],
   part: ResolvedPart,
 ): Piece {
-  const placements = groupPlacementsByPart(sheets).get(part.id) ?? [];
+  const placements = sheets.flatMap((sheet) =>
+    sheet.placements.filter(({ partId }) => partId === part.id),
+  );
   const placedInstances = new Set(placements.map(({ instance }) => instance));
   let instance = 0;
   while (placedInstances.has(instance)) instance += 1;

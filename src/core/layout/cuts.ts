@@ -19,27 +19,34 @@ export interface Cut {
   lengthMm: number;
 }
 
+function getStartMm(rect: Rect, direction: CutDirection): number {
+  return direction === "horizontal" ? rect.yMm : rect.xMm;
+}
+
+function getEndMm(rect: Rect, direction: CutDirection): number {
+  return direction === "horizontal" ? getBottomMm(rect) : getRightMm(rect);
+}
+
 /** Returns the interval of `rect` on the axis that cuts in `direction` divide. */
 export function getCutInterval(
   rect: Rect,
   direction: CutDirection,
 ): [startMm: number, endMm: number] {
-  return direction === "horizontal"
-    ? [rect.yMm, getBottomMm(rect)]
-    : [rect.xMm, getRightMm(rect)];
+  return [getStartMm(rect, direction), getEndMm(rect, direction)];
 }
 
+/** Creates a cut that is as long as the side of `rect` that it runs along. */
 function createCut(
-  region: Rect,
+  rect: Rect,
   direction: CutDirection,
   positionMm: number,
 ): Cut {
   const isHorizontal = direction === "horizontal";
   return {
     direction,
-    positionMm: roundToTick(positionMm),
-    startMm: isHorizontal ? region.xMm : region.yMm,
-    lengthMm: isHorizontal ? region.widthMm : region.heightMm,
+    positionMm,
+    startMm: isHorizontal ? rect.xMm : rect.yMm,
+    lengthMm: isHorizontal ? rect.widthMm : rect.heightMm,
   };
 }
 
@@ -50,13 +57,14 @@ export function listSplitCuts(
   children: Rect[],
   kerfMm: number,
 ): Cut[] {
-  const [regionStartMm, regionEndMm] = getCutInterval(region, direction);
+  const regionEndMm = getEndMm(region, direction);
   const cuts: Cut[] = [];
-  let edgeMm = regionStartMm;
+  let edgeMm = getStartMm(region, direction);
   for (const child of children) {
-    const [startMm, endMm] = getCutInterval(child, direction);
+    const startMm = getStartMm(child, direction);
+    const endMm = getEndMm(child, direction);
     if (startMm > edgeMm)
-      cuts.push(createCut(child, direction, startMm - kerfMm));
+      cuts.push(createCut(child, direction, roundToTick(startMm - kerfMm)));
     if (endMm < regionEndMm) cuts.push(createCut(child, direction, endMm));
     edgeMm = roundToTick(endMm + kerfMm);
   }
@@ -89,24 +97,28 @@ export function addTrimStages(sheet: LayoutSheet): CutNode {
   };
 }
 
-function listNodeCuts(
-  node: CutNode,
-  sheet: LayoutSheet,
+/** An estimate: one cut along each piece side that lies inside `cluster`. */
+function listClusterCuts(
+  cluster: Extract<CutNode, { kind: "cluster" }>,
+  placements: Rect[],
   kerfMm: number,
 ): Cut[] {
-  if (node.kind === "split")
-    return listSplitCuts(node, node.direction, node.children, kerfMm);
-  if (node.kind !== "cluster") return [];
-  // An estimate: one cut along each piece side that lies inside the cluster.
-  return node.placementIndexes.flatMap((index) => [
-    ...listSplitCuts(node, "horizontal", [sheet.placements[index]], kerfMm),
-    ...listSplitCuts(node, "vertical", [sheet.placements[index]], kerfMm),
+  return cluster.placementIndexes.flatMap((index) => [
+    ...listSplitCuts(cluster, "horizontal", [placements[index]], kerfMm),
+    ...listSplitCuts(cluster, "vertical", [placements[index]], kerfMm),
   ]);
 }
 
 /** Lists every cut of `sheet`, trim cuts included. */
 export function listCuts(sheet: LayoutSheet, kerfMm: number): Cut[] {
-  return listNodes(addTrimStages(sheet)).flatMap((node) =>
-    listNodeCuts(node, sheet, kerfMm),
-  );
+  const cuts: Cut[] = [];
+  for (const node of listNodes(addTrimStages(sheet))) {
+    if (node.kind === "piece" || node.kind === "offcut") continue;
+    const nodeCuts =
+      node.kind === "split"
+        ? listSplitCuts(node, node.direction, node.children, kerfMm)
+        : listClusterCuts(node, sheet.placements, kerfMm);
+    for (const cut of nodeCuts) cuts.push(cut);
+  }
+  return cuts;
 }

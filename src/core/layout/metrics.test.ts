@@ -42,6 +42,16 @@ describe("computeLayoutMetrics", () => {
     });
   });
 
+  it("counts the cuts of each sheet that shares a cut tree", () => {
+    const sheet = buildLayoutSheet();
+    const layout = buildLayout({ sheets: [sheet, { ...sheet }] });
+
+    expect(computeLayoutMetrics(layout, partsById)).toMatchObject({
+      cutCount: 4,
+      cutLengthM: 5.34,
+    });
+  });
+
   it("gives an efficiency of zero without sheets", () => {
     expect(
       computeLayoutMetrics(buildLayout({ sheets: [] }), partsById)

@@ -1,9 +1,9 @@
 "worklet";
 
-import type { Rect } from "@/core/model/layout";
+import type { Rect, Size } from "@/core/model/layout";
 import { convertMmToTicks, convertTicksToMm } from "@/core/units/ticks";
 
-/** A rectangle in integer ticks. So is every length without a unit suffix beside it. */
+/** In integer ticks, like every length in core/layout that has no unit suffix. */
 export interface TickRect {
   left: number;
   top: number;
@@ -31,14 +31,18 @@ export function createTickRect(
   return { left, top, right: left + size.width, bottom: top + size.height };
 }
 
+export function convertSizeToTicks(size: Size): TickSize {
+  return {
+    width: convertMmToTicks(size.widthMm),
+    height: convertMmToTicks(size.heightMm),
+  };
+}
+
 export function convertRectToTicks(rect: Rect): TickRect {
   return createTickRect(
     convertMmToTicks(rect.xMm),
     convertMmToTicks(rect.yMm),
-    {
-      width: convertMmToTicks(rect.widthMm),
-      height: convertMmToTicks(rect.heightMm),
-    },
+    convertSizeToTicks(rect),
   );
 }
 
