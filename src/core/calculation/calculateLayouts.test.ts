@@ -14,6 +14,10 @@ import type { CalculationProgress, OptimizerWorker } from "./types";
 
 const kitchenInput = buildCalculationInput({ parts: buildCabinetParts(2) });
 
+function createBusyWorker(stop: () => void): OptimizerWorker {
+  return { startSearch: () => ({ completion: new Promise(() => {}), stop }) };
+}
+
 describe("layout options", () => {
   it("are three on one sheet for ten 600 × 400 pieces", async () => {
     const layouts = await calculateCheckedLayouts({
@@ -28,7 +32,7 @@ describe("layout options", () => {
     ["one rectangle", 2, [buildSizedPart(600, 400)]],
     ["two rectangles", 3, [buildSizedPart(600, 400, 2)]],
     [
-      "two strips that can only swap places",
+      "two strips that can only be reordered",
       1,
       [buildSizedPart(2800, 900), buildSizedPart(2800, 700)],
     ],
@@ -115,18 +119,60 @@ describe("stop", () => {
     expect(() => checkLayout(kitchenInput, layout)).not.toThrow();
   });
 
-  it("ends the search where it is", async () => {
-    let lastFraction = 0;
-    const calculation = startCalculation(kitchenInput, createTestWorkers(), {
+  it("ends the search long before its timeout", async () => {
+    const timeShares: number[] = [];
+    const workers = createTestWorkers().map(
+      (worker): OptimizerWorker => ({
+        startSearch: (request, onReport) =>
+          worker.startSearch(request, (report) => {
+            if (request.goal !== "runner-ups")
+              timeShares.push(report.elapsedMs / request.timeoutMs);
+            onReport(report);
+          }),
+      }),
+    );
+    const calculation = startCalculation(kitchenInput, workers, {
       onProgress({ fraction }) {
-        lastFraction = fraction;
         if (fraction > 0.1) calculation.stop();
       },
     });
 
     await calculation.layouts;
 
-    expect(lastFraction).toBeLessThan(0.3);
+    expect(Math.max(...timeShares)).toBeLessThan(0.3);
+  });
+
+  it("ends the progress updates", async () => {
+    const onProgress = jest.fn();
+    const calculation = startCalculation(kitchenInput, createTestWorkers(), {
+      onProgress,
+    });
+
+    calculation.stop();
+
+    await calculation.layouts;
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+});
+
+describe("cancel", () => {
+  it("builds no layout", async () => {
+    const calculation = startCalculation(kitchenInput, createTestWorkers());
+
+    calculation.cancel();
+
+    expect(await calculation.layouts).toEqual([]);
+  });
+
+  it("stops every worker", () => {
+    const stop = jest.fn();
+
+    startCalculation(
+      kitchenInput,
+      Array(3).fill(createBusyWorker(stop)),
+    ).cancel();
+
+    expect(stop).toHaveBeenCalledTimes(3);
   });
 });
 
@@ -148,9 +194,7 @@ describe("a failing worker", () => {
     "that %s fails the calculation and stops the others",
     async (_, failingWorker) => {
       const stop = jest.fn();
-      const busyWorker: OptimizerWorker = {
-        startSearch: () => ({ completion: new Promise(() => {}), stop }),
-      };
+      const busyWorker = createBusyWorker(stop);
 
       const { layouts } = startCalculation(kitchenInput, [
         busyWorker,

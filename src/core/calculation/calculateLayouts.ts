@@ -24,8 +24,10 @@ interface CalculationOptions {
 interface Calculation {
   /** One to three different layouts, best first. Rejects when a worker fails. */
   layouts: Promise<Layout[]>;
-  /** Ends the search; `layouts` then resolves with the best found so far. */
+  /** Ends the search and its progress; `layouts` then resolves with the best found so far. */
   stop(): void;
+  /** Like `stop`, but builds no layout, which would block the JS thread; `layouts` is empty. */
+  cancel(): void;
 }
 
 export function startCalculation(
@@ -38,7 +40,11 @@ export function startCalculation(
   const buildLayout = (candidate: Candidate) =>
     createLayout(input, jobs, candidate);
   if (jobs.length === 0)
-    return { layouts: Promise.resolve([buildLayout([])]), stop() {} };
+    return {
+      layouts: Promise.resolve([buildLayout([])]),
+      stop() {},
+      cancel() {},
+    };
 
   const tasks = jobs.map((job) => job.task);
   const budget = computeTimeBudget(tasks, timeoutMs);
@@ -54,8 +60,16 @@ export function startCalculation(
         onProgress,
       }),
   });
+  let isCancelled = false;
   const layouts = runRounds(pool, tasks.length, budget).then((candidates) =>
-    rankLayouts(candidates.map(buildLayout), input.parts),
+    isCancelled ? [] : rankLayouts(candidates.map(buildLayout), input.parts),
   );
-  return { layouts, stop: pool.stop };
+  return {
+    layouts,
+    stop: pool.stop,
+    cancel() {
+      isCancelled = true;
+      pool.stop();
+    },
+  };
 }

@@ -26,7 +26,7 @@ interface PoolOptions {
   tasks: Task[];
   /** In the time base of `Date.now()`. */
   hardDeadlineTimestamp: number;
-  /** The report's `elapsedMs` counts from the start of the first round. */
+  /** Not called after `stop`. `report.elapsedMs` counts from the start of the first round. */
   onReport?(goal: Goal, report: SearchReport): void;
 }
 
@@ -65,7 +65,7 @@ export function createWorkerPool(
           try {
             elapsedMs = Math.max(elapsedMs, startMs + report.elapsedMs);
             for (const result of report.results) onResult(result);
-            onReport?.(goal, { ...report, elapsedMs });
+            if (!isStopped) onReport?.(goal, { ...report, elapsedMs });
           } catch (error) {
             reject(error);
           }
