@@ -1,9 +1,9 @@
 import { sumBy } from "@/core/collections";
 import { formatMoney } from "@/core/units/formatNumber";
+import { roundHalfUp } from "@/core/units/rounding";
 
-/** Rounds half up to cents. `toFixed` drops the binary error that would round 1.005 down. */
 export function roundMoney(amount: number): number {
-  return Math.round(Number((amount * 100).toFixed(4))) / 100;
+  return roundHalfUp(amount, 2);
 }
 
 /** Sums the lines that have a price. */

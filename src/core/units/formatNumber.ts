@@ -1,4 +1,4 @@
-import { getRunningUnit, M2_PER_SQUARE_FOOT, type Unit } from "./unit";
+import { getAreaUnit, getRunningUnit, type Unit } from "./unit";
 
 const numberFormats = [0, 1, 2, 3].map(
   (digitCount) =>
@@ -38,9 +38,8 @@ export function formatArea(
   unit: Unit,
   digitCount: FractionDigitCount = 2,
 ): string {
-  return unit === "mm"
-    ? `${formatNumber(areaM2, digitCount)} m²`
-    : `${formatNumber(areaM2 / M2_PER_SQUARE_FOOT, digitCount)} ft²`;
+  const areaUnit = getAreaUnit(unit);
+  return `${formatNumber(areaM2 / areaUnit.areaM2, digitCount)} ${areaUnit.symbol}`;
 }
 
 /** Formats a running length, such as cut or band length, in m or ft. */

@@ -16,5 +16,5 @@ export function convertTicksToMm(lengthTicks: number): number {
 
 /** Removes floating-point error, so that equal lengths compare as equal. */
 export function roundToTick(lengthMm: number): number {
-  return convertTicksToMm(convertMmToTicks(lengthMm));
+  return Math.round(lengthMm * TICKS_PER_MM) / TICKS_PER_MM;
 }
