@@ -28,11 +28,6 @@ const QUANTITY_MARK_PATTERN = new RegExp(
   "i",
 );
 
-/** A length that has a unit of its own keeps it. */
-export function appendUnit(length: string, unit: string | undefined): string {
-  return unit && /[\d¼-¾⅐-⅞]$/.test(length) ? `${length} ${unit}` : length;
-}
-
 export function parsePartCells(
   cells: PartCells,
   unit: ListUnit,

@@ -98,7 +98,11 @@ export function parsePartList(text: string, unit: ListUnit): ParsedPartList {
       headers[index] ?? (headerAbove && applyUnitsRow(headerAbove, rowText));
     if (header) {
       currentHeader = header;
-      list.headers.push({ lineNumber, message: describeHeader(header) });
+      list.headers.push({
+        lineNumber,
+        message: describeHeader(header),
+        isUnitsRow: headers[index] === null,
+      });
       continue;
     }
     const result =

@@ -18,6 +18,11 @@ describe("extractInvalidLines", () => {
       "Qty;W;H\n1;600;0\n1;0;400",
     ],
     [
+      "a header together with its row of units",
+      "L;W;Qty\ncm;cm;pcs\n72;56;1\n72;56;0",
+      "L;W;Qty\ncm;cm;pcs\n72;56;0",
+    ],
+    [
       "no header without invalid rows",
       "W;H\n600;400\nL,W\n0,400\nH|W\n1|1",
       "L,W\n0,400",

@@ -7,17 +7,23 @@ export function extractInvalidLines(
   { errors, headers }: Pick<ParsedPartList, "errors" | "headers">,
 ): string {
   const errorLineNumbers = new Set(errors.map((error) => error.lineNumber));
-  const headerLineNumbers = new Set(headers.map((header) => header.lineNumber));
-  const rows = splitRows(text).filter(
-    ({ lineNumber }) =>
-      errorLineNumbers.has(lineNumber) || headerLineNumbers.has(lineNumber),
+  const headersByLineNumber = new Map(
+    headers.map((header) => [header.lineNumber, header]),
   );
-  const isInvalid = (index: number) =>
-    errorLineNumbers.has(rows[index]?.lineNumber);
-  return rows
-    .filter((_, index) => isInvalid(index) || isInvalid(index + 1))
-    .map((row) => row.text)
-    .join("\n");
+  const keptTexts: string[] = [];
+  let pendingHeaderTexts: string[] = [];
+  for (const row of splitRows(text)) {
+    const header = headersByLineNumber.get(row.lineNumber);
+    if (header?.isUnitsRow) {
+      pendingHeaderTexts.push(row.text);
+    } else if (header) {
+      pendingHeaderTexts = [row.text];
+    } else if (errorLineNumbers.has(row.lineNumber)) {
+      keptTexts.push(...pendingHeaderTexts, row.text);
+      pendingHeaderTexts = [];
+    }
+  }
+  return keptTexts.join("\n");
 }
 
 /** Starts `addedText` on a line of its own. */

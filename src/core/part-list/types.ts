@@ -49,11 +49,16 @@ export interface LineMessage {
   message: string;
 }
 
+/** The message names the columns that are not used. */
+interface HeaderLine extends LineMessage {
+  /** True for a row such as ";cm;cm;pcs", which extends the header above it. */
+  isUnitsRow: boolean;
+}
+
 export interface ParsedPartList {
   parts: ParsedPart[];
   errors: LineMessage[];
-  /** Header rows, each with a note on the columns that are not used. */
-  headers: LineMessage[];
+  headers: HeaderLine[];
   /** Lines that are not meant as parts, each with the reason. */
   skippedLines: LineMessage[];
 }

@@ -92,23 +92,23 @@ export function getBandKey(bandName: string): string {
   return bandName.toLowerCase();
 }
 
-/** A new material resembles its namesake of another thickness, or else `setMaterial`. */
+/** A new material copies the material of the same name, or else `setMaterial`. */
 function createMaterialTemplate(
   { name, thicknessMm }: ListedName,
   parts: ParsedPart[],
   materials: Material[],
   setMaterial: Material,
 ): Material {
-  const namesake = listMatchingEntries(
+  const sameNameMaterial = listMatchingEntries(
     { text: name, name, thicknessMm: undefined },
     materials,
   ).at(0);
   return {
-    ...(namesake ?? setMaterial),
-    name: namesake?.name ?? name,
+    ...(sameNameMaterial ?? setMaterial),
+    name: sameNameMaterial?.name ?? name,
     thicknessMm: thicknessMm ?? setMaterial.thicknessMm,
     hasGrain:
-      namesake?.hasGrain ??
+      sameNameMaterial?.hasGrain ??
       parts.some(({ grain = "free" }) => grain !== "free"),
     price: null,
   };

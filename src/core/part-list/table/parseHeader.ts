@@ -1,19 +1,10 @@
-import type { InputUnit } from "@/core/units/parseLength";
-import { indexKeywords, normalizeKeyword } from "../keywords";
 import { TIMES } from "../patterns";
-import { COLUMN_BY_KEYWORD, type Column } from "./columnNames";
+import { parseUnitName } from "../unitNames";
+import type { Column } from "./columnNames";
+import { type ColumnTitle, parseColumnTitle } from "./columnTitles";
 import { splitCells, splitSpacedCells } from "./splitCells";
 
-interface HeaderCell {
-  column: Column;
-  index: number;
-  unit: InputUnit | undefined;
-  /** Of two cells that name one column, the lower rank is used. */
-  rank: number;
-  isCutSize: boolean;
-}
-
-type Columns = Partial<Record<Column, HeaderCell>>;
+type Columns = Partial<Record<Column, ColumnTitle & { index: number }>>;
 
 export interface Header {
   delimiter: string;
@@ -24,64 +15,22 @@ export interface Header {
   hasLength: boolean;
 }
 
-export const UNIT_BY_KEYWORD = indexKeywords<InputUnit>({
-  mm: "mm, мм, millimeters, millimetres",
-  cm: "cm, см, centimeters, centimetres",
-  m: "m, м, meters, metres",
-  in: "in, inch, inches, zoll",
-  ft: "ft, feet",
-});
-
-const KEYWORDS = [...COLUMN_BY_KEYWORD.keys()];
-const MAX_COLUMN_COUNT = 100;
 const DELIMITERS = ["\t", ";", ",", "|"];
 /** Rules a row out cheaply: it has a size, or two cells that start with a digit. */
 const DATA_ROW_PATTERN = new RegExp(
   String.raw`\d ?${TIMES} ?\d|\d \d|(?:^|[\t;,|])[ "]{0,9}\d.*?[\t;,|][ "]{0,9}\d`,
   "i",
 );
-const REMARK_PATTERN = /[([,].*/;
-const UNIT_SUFFIX_PATTERN = /(?: (?:in|en|в))?[ _([,/]([^ _([,/]{1,12})$/i;
-const QUALIFIER_PATTERN = /^(?:finished|finish|final|part|panel|total|fertig)/;
-const CUT_SIZE_PATTERN = /^(?:cutting|cut|raw)|raw$/;
+/** There are too few columns to make a header of this many words. */
+const MIN_PROSE_WORD_COUNT = 40;
 /** A word with the unit that follows it, as in "Width (mm)". */
 const SPACED_TITLE_PATTERN = /\S+(?: [([]\S+| (?:mm|cm|мм|см)(?!\S))?/g;
 
-function parseHeaderCell(title: string, index: number): HeaderCell[] {
-  const text = title
-    .replace(/([a-z])(Mm|Cm|In)$/, "$1 $2")
-    .replace(/["″”]/, " in");
-  const suffix = UNIT_SUFFIX_PATTERN.exec(text);
-  const unit = UNIT_BY_KEYWORD.get(normalizeKeyword(suffix?.[1] ?? ""));
-  const name = unit ? text.slice(0, suffix?.index) : text;
-  const fullKeyword = normalizeKeyword(name);
-  const bareKeyword = normalizeKeyword(name.replace(REMARK_PATTERN, ""));
-  const candidates = [
-    fullKeyword,
-    fullKeyword.replace(QUALIFIER_PATTERN, ""),
-    bareKeyword,
-    bareKeyword.replace(QUALIFIER_PATTERN, ""),
-    bareKeyword.replace(CUT_SIZE_PATTERN, ""),
-  ];
-  for (const [candidateIndex, keyword] of candidates.entries()) {
-    const column = COLUMN_BY_KEYWORD.get(keyword);
-    if (!column) continue;
-    const rank = candidateIndex * KEYWORDS.length + KEYWORDS.indexOf(keyword);
-    return [
-      {
-        column,
-        index,
-        unit,
-        rank,
-        isCutSize: CUT_SIZE_PATTERN.test(fullKeyword),
-      },
-    ];
-  }
-  return [];
-}
-
 function findColumns(titles: string[]): Columns {
-  const cells = titles.flatMap(parseHeaderCell);
+  const cells = titles.flatMap((text, index) => {
+    const title = parseColumnTitle(text);
+    return title ? { ...title, index } : [];
+  });
   const hasBands = cells.some(({ column }) => column.startsWith("band"));
   const columns: Columns = {};
   for (const cell of cells.sort(
@@ -94,7 +43,7 @@ function findColumns(titles: string[]): Columns {
 }
 
 function createHeader(titles: string[], delimiter: string): Header | null {
-  if (titles.length < 2 || titles.length > MAX_COLUMN_COUNT) return null;
+  if (titles.length < 2) return null;
   const { length, width, height, depth, size, ...others } = findColumns(titles);
   const partHeight = length ?? height ?? depth;
   const [partWidth, thirdSide] = [width, height, depth].filter(
@@ -131,13 +80,22 @@ export function splitRowCells(
 /** Returns `header` with the units of a row such as ";cm;cm;pcs", or null for any other row. */
 export function applyUnitsRow(header: Header, text: string): Header | null {
   if (/\d/.test(text)) return null;
-  const units = splitRowCells(text, header).map((cell) =>
-    UNIT_BY_KEYWORD.get(normalizeKeyword(cell)),
-  );
+  const units = splitRowCells(text, header).map(parseUnitName);
   const titles = header.titles.map((title, index) =>
     units[index] ? `${title} (${units[index]})` : title,
   );
   return units.some(Boolean) ? createHeader(titles, header.delimiter) : null;
+}
+
+function parseSpacedHeader(text: string): Header | null {
+  const words = text.match(SPACED_TITLE_PATTERN) ?? [];
+  const header =
+    createHeader(text.trim().split(/\s{2,}/), " ") ??
+    (words.length < MIN_PROSE_WORD_COUNT ? createHeader(words, " ") : null);
+  // A sentence can mention width and height too.
+  const isSentence =
+    header && listUnusedTitles(header).length * 3 >= header.titles.length;
+  return isSentence ? null : header;
 }
 
 /** Returns null unless `text` names the columns of a part's size. */
@@ -147,12 +105,5 @@ export function parseHeader(text: string): Header | null {
     const header = createHeader(splitCells(text, delimiter), delimiter);
     if (header) return header;
   }
-  const alignedTitles = text.trim().split(/\s{2,}/);
-  const header =
-    createHeader(alignedTitles, " ") ??
-    createHeader(text.match(SPACED_TITLE_PATTERN) ?? [], " ");
-  // A sentence can mention width and height too.
-  const isSentence =
-    header && listUnusedTitles(header).length * 3 >= header.titles.length;
-  return isSentence ? null : header;
+  return parseSpacedHeader(text);
 }

@@ -1,14 +1,14 @@
 import { hasValue, isNegative, isTotalLabel } from "../keywords";
 import { createFailure, createSuccess } from "../lineResult";
-import { appendUnit, parsePartCells } from "../parsePartCells";
-import { TIMES } from "../patterns";
+import { parsePartCells } from "../parsePartCells";
 import { splitTypedLine } from "../typed/splitTypedLine";
 import type { LineResult, ListUnit, PartCells, PartValues } from "../types";
+import { appendUnit, parseUnitName } from "../unitNames";
+import { listsHeightFirst } from "./columnTitles";
 import { type CellReader, parseAttributes } from "./parseAttributes";
-import { type Header, UNIT_BY_KEYWORD } from "./parseHeader";
+import type { Header } from "./parseHeader";
 
 const NON_PART_TYPE_PATTERN = /hardware|edge ?banding|edging|labou?r/i;
-const HEIGHT_FIRST_PATTERN = new RegExp(`[lhдв] ?${TIMES} ?[wbш]`, "i");
 
 function createCellReader(cells: string[], { columns }: Header): CellReader {
   return (column) => {
@@ -39,7 +39,7 @@ function splitSizeCell(
   const { width, height } = size.value;
   return createSuccess({
     ...size.value,
-    ...(HEIGHT_FIRST_PATTERN.test(title) && { width: height, height: width }),
+    ...(listsHeightFirst(title) && { width: height, height: width }),
     quantity: readCell("quantity") || size.value.quantity,
   });
 }
@@ -62,7 +62,7 @@ export function parseTableRow(
   if (size && !size.success) return size;
 
   const sizeUnit =
-    UNIT_BY_KEYWORD.get(readCell("unit").toLowerCase()) ??
+    parseUnitName(readCell("unit")) ??
     columns.size?.unit ??
     columns.width?.unit ??
     columns.height?.unit;

@@ -69,7 +69,7 @@ export function splitPlainRow(text: string): LineResult<PartCells> | null {
   const cells = splitCells(text.replace(/^\|/, ""), delimiter);
   const isLength = cells.map(isLengthCell);
   const index = isLength.findIndex(
-    (value, next) => value && isLength[next + 1],
+    (_, cellIndex) => isLength[cellIndex] && isLength[cellIndex + 1],
   );
   if (index === -1) return null;
 

@@ -1,5 +1,6 @@
 import { FRACTION, LETTER, TIMES } from "../patterns";
 import type { ListUnit } from "../types";
+import { hasUnit, isInFeet, parseUnitName } from "../unitNames";
 import { findSize, type SizeMatch } from "./findSize";
 
 /** Returns a message if the text around a size gives it a second reading. */
@@ -16,9 +17,15 @@ const TIMES_AFTER_PATTERN = new RegExp(
 );
 const FOURTH_NUMBER_PATTERN = new RegExp(`^ ?${TIMES} ?\\d`, "i");
 const LONE_FRACTION_PATTERN = new RegExp(`^(?:${FRACTION}|0?\\.\\d+)\\D*$`);
+/** Matches the unit in "(cm)", but not the one in "18 mm ply". */
+const LONE_UNIT_PATTERN = new RegExp(
+  String.raw`(?<!${LETTER}|[\d¼-¾⅐-⅞][ -]?)(?:[cm]ms?|[см]м|(?:centi|milli)met(?:er|re)s?|ins|inch(?:es)?)(?!${LETTER})`,
+  "i",
+);
 
 /** A longer side is no plausible length in inches or centimetres. */
 const MAX_SIDE_IN_OTHER_UNITS = 300;
+const MAX_SIDE_IN_FEET = 12;
 
 export function describeUnclearQuantity(first: string, second: string): string {
   return `Is the quantity ${first} or ${second}? Write “pcs” after it`;
@@ -82,10 +89,28 @@ const checkMixedUnits: Check = ({ width, height, thirdNumber = "" }, unit) =>
   /(?:mm|мм)$/i.test(thirdNumber) &&
   [width, height].every(
     (length) =>
-      /[\d¼-¾⅐-⅞]$/.test(length) &&
-      Number.parseFloat(length) <= MAX_SIDE_IN_OTHER_UNITS,
+      !hasUnit(length) && Number.parseFloat(length) <= MAX_SIDE_IN_OTHER_UNITS,
   ) &&
   `Are ${width} and ${height} in ${unit} or mm? Write their unit`;
+
+/** Finds a unit that is not next to its lengths, as in "72×56 (cm)". */
+const checkLoneUnit: Check = ({ prefix, width, height, suffix }, unit) => {
+  if (hasUnit(width) || hasUnit(height)) return false;
+  const word = LONE_UNIT_PATTERN.exec(`${prefix},${suffix}`)?.[0];
+  const loneUnit = word ? parseUnitName(word) : undefined;
+  return (
+    loneUnit !== undefined &&
+    loneUnit !== unit &&
+    `If “${word}” is the unit, write ${width}×${height} ${loneUnit}`
+  );
+};
+
+/** "24×8'" mixes inches and feet, but "4×8 ft" may not. */
+const checkSharedFeet: Check = ({ width, height }, unit) =>
+  isInFeet(height) &&
+  !hasUnit(width) &&
+  Number.parseFloat(width) <= MAX_SIDE_IN_FEET &&
+  `Is ${width} in ${unit === "in" ? "inches" : unit} or feet? Write its unit`;
 
 const checkIncompleteSize: Check = (size) => {
   const { text, thirdNumber = "", suffix } = size;
@@ -111,6 +136,8 @@ const CHECKS = [
   checkWordIn,
   checkMistypedWidth,
   checkMixedUnits,
+  checkLoneUnit,
+  checkSharedFeet,
   checkIncompleteSize,
 ];
 

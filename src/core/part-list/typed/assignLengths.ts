@@ -1,17 +1,15 @@
 import { parseLength } from "@/core/units/parseLength";
 import { INTEGER_PATTERN } from "@/core/units/parseNumber";
 import { createFailure, createSuccess } from "../lineResult";
-import { appendUnit } from "../parsePartCells";
 import type { LineResult, ListUnit, PartCells } from "../types";
+import { appendUnit, getUnitSuffix, hasUnit, isInFeet } from "../unitNames";
 import { describeStrayCount } from "./ambiguities";
-
-const UNIT_SUFFIX_PATTERN = /[^\d¼-¾⅐-⅞]+$/;
-const FEET_SUFFIX_PATTERN = /^(?:['′‘’]|ft\.?|feet|foot)$/i;
 
 /** Feet are never shared, since "24×8'" mixes inches and feet. */
 function findSharedUnit(length = ""): string | undefined {
-  const suffix = UNIT_SUFFIX_PATTERN.exec(length)?.[0].trim();
-  return suffix && !FEET_SUFFIX_PATTERN.test(suffix) ? suffix : undefined;
+  return hasUnit(length) && !isInFeet(length)
+    ? getUnitSuffix(length)
+    : undefined;
 }
 
 /**

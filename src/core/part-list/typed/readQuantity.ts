@@ -19,7 +19,7 @@ import { extractMarkedQuantities } from "./markedQuantity";
 
 const PUNCTUATION = "[-–—,;:=|@ ]";
 const OUTER_PUNCTUATION_PATTERN = new RegExp(
-  `^(?:${PUNCTUATION}|\\.(?= |$)){1,9}|${PUNCTUATION}{1,9}$`,
+  `^(?:${PUNCTUATION}|[./](?= |$)){1,9}|${PUNCTUATION}{1,9}$`,
   "g",
 );
 const PIECES_SUFFIX_PATTERN = new RegExp(
