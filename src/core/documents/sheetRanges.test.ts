@@ -14,6 +14,13 @@ describe("listSheetRanges", () => {
     ]);
   });
 
+  it("splits a sheet whose labels alone exceed the limit", () => {
+    expect(listSheetRanges([10_522], 21)).toMatchObject([
+      { pageCount: 500, itemRange: { firstNumber: 1, lastNumber: 10_500 } },
+      { pageCount: 2, itemRange: { firstNumber: 10_501, lastNumber: 10_522 } },
+    ]);
+  });
+
   it("lets the labels of several sheets share pages", () => {
     expect(listSheetRanges([5000, 5000, 5000], 21)).toEqual([
       { firstNumber: 1, lastNumber: 2, pageCount: 477 },

@@ -2,6 +2,7 @@ import { getBottomMm, getRightMm } from "@/core/layout/rect";
 import type { LayoutSheet, Rect } from "@/core/model/layout";
 import type { Side } from "@/core/model/part";
 import { roundToTick } from "@/core/units/ticks";
+import { isHorizontalSide } from "./figures";
 
 /** `count` adjacent lengths of `lengthMm`, which span `startMm` to `endMm` with their kerfs. */
 export interface Dimension {
@@ -18,10 +19,6 @@ const DEPTH_GETTERS: Record<Side, (rect: Rect) => number> = {
   bottom: (rect) => -rect.yMm - rect.heightMm,
   left: (rect) => rect.xMm,
 };
-
-export function isHorizontalSide(side: Side): boolean {
-  return side === "top" || side === "bottom";
-}
 
 export function createDimension(startMm: number, lengthMm: number): Dimension {
   return {

@@ -1,3 +1,5 @@
+import type { Side } from "@/core/model/part";
+
 // Figures are in drawing units: points on screen and paper, or millimetres at
 // 1:1. The y axis points down.
 
@@ -31,6 +33,10 @@ export type Figure = Outline | Line;
 
 /** Keeps a box that is smaller than its inset visible. */
 const MAX_INSET_RATIO = 0.2;
+
+export function isHorizontalSide(side: Side): boolean {
+  return side === "top" || side === "bottom";
+}
 
 export function createLine(
   x1: number,

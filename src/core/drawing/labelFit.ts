@@ -32,9 +32,11 @@ export const SCREEN_LABEL_METRICS: LabelMetrics = {
   padding: { alongText: 9, alongNumber: 2, acrossText: 2.5 },
 };
 
+export const LINE_HEIGHT_EM = 1.22;
+
 /** Returns metrics with one font size for every line, for paper and CAD. */
 export function createUniformMetrics(fontSize: number): LabelMetrics {
-  const font = { fontSize, lineHeight: 1.22 * fontSize };
+  const font = { fontSize, lineHeight: LINE_HEIGHT_EM * fontSize };
   return {
     fonts: { number: font, name: font, size: font },
     padding: {

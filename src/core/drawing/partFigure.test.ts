@@ -24,7 +24,7 @@ describe("createBandPath", () => {
   it("draws only the banded side", () => {
     const part = buildPart({ bands: { bottom: buildEdgeBandType() } });
 
-    expect(createBandPath(part, FIGURE, 1)).toBe("M0 39H60");
+    expect(createBandPath(part, FIGURE, 1)).toBe("M0 39L60 39");
   });
 });
 
@@ -34,6 +34,6 @@ describe("createGroovePath", () => {
       grooves: [{ side: "right", offsetMm: 145, widthMm: 10, depthMm: 8 }],
     });
 
-    expect(createGroovePath(part, FIGURE)).toBe("M45 0V40");
+    expect(createGroovePath(part, FIGURE)).toBe("M45 0L45 40");
   });
 });

@@ -1,18 +1,11 @@
-import {
-  type Edge,
-  listBandedEdges,
-  type PartInput,
-  type Shape,
-} from "@/core/model/part";
+import { listBandedEdges, type PartInput, type Shape } from "@/core/model/part";
+import { type Box, type Extent, isHorizontalSide } from "./figures";
 import { formatPathData } from "./pathData";
-import { computeOutline } from "./pieceGeometry";
+import { computeEdgeFigure, computeOutline } from "./pieceGeometry";
 
 // SVG paths for one upright part, in pixels from its top left corner.
 
-export interface FigureSize {
-  width: number;
-  height: number;
-}
+export type FigureSize = Extent;
 
 /** Keeps a groove distinct from the outline and the band beside it. */
 const MIN_GROOVE_INSET = 4;
@@ -47,38 +40,13 @@ export function getLabelCenter(shape: Shape, { width, height }: FigureSize) {
     : { x: width / 2, y: height / 2 };
 }
 
-export function createOutlinePath(
-  shape: Shape,
-  { width, height }: FigureSize,
-  inset = 0,
-): string {
-  const box = {
-    x: inset,
-    y: inset,
-    width: width - 2 * inset,
-    height: height - 2 * inset,
-  };
-  // An upright part has the orientation of a `rotated` piece on a map.
-  return formatPathData([computeOutline(shape, box, true)]);
+function createBox(figure: FigureSize): Box {
+  return { x: 0, y: 0, ...figure };
 }
 
-function createEdgePath(
-  edge: Edge,
-  { width, height }: FigureSize,
-  inset: number,
-): string {
-  switch (edge) {
-    case "top":
-      return `M0 ${inset}H${width}`;
-    case "right":
-      return `M${width - inset} 0V${height}`;
-    case "bottom":
-      return `M0 ${height - inset}H${width}`;
-    case "left":
-      return `M${inset} 0V${height}`;
-    case "perimeter":
-      return createOutlinePath("circle", { width, height }, inset);
-  }
+export function createOutlinePath(shape: Shape, figure: FigureSize): string {
+  // An upright part has the orientation of a `rotated` piece on a map.
+  return formatPathData([computeOutline(shape, createBox(figure), true)]);
 }
 
 /** A negative `inset` draws the bands outside the outline. */
@@ -87,25 +55,26 @@ export function createBandPath(
   figure: FigureSize,
   inset: number,
 ): string {
-  return listBandedEdges(part)
-    .map((edge) => createEdgePath(edge, figure, inset))
-    .join("");
+  return formatPathData(
+    listBandedEdges(part).map((edge) =>
+      computeEdgeFigure(createBox(figure), edge, inset),
+    ),
+  );
 }
 
 /** Returns the centre line of every groove. */
 export function createGroovePath(part: PartInput, figure: FigureSize): string {
-  const { widthMm, heightMm } = getDrawableSize(part);
-  return part.grooves
-    .map((groove) => {
-      const isVertical = groove.side === "left" || groove.side === "right";
-      const span = isVertical ? figure.width : figure.height;
-      const spanMm = isVertical ? widthMm : heightMm;
-      const inset = ((groove.offsetMm + groove.widthMm / 2) / spanMm) * span;
-      const visibleInset = Math.max(
-        MIN_GROOVE_INSET,
-        Math.min(inset, span - MIN_GROOVE_INSET),
-      );
-      return createEdgePath(groove.side, figure, visibleInset);
-    })
-    .join("");
+  const size = getDrawableSize(part);
+  const lines = part.grooves.map(({ side, offsetMm, widthMm }) => {
+    const [span, spanMm] = isHorizontalSide(side)
+      ? [figure.height, size.heightMm]
+      : [figure.width, size.widthMm];
+    const inset = ((offsetMm + widthMm / 2) / spanMm) * span;
+    const visibleInset = Math.max(
+      MIN_GROOVE_INSET,
+      Math.min(inset, span - MIN_GROOVE_INSET),
+    );
+    return computeEdgeFigure(createBox(figure), side, visibleInset);
+  });
+  return formatPathData(lines);
 }

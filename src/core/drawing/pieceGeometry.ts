@@ -1,7 +1,13 @@
 import { orientSide } from "@/core/layout/rect";
 import type { EdgeBandType } from "@/core/model/catalog";
 import type { Placement } from "@/core/model/layout";
-import { EDGES, type Groove, type Shape, type Side } from "@/core/model/part";
+import {
+  EDGES,
+  type Edge,
+  type Groove,
+  type Shape,
+  type Side,
+} from "@/core/model/part";
 import {
   getBandDeductionMm,
   type ResolvedPart,
@@ -11,6 +17,7 @@ import {
   createLine,
   type Figure,
   getCenter,
+  isHorizontalSide,
   type Line,
   type Outline,
   uniteBoxes,
@@ -43,18 +50,23 @@ export function computeOutline(
   };
 }
 
-/** Returns the line across `box` at `distance` from `side`, clamped to the box. */
-function createSideLine(box: Box, side: Side, distance: number): Line {
+/** Returns the line across `box` at `inset` from `side`. */
+function createSideLine(box: Box, side: Side, inset: number): Line {
   const right = box.x + box.width;
   const bottom = box.y + box.height;
-  if (side === "top" || side === "bottom") {
-    const offset = Math.min(box.height, Math.max(0, distance));
-    const y = side === "top" ? box.y + offset : bottom - offset;
+  if (isHorizontalSide(side)) {
+    const y = side === "top" ? box.y + inset : bottom - inset;
     return createLine(box.x, y, right, y);
   }
-  const offset = Math.min(box.width, Math.max(0, distance));
-  const x = side === "left" ? box.x + offset : right - offset;
+  const x = side === "left" ? box.x + inset : right - inset;
   return createLine(x, box.y, x, bottom);
+}
+
+/** Returns the figure that follows `edge` of `box`, outside it for a negative `inset`. */
+export function computeEdgeFigure(box: Box, edge: Edge, inset = 0): Figure {
+  return edge === "perimeter"
+    ? { kind: "circle", center: getCenter(box), radius: box.width / 2 - inset }
+    : createSideLine(box, edge, inset);
 }
 
 /** Lists one figure on the border of `box` for each banded edge of `part`. */
@@ -67,31 +79,37 @@ export function listBandMarks(
   for (const edge of EDGES) {
     const band = part.bands[edge];
     if (!band) continue;
-    const figure =
-      edge === "perimeter"
-        ? computeOutline("circle", box, rotated)
-        : createSideLine(box, orientSide(edge, rotated), 0);
-    marks.push({ band, figure });
+    const mapEdge = edge === "perimeter" ? edge : orientSide(edge, rotated);
+    marks.push({ band, figure: computeEdgeFigure(box, mapEdge) });
   }
   return marks;
 }
 
-/** A groove's offset starts at the finished edge, outside the cut piece by the band. */
-export function computeGrooveCenterLine(
-  groove: Groove,
+/**
+ * Returns the line at `offsetMm` from the finished `side`, which lies outside
+ * the cut piece by its band. The line is clamped to the piece.
+ */
+function computeOffsetLine(
+  { side, offsetMm }: Pick<Groove, "side" | "offsetMm">,
   part: ResolvedPart,
   placement: Placement,
   projection: Projection,
 ): Line {
-  const distanceMm =
-    groove.offsetMm +
-    groove.widthMm / 2 -
-    getBandDeductionMm(part, groove.side);
-  return createSideLine(
-    projectRect(placement, projection),
-    orientSide(groove.side, placement.rotated),
-    distanceMm * projection.scale,
-  );
+  const box = projectRect(placement, projection);
+  const mapSide = orientSide(side, placement.rotated);
+  const inset = (offsetMm - getBandDeductionMm(part, side)) * projection.scale;
+  const maxInset = isHorizontalSide(mapSide) ? box.height : box.width;
+  return createSideLine(box, mapSide, Math.min(maxInset, Math.max(0, inset)));
+}
+
+export function computeGrooveCenterLine(
+  { side, offsetMm, widthMm }: Groove,
+  part: ResolvedPart,
+  placement: Placement,
+  projection: Projection,
+): Line {
+  const center = { side, offsetMm: offsetMm + widthMm / 2 };
+  return computeOffsetLine(center, part, placement, projection);
 }
 
 /** Returns the area between the groove's two walls, within the cut piece. */
@@ -101,17 +119,10 @@ export function computeGrooveOutline(
   placement: Placement,
   projection: Projection,
 ): Outline {
-  const [nearWall, farWall] = [
-    groove.offsetMm,
-    groove.offsetMm + groove.widthMm,
-  ].map((offsetMm) => {
-    const { from, to } = computeGrooveCenterLine(
-      { ...groove, offsetMm, widthMm: 0 },
-      part,
-      placement,
-      projection,
-    );
+  const farWall = { ...groove, offsetMm: groove.offsetMm + groove.widthMm };
+  const [nearBox, farBox] = [groove, farWall].map((wall) => {
+    const { from, to } = computeOffsetLine(wall, part, placement, projection);
     return { ...from, width: to.x - from.x, height: to.y - from.y };
   });
-  return { kind: "rect", box: uniteBoxes(nearWall, farWall) };
+  return { kind: "rect", box: uniteBoxes(nearBox, farBox) };
 }

@@ -10,15 +10,15 @@ import { renderLabels } from "@/core/documents/labels/labelSheets";
 import { renderOutlinesDxf } from "@/core/documents/outlinesDxf";
 import { renderPartsCsv } from "@/core/documents/partsCsv";
 import { renderQuote } from "@/core/documents/quotePages";
-import type { SheetRange } from "@/core/documents/sheetRanges";
+import {
+  formatRange,
+  type SheetRange,
+  selectRange,
+} from "@/core/documents/sheetRanges";
 import type { Exporter } from "@/platform/services";
 
 /** The PDFs that grow with the number of sheets. */
-const SHEET_DOCUMENTS = {
-  maps: { name: "Cutting maps", render: renderCuttingMaps },
-  labels: { name: "Labels", render: renderLabels },
-};
-export type SheetDocumentKind = keyof typeof SHEET_DOCUMENTS;
+export type SheetDocumentKind = "maps" | "labels";
 
 export type ExportRequest = { source: DocumentSource } & (
   | { kind: SheetDocumentKind; range?: SheetRange }
@@ -26,6 +26,15 @@ export type ExportRequest = { source: DocumentSource } & (
   | { kind: "parts" | "outlines" }
 );
 export type DocumentKind = ExportRequest["kind"];
+
+/** Formats as "Labels", "Labels 1-20" or, for part of a sheet, "Labels 3 (1-10500)". */
+function appendRange(name: string, range: SheetRange | undefined): string {
+  if (!range) return name;
+  const text = `${name} ${formatRange(range, "-")}`;
+  return range.itemRange
+    ? `${text} (${formatRange(range.itemRange, "-")})`
+    : text;
+}
 
 export async function shareDocument(
   exporter: Exporter,
@@ -35,20 +44,22 @@ export async function shareDocument(
   const { source } = request;
   const projectName = source.details.project.name;
   switch (request.kind) {
-    case "maps":
-    case "labels": {
-      const { name, render } = SHEET_DOCUMENTS[request.kind];
+    case "maps": {
       const { range } = request;
-      const allSheets = listSheetSources(source);
-      const sheets = range
-        ? allSheets.slice(range.firstNumber - 1, range.lastNumber)
-        : allSheets;
-      const documentName = range
-        ? `${name} ${range.firstNumber}-${range.lastNumber}`
-        : name;
+      const sheets = selectRange(listSheetSources(source), range);
+      const name = appendRange("Cutting maps", range);
       return exporter.sharePdf({
-        fileName: formatFileName(projectName, documentName, "pdf"),
-        ...(await render(sheets, onProgress)),
+        fileName: formatFileName(projectName, name, "pdf"),
+        ...(await renderCuttingMaps(sheets, onProgress)),
+      });
+    }
+    case "labels": {
+      const { range } = request;
+      const sheets = selectRange(listSheetSources(source), range);
+      const name = appendRange("Labels", range);
+      return exporter.sharePdf({
+        fileName: formatFileName(projectName, name, "pdf"),
+        ...(await renderLabels(sheets, onProgress, range?.itemRange)),
       });
     }
     case "quote":

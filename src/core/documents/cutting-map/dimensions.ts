@@ -1,13 +1,13 @@
 import {
   createDimension,
   type Dimension,
-  isHorizontalSide,
   listSheetChains,
   mergeShortDimensions,
 } from "@/core/drawing/dimensionChains";
 import {
   type Box,
   createLine,
+  isHorizontalSide,
   type Line,
   type Point,
 } from "@/core/drawing/figures";
@@ -119,11 +119,11 @@ function drawChain(
     const { text, maxWidth } = measureText(dimension, frame);
     const fontSize = fitFontSize(text, maxWidth, style.fontSize);
     const { x, y } = getPoint((startMm + endMm) / 2);
-    const lift = fontSize / 2 + 2;
+    const textOffset = fontSize / 2 + 2;
     return drawText(
       text,
-      isVertical ? x - lift : x,
-      isVertical ? y : y - lift,
+      isVertical ? x - textOffset : x,
+      isVertical ? y : y - textOffset,
       {
         fontSize,
         anchor: "middle",

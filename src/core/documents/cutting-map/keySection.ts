@@ -5,6 +5,7 @@ import {
   getCenter,
   listHatchLines,
 } from "@/core/drawing/figures";
+import { LINE_HEIGHT_EM } from "@/core/drawing/labelFit";
 import { formatCatalogName } from "@/core/model/displayNames";
 import type { Groove } from "@/core/model/part";
 import type { ResolvedPart } from "@/core/model/resolvedPart";
@@ -22,7 +23,7 @@ import {
   THIN_LINE,
 } from "../page/graphics";
 import type { Row, Section, TableStyle } from "../page/table";
-import { drawTextLines, LINE_HEIGHT_EM, wrapText } from "../page/textLayout";
+import { drawTextLines, wrapText } from "../page/textLayout";
 import { GROOVE_LINE, HATCH_LINE, REMNANT_LINE } from "./mapShapes";
 import { createTitleRow } from "./tableSections";
 
@@ -73,7 +74,7 @@ function formatGroove(
   { widthMm, depthMm, offsetMm }: Groove,
   unit: Unit,
 ): string {
-  return `${formatLength(widthMm, unit)} wide, ${formatLength(depthMm, unit)} deep, ${formatLength(offsetMm, unit)} from edge`;
+  return `${formatLength(widthMm, unit)} wide, ${formatLength(depthMm, unit)} deep, ${formatLength(offsetMm, unit)} from finished edge`;
 }
 
 /** All grooves share one line pattern, so different ones name their parts. */

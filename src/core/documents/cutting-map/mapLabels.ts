@@ -7,7 +7,6 @@ import {
   type Outline,
   type Point,
 } from "@/core/drawing/figures";
-
 import {
   hasNumber,
   type LabelForm,

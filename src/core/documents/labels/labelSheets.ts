@@ -2,7 +2,12 @@ import { sumBy } from "@/core/collections";
 import type { ProgressHandler, SheetSource } from "../documentSource";
 import type { Page } from "../page/graphics";
 import { type PrintDocument, renderDocument, renderPage } from "../page/html";
-import { listSheetRanges, type SheetRange } from "../sheetRanges";
+import {
+  listSheetRanges,
+  type NumberRange,
+  type SheetRange,
+  selectRange,
+} from "../sheetRanges";
 import { countLabels, listLabelContents } from "./labelContent";
 import { drawLabel } from "./labelDrawing";
 import { countLabelsPerPage, getLabelBox, LABEL_FORMATS } from "./labelFormats";
@@ -17,13 +22,16 @@ export function listLabelRanges(sheets: SheetSource[]): SheetRange[] {
 }
 
 /** The labels of one sheet follow those of the previous one on the same page. */
-export function* generateLabelPages(sheets: SheetSource[]): Generator<Page> {
+export function* generateLabelPages(
+  sheets: SheetSource[],
+  labelRange?: NumberRange,
+): Generator<Page> {
   const [{ details, bandIds, unit }] = sheets;
   const format = LABEL_FORMATS[unit];
   const context = { format, bandIds, projectName: details.project.name };
   let labels: Page[] = [];
   for (const sheet of sheets) {
-    for (const content of listLabelContents(sheet)) {
+    for (const content of selectRange(listLabelContents(sheet), labelRange)) {
       labels.push(
         drawLabel(content, getLabelBox(format, labels.length), context),
       );
@@ -35,17 +43,20 @@ export function* generateLabelPages(sheets: SheetSource[]): Generator<Page> {
   if (labels.length > 0) yield labels.flat();
 }
 
+/** `labelRange` selects among the labels of a single sheet. */
 export async function renderLabels(
   sheets: SheetSource[],
   onProgress?: ProgressHandler,
+  labelRange?: NumberRange,
 ): Promise<PrintDocument> {
   const [{ details, unit }] = sheets;
   const format = LABEL_FORMATS[unit];
-  const pageCount = Math.ceil(
-    sumBy(sheets, countLabels) / countLabelsPerPage(format),
-  );
+  const labelCount = labelRange
+    ? labelRange.lastNumber - labelRange.firstNumber + 1
+    : sumBy(sheets, countLabels);
+  const pageCount = Math.ceil(labelCount / countLabelsPerPage(format));
   const renderedPages: string[] = [];
-  for (const page of generateLabelPages(sheets)) {
+  for (const page of generateLabelPages(sheets, labelRange)) {
     renderedPages.push(renderPage(page, format.paper));
     await onProgress?.(renderedPages.length / pageCount);
   }

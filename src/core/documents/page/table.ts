@@ -1,5 +1,6 @@
 import { sumBy } from "@/core/collections";
 import { type Box, createLine } from "@/core/drawing/figures";
+import { LINE_HEIGHT_EM } from "@/core/drawing/labelFit";
 import { estimateTextWidth } from "@/core/drawing/textWidth";
 import {
   drawFigures,
@@ -7,7 +8,7 @@ import {
   type TextStyle,
   THIN_LINE,
 } from "./graphics";
-import { drawTextLines, LINE_HEIGHT_EM, wrapText } from "./textLayout";
+import { drawTextLines, wrapText } from "./textLayout";
 
 export interface TableStyle {
   width: number;

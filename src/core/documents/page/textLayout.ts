@@ -1,9 +1,9 @@
 import type { Box } from "@/core/drawing/figures";
+import { LINE_HEIGHT_EM } from "@/core/drawing/labelFit";
 import { estimateTextWidth } from "@/core/drawing/textWidth";
 import { drawText, type TextGraphic, type TextStyle } from "./graphics";
 
 export const MIN_FONT_SIZE = 6;
-export const LINE_HEIGHT_EM = 1.22;
 
 /** How far glyphs reach above a text's position; the rest of the em lies below. */
 const ASCENT_EM = 0.42;
@@ -12,11 +12,16 @@ const ANCHOR_RATIOS = { start: 0, middle: 0.5, end: 1 };
 export function getTextBox({ text, x, y, style }: TextGraphic): Box {
   const { fontSize, anchor = "start", isVertical } = style;
   const length = estimateTextWidth(text, fontSize);
-  const lead = ANCHOR_RATIOS[anchor] * length;
+  const anchorOffset = ANCHOR_RATIOS[anchor] * length;
   const ascent = ASCENT_EM * fontSize;
   return isVertical
-    ? { x: x - ascent, y: y + lead - length, width: fontSize, height: length }
-    : { x: x - lead, y: y - ascent, width: length, height: fontSize };
+    ? {
+        x: x - ascent,
+        y: y + anchorOffset - length,
+        width: fontSize,
+        height: length,
+      }
+    : { x: x - anchorOffset, y: y - ascent, width: length, height: fontSize };
 }
 
 function getFittingPrefix(

@@ -6,6 +6,7 @@ import { CheckMark } from "@/components/CheckMark";
 import { Row } from "@/components/Row";
 import type { DocumentSource } from "@/core/documents/documentSource";
 import {
+  formatRange,
   MAX_PDF_PAGE_COUNT,
   type SheetRange,
 } from "@/core/documents/sheetRanges";
@@ -20,10 +21,15 @@ export interface RangeChoice {
   ranges: SheetRange[];
 }
 
-function formatRangeName({ firstNumber, lastNumber }: SheetRange): string {
-  return firstNumber === lastNumber
-    ? `Sheet ${firstNumber}`
-    : `Sheets ${firstNumber}–${lastNumber}`;
+/** Only labels have an `itemRange`: the map of a sheet takes a few pages. */
+function describeRange({ pageCount, itemRange }: SheetRange): string {
+  const pages = formatCount(pageCount, "page");
+  return itemRange ? `Labels ${formatRange(itemRange)}, ${pages}` : pages;
+}
+
+function formatRangeName(range: SheetRange): string {
+  const noun = range.firstNumber === range.lastNumber ? "Sheet" : "Sheets";
+  return `${noun} ${formatRange(range)}`;
 }
 
 /** Shares a document that exceeds the page limit, one sheet range at a time. */
@@ -54,11 +60,11 @@ export function RangeSheet({
         <RowGroup>
           {ranges.map((range) => (
             <Row
-              key={range.firstNumber}
+              key={`${range.firstNumber} ${range.itemRange?.firstNumber}`}
               role="radio"
               aria-checked={range === selectedRange}
               label={formatRangeName(range)}
-              description={formatCount(range.pageCount, "page")}
+              description={describeRange(range)}
               trailing={<CheckMark isChecked={range === selectedRange} />}
               className={range === selectedRange ? "bg-accent-2" : "bg-card"}
               disabled={documentExport.isPending}
