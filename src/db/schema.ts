@@ -207,8 +207,8 @@ export const layoutSheets = sqliteTable(
   (table) => [primaryKey({ columns: [table.optionId, table.sheetIndex] })],
 );
 
-// `partId` needs no foreign key here or in `unplacedParts`, since any change to
-// a part deletes the project's layout options first.
+// `partId` needs no foreign key here or in `unplacedParts`, since a change to
+// a part's geometry deletes the project's layout options first.
 export const placements = sqliteTable(
   "placements",
   {

@@ -4,6 +4,7 @@ import {
   insertSampleProject,
   type SampleProject,
 } from "../insertSampleProject";
+import { presetNextId } from "../presetNextId";
 import { type SampleSheet, saveSampleLayout } from "../saveSampleLayout";
 
 const SHOP_FITTINGS: SampleProject = {
@@ -40,26 +41,16 @@ const PINWHEEL_SHEET: SampleSheet = [
   ["Counter end", 0, 504],
 ];
 
-function insertProjectWithId(
-  database: Database,
-  projectId: string,
-  sample: SampleProject,
-): void {
-  const presetIds = [projectId];
-  const createId = () => presetIds.pop() ?? database.createId();
-  insertSampleProject({ ...database, createId }, sample);
-}
-
 /**
  * Inserts the projects "fittings" (a stack, a non-guillotine sheet and a sheet
  * without cuts), "tokens" (9,999 pieces on a sheet) and "draft".
  */
 export async function insertSample(database: Database): Promise<void> {
-  insertProjectWithId(database, "draft", {
+  insertSampleProject(presetNextId(database, "draft"), {
     ...SHOP_FITTINGS,
     settings: { name: "Reception" },
   });
-  insertProjectWithId(database, "fittings", SHOP_FITTINGS);
+  insertSampleProject(presetNextId(database, "fittings"), SHOP_FITTINGS);
   saveSampleLayout(database, "fittings", [
     REPEATED_SHEET,
     REPEATED_SHEET,
@@ -67,6 +58,6 @@ export async function insertSample(database: Database): Promise<void> {
     PINWHEEL_SHEET,
     [["Back wall", 0, 0]],
   ]);
-  insertProjectWithId(database, "tokens", TOKENS);
+  insertSampleProject(presetNextId(database, "tokens"), TOKENS);
   await calculateSample(database, "tokens");
 }

@@ -1,4 +1,5 @@
 import type { Database } from "@/db/database";
+import { presetNextId } from "../presetNextId";
 import { type SampleSheet, saveSampleLayout } from "../saveSampleLayout";
 import { setSamplePrices } from "../setSamplePrices";
 import { insertSample as insertKitchen } from "./kitchen";
@@ -48,8 +49,7 @@ const SHEETS = [
 
 /** Inserts the kitchen under the id "kitchen", with a fixed layout and three unplaced pieces. */
 export function insertSample(database: Database): void {
-  const presetIds = ["kitchen"];
-  const createId = () => presetIds.pop() ?? database.createId();
   setSamplePrices(database);
-  saveSampleLayout(database, insertKitchen({ ...database, createId }), SHEETS);
+  const projectId = insertKitchen(presetNextId(database, "kitchen"));
+  saveSampleLayout(database, projectId, SHEETS);
 }

@@ -41,10 +41,15 @@ export function listSubtree(locations: Location[], root: Location): Location[] {
   );
 }
 
+/** Takes different names; the collator alone ranks "1" and "01" as equal. */
+function compareNames(first: string, second: string): number {
+  return nameCollator.compare(first, second) || (first < second ? -1 : 1);
+}
+
 /** Sorts by name, with each zone and rack directly before its contents. */
 export function sortLocations(locations: Location[]): Location[] {
   return [...locations].sort((first, second) => {
     const level = LEVELS.find((key) => first[key] !== second[key]);
-    return level ? nameCollator.compare(first[level], second[level]) : 0;
+    return level ? compareNames(first[level], second[level]) : 0;
   });
 }

@@ -39,6 +39,21 @@ describe("addLocation", () => {
   });
 });
 
+describe("listLocations", () => {
+  it("keeps the shelves of racks 1 and 01 apart", () => {
+    addLocation(database, { zone: "Yard", rack: "1", shelf: "A" });
+    addLocation(database, { zone: "Yard", rack: "01", shelf: "" });
+    addLocation(database, { zone: "Yard", rack: "1", shelf: "B" });
+
+    expect(listPaths().slice(-4)).toEqual([
+      "Yard · 01",
+      "Yard · 1",
+      "Yard · 1 · A",
+      "Yard · 1 · B",
+    ]);
+  });
+});
+
 describe("renameLocation", () => {
   it("renames a rack in the paths of its shelves", () => {
     renameLocation(database, getRack(), "Wall");
@@ -56,7 +71,7 @@ describe("renameLocation", () => {
 });
 
 describe("deleteLocation", () => {
-  it("deletes a rack's shelves but not its namesake in another zone", () => {
+  it("deletes a rack's shelves but not a rack of that name in another zone", () => {
     addLocation(database, { zone: "Yard", rack: "A", shelf: "" });
 
     deleteLocation(database, getRack());

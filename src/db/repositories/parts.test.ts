@@ -62,6 +62,21 @@ describe("addParts", () => {
 });
 
 describe("updateParts", () => {
+  it("changes only the given parts, which keep their ids and positions", () => {
+    const projectId = insertProject(database, [{}, {}, {}]);
+    const [first, second, third] = listParts(database, projectId);
+    const changedFirst = { ...first, widthMm: 500 };
+    const changedThird = { ...third, quantity: 3 };
+
+    updateParts(database, projectId, [changedThird, changedFirst]);
+
+    expect(listParts(database, projectId)).toEqual([
+      changedFirst,
+      second,
+      changedThird,
+    ]);
+  });
+
   it("discards the layouts", () => {
     const projectId = insertCalculatedProject(database);
     const [part] = listParts(database, projectId);
