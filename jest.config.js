@@ -26,8 +26,6 @@ const sharedConfig = {
     "^@(assets|dev|test)/(.*)$": "<rootDir>/$1/$2",
     // fireGestureHandler and the components must share one handler registry.
     "^react-native-gesture-handler$": "react-native-gesture-handler/src",
-    "^react-native-gesture-handler/ReanimatedSwipeable$":
-      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     "^react-native-gesture-handler/jest-utils$":
       "react-native-gesture-handler/src/jestUtils",
   },

@@ -1,23 +1,108 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
 import { SwipeToDelete } from "./SwipeToDelete";
 import { Text } from "./Text";
 
-function NameRow({ name }: { name: string }) {
+const ANIMATION_TIMEOUT_MS = 500;
+
+function NameRow({
+  name,
+  disabled,
+  onDelete = jest.fn(),
+}: {
+  name: string;
+  disabled?: boolean;
+  onDelete?(): void;
+}) {
   return (
-    <SwipeToDelete recyclingKey={name} itemName={name} onDelete={jest.fn()}>
-      {() => <Text>{name}</Text>}
+    <SwipeToDelete
+      itemId={name}
+      itemName={name}
+      disabled={disabled}
+      onDelete={onDelete}
+    >
+      <Text>{name}</Text>
     </SwipeToDelete>
   );
 }
 
+function finishAnimation(): Promise<void> {
+  return act(() => jest.advanceTimersByTimeAsync(ANIMATION_TIMEOUT_MS));
+}
+
+async function swipeRow(translationX: number, velocityX = 0): Promise<void> {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("swipe-to-delete"), [
+      { translationX: 0 },
+      { translationX, velocityX },
+    ]),
+  );
+  await finishAnimation();
+}
+
+function queryDeleteButton() {
+  return screen.queryByRole("button", { name: /^Delete/ });
+}
+
 describe("SwipeToDelete", () => {
-  it("closes when its row is recycled for another item", () => {
+  beforeEach(() => jest.useFakeTimers());
+
+  it("deletes from the button that a swipe uncovers", async () => {
+    const onDelete = jest.fn();
+    render(<NameRow name="Door" onDelete={onDelete} />);
+    await swipeRow(-60);
+
+    fireEvent.press(screen.getByRole("button", { name: "Delete Door" }));
+
+    expect(onDelete).toHaveBeenCalledTimes(1);
+  });
+
+  it("closes again after a short, slow swipe", async () => {
     render(<NameRow name="Door" />);
-    fireEvent(screen.getByText("Door"), "swipeableOpenStartDrag");
-    expect(screen.getByLabelText("Delete Door")).toBeOnTheScreen();
+
+    await swipeRow(-20);
+
+    expect(queryDeleteButton()).not.toBeOnTheScreen();
+  });
+
+  it("opens after a short, fast swipe", async () => {
+    render(<NameRow name="Door" />);
+
+    await swipeRow(-20, -800);
+
+    expect(queryDeleteButton()).toBeOnTheScreen();
+  });
+
+  it("closes when the open row is tapped", async () => {
+    render(<NameRow name="Door" />);
+    await swipeRow(-60);
+
+    fireEvent.press(
+      screen.getByTestId("swiped-row", { includeHiddenElements: true }),
+    );
+    await finishAnimation();
+
+    expect(queryDeleteButton()).not.toBeOnTheScreen();
+  });
+
+  it("closes when its row is recycled for another item", async () => {
+    render(<NameRow name="Door" />);
+    await swipeRow(-60);
 
     screen.rerender(<NameRow name="Shelf" />);
 
-    expect(screen.queryByLabelText("Delete Shelf")).not.toBeOnTheScreen();
+    expect(queryDeleteButton()).not.toBeOnTheScreen();
+  });
+
+  it("closes when it is disabled", async () => {
+    render(<NameRow name="Door" />);
+    await swipeRow(-60);
+
+    screen.rerender(<NameRow name="Door" disabled />);
+
+    expect(queryDeleteButton()).not.toBeOnTheScreen();
   });
 });

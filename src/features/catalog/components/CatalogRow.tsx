@@ -63,51 +63,48 @@ export function CatalogRow({
 
   return (
     <SwipeToDelete
-      key={entry.id}
+      itemId={entry.id}
       itemName={fullName}
       disabled={entry.isArchived}
       onDelete={() => removeEntry.mutate(entry)}
     >
-      {(isSwiped) => (
-        <View className="flex-row items-center">
-          <Pressable
-            role="button"
-            disabled={isSwiped}
-            onPress={onPress}
-            className="min-h-16 flex-1 flex-row items-center gap-3 py-2 pr-4 pl-3 active:bg-gray-2"
+      <View className="flex-row items-center">
+        <Pressable
+          role="button"
+          onPress={onPress}
+          className="min-h-16 flex-1 flex-row items-center gap-3 py-2 pr-4 pl-3 active:bg-gray-2"
+        >
+          {glyph}
+          <AdaptiveRow
+            className="flex-1"
+            detail={!entry.isArchived && <PriceLabel {...priceProps} />}
           >
-            {glyph}
-            <AdaptiveRow
-              className="flex-1"
-              detail={!entry.isArchived && <PriceLabel {...priceProps} />}
+            <Text
+              variant="title"
+              tone={entry.isArchived ? "secondary" : "primary"}
+              numberOfLines={2}
             >
-              <Text
-                variant="title"
-                tone={entry.isArchived ? "secondary" : "primary"}
-                numberOfLines={2}
-              >
-                {title}
+              {title}
+            </Text>
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Text tone="secondary" className="shrink">
+                {description}
               </Text>
-              <View className="flex-row flex-wrap items-center gap-x-2">
-                <Text tone="secondary" className="shrink">
-                  {description}
-                </Text>
-                {badge && <Badge {...badge} />}
-              </View>
-            </AdaptiveRow>
-          </Pressable>
-          {entry.isArchived && (
-            <Button
-              label="Restore"
-              aria-label={`Restore ${fullName}`}
-              variant="secondary"
-              size="small"
-              className="mr-3"
-              onPress={() => restoreEntry.mutate(entry.id)}
-            />
-          )}
-        </View>
-      )}
+              {badge && <Badge {...badge} />}
+            </View>
+          </AdaptiveRow>
+        </Pressable>
+        {entry.isArchived && (
+          <Button
+            label="Restore"
+            aria-label={`Restore ${fullName}`}
+            variant="secondary"
+            size="small"
+            className="mr-3"
+            onPress={() => restoreEntry.mutate(entry.id)}
+          />
+        )}
+      </View>
     </SwipeToDelete>
   );
 }

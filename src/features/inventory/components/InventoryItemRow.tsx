@@ -53,28 +53,25 @@ export const InventoryItemRow = memo(function InventoryItemRow({
           </Text>
         )}
         <SwipeToDelete
-          recyclingKey={item.id}
+          itemId={item.id}
           itemName={formatSize(item, unit)}
           disabled={isUsed || isSelecting}
           onDelete={() => onDelete(item)}
         >
-          {(isSwiped) => (
-            <StockRow
-              stock={item}
-              material={item.material}
-              tag={item.code}
-              description={formatCatalogName(item.material, unit)}
-              quantity={{
-                kind: item.kind,
-                count: getListedCount(item, isUsed),
-              }}
-              badges={isUsed ? listUsageBadges(item) : listOnHandBadges(item)}
-              isChecked={isChecked}
-              disabled={isSwiped && !isSelecting}
-              onPress={isSelecting ? toggle : () => onOpen(item)}
-              onLongPress={isUsed ? undefined : toggle}
-            />
-          )}
+          <StockRow
+            stock={item}
+            material={item.material}
+            tag={item.code}
+            description={formatCatalogName(item.material, unit)}
+            quantity={{
+              kind: item.kind,
+              count: getListedCount(item, isUsed),
+            }}
+            badges={isUsed ? listUsageBadges(item) : listOnHandBadges(item)}
+            isChecked={isChecked}
+            onPress={isSelecting ? toggle : () => onOpen(item)}
+            onLongPress={isUsed ? undefined : toggle}
+          />
         </SwipeToDelete>
       </RowGroupItem>
     </View>

@@ -43,20 +43,17 @@ const EditablePartRow = memo(function EditablePartRow({
   const openPart = () => openPartForm(part.projectId, part.id);
   return (
     <SwipeToDelete
-      recyclingKey={part.id}
+      itemId={part.id}
       itemName={formatPartName(part)}
       disabled={isSelecting}
       onDelete={() => onDelete([part])}
     >
-      {(isSwiped) => (
-        <PartRow
-          part={part}
-          isChecked={isChecked}
-          disabled={isSwiped && !isSelecting}
-          onPress={isSelecting ? togglePart : openPart}
-          onLongPress={togglePart}
-        />
-      )}
+      <PartRow
+        part={part}
+        isChecked={isChecked}
+        onPress={isSelecting ? togglePart : openPart}
+        onLongPress={togglePart}
+      />
     </SwipeToDelete>
   );
 });

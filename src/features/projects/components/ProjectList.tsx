@@ -37,22 +37,20 @@ const DeletableProjectRow = memo(function DeletableProjectRow({
 }) {
   return (
     <SwipeToDelete
-      recyclingKey={project.id}
+      itemId={project.id}
       itemName={project.name}
       onDelete={() => onDelete(project)}
     >
-      {(isSwiped) => (
-        <ProjectRow
-          project={project}
-          disabled={isSwiped}
-          onOpenMenu={() => onOpenMenu(project)}
-        />
-      )}
+      <ProjectRow project={project} onOpenMenu={() => onOpenMenu(project)} />
     </SwipeToDelete>
   );
 });
 
-export function ProjectList({ projects }: { projects: ProjectSummary[] }) {
+export const ProjectList = memo(function ProjectList({
+  projects,
+}: {
+  projects: ProjectSummary[];
+}) {
   const [searchText, setSearchText] = useState("");
   const [menuProject, setMenuProject] = useState<ProjectSummary | null>(null);
   const deleteProject = useDeleteProject();
@@ -102,4 +100,4 @@ export function ProjectList({ projects }: { projects: ProjectSummary[] }) {
       />
     </>
   );
-}
+});

@@ -2,37 +2,26 @@ import { Pressable, View } from "react-native";
 import { AdaptiveRow } from "@/components/AdaptiveRow";
 import { Badge } from "@/components/Badge";
 import { Text } from "@/components/Text";
-import type { Material } from "@/core/model/catalog";
-import { formatCatalogName } from "@/core/model/displayNames";
 import { formatEditTime } from "@/core/units/formatDate";
 import { formatPercent } from "@/core/units/formatNumber";
-import type { Unit } from "@/core/units/unit";
 import type { ProjectSummary } from "@/db/repositories/projectSummaries";
 import { useUnit } from "@/lib/settingsStore";
+import { formatMaterialSummary } from "../formatMaterialSummary";
 import { openProject } from "../projectRoutes";
 import { getStatusBadge } from "../projectStatus";
 import { ProjectThumbnail } from "./ProjectThumbnail";
 
-function formatMaterialSummary(materials: Material[], unit: Unit): string {
-  if (materials.length === 0) return "No parts yet";
-  if (materials.length === 1) return formatCatalogName(materials[0], unit);
-  return `${materials[0].name} +${materials.length - 1}`;
-}
-
 export function ProjectRow({
   project,
-  disabled,
   onOpenMenu,
 }: {
   project: ProjectSummary;
-  disabled: boolean;
   onOpenMenu(): void;
 }) {
   const unit = useUnit();
   return (
     <Pressable
       role="button"
-      disabled={disabled}
       accessibilityActions={[
         { name: "longpress", label: "Rename, duplicate or delete" },
       ]}

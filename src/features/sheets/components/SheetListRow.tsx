@@ -95,7 +95,6 @@ export function SheetListRow(props: SheetListRowProps) {
     case "sheet":
       return (
         <SheetRow
-          key={row.id}
           sheet={row.sheet}
           material={material}
           description={describeSheet(row.sheet, material)}

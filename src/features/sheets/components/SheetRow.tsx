@@ -56,67 +56,66 @@ export function SheetRow({
 
   return (
     <SwipeToDelete
+      itemId={sheet.id}
       itemName={sizeText}
       disabled={disabled}
       onDelete={() => deleteSheet.mutate(sheet.id)}
     >
-      {(isSwiped) => (
-        <View className={isStacked ? "flex-col" : "flex-row items-center"}>
-          <Pressable
-            role="button"
-            aria-label={`${sizeText}, ${description}, ${countText}`}
-            disabled={disabled || isSwiped}
-            onPress={onPress}
-            className="min-h-16 shrink grow flex-row items-center gap-3 py-2.5 pl-3 active:bg-gray-2"
-          >
-            <StockGlyph stock={sheet} material={material} />
-            <View className="shrink grow">
-              <Text variant="title">{sizeText}</Text>
+      <View className={isStacked ? "flex-col" : "flex-row items-center"}>
+        <Pressable
+          role="button"
+          aria-label={`${sizeText}, ${description}, ${countText}`}
+          disabled={disabled}
+          onPress={onPress}
+          className="min-h-16 shrink grow flex-row items-center gap-3 py-2.5 pl-3 active:bg-gray-2"
+        >
+          <StockGlyph stock={sheet} material={material} />
+          <View className="shrink grow">
+            <Text variant="title">{sizeText}</Text>
+            <Text
+              variant="caption"
+              tone={hasWarning ? "warning" : "secondary"}
+              numberOfLines={3}
+            >
+              {description}
+            </Text>
+            {!hasStepper && isStacked && (
+              <Text weight="medium">{countText}</Text>
+            )}
+          </View>
+          {!hasStepper && !isStacked && (
+            <View className="max-w-[34%] flex-row items-center gap-2 pr-3">
               <Text
                 variant="caption"
-                tone={hasWarning ? "warning" : "secondary"}
-                numberOfLines={3}
+                weight="medium"
+                tone="secondary"
+                className="shrink text-right"
               >
-                {description}
+                {countText}
               </Text>
-              {!hasStepper && isStacked && (
-                <Text weight="medium">{countText}</Text>
+              {!disabled && (
+                <Icon
+                  icon={CaretRightIcon}
+                  tone="muted"
+                  size={16}
+                  weight="bold"
+                />
               )}
             </View>
-            {!hasStepper && !isStacked && (
-              <View className="max-w-[34%] flex-row items-center gap-2 pr-3">
-                <Text
-                  variant="caption"
-                  weight="medium"
-                  tone="secondary"
-                  className="shrink text-right"
-                >
-                  {countText}
-                </Text>
-                {!disabled && (
-                  <Icon
-                    icon={CaretRightIcon}
-                    tone="muted"
-                    size={16}
-                    weight="bold"
-                  />
-                )}
-              </View>
-            )}
-          </Pressable>
-          {hasStepper && (
-            <View className={isStacked ? "items-end pr-3 pb-3" : "pr-2"}>
-              <Stepper
-                label={`count of ${sizeText}`}
-                valueText={String(count)}
-                onDecrease={createStepHandler(count - 1)}
-                onIncrease={createStepHandler(count + 1)}
-                onEdit={onEditCount}
-              />
-            </View>
           )}
-        </View>
-      )}
+        </Pressable>
+        {hasStepper && (
+          <View className={isStacked ? "items-end pr-3 pb-3" : "pr-2"}>
+            <Stepper
+              label={`count of ${sizeText}`}
+              valueText={String(count)}
+              onDecrease={createStepHandler(count - 1)}
+              onIncrease={createStepHandler(count + 1)}
+              onEdit={onEditCount}
+            />
+          </View>
+        )}
+      </View>
     </SwipeToDelete>
   );
 }
