@@ -19,6 +19,8 @@ module.exports = {
   presets: [require("nativewind/preset")],
   content: ["./src/**/*.tsx"],
   darkMode: "class",
+  // Otherwise every element declares about fifty unused variables.
+  experimental: { optimizeUniversalDefaults: true },
   // Each weight is a font family of its own, so font-semibold selects a family.
   corePlugins: { fontWeight: false },
   theme: {
@@ -27,6 +29,7 @@ module.exports = {
       gray: createScale("gray"),
       accent: createScale("accent"),
       card: referenceVariable("card"),
+      overlay: referenceVariable("overlay"),
       raised: referenceVariable("raised"),
       "neutral-tint": referenceVariable("neutralTint"),
       remnant: referenceVariable("remnant"),

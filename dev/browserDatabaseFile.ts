@@ -26,7 +26,7 @@ export const browserDatabaseFile: DatabaseFile = {
   readBytes,
   async openConnection() {
     const connection = await openSqlJsConnection(await readBytes());
-    let saveTimer: ReturnType<typeof setTimeout> | undefined;
+    let saveRequestId = 0;
     let isInTransaction = false;
 
     function saveDatabase() {
@@ -39,8 +39,8 @@ export const browserDatabaseFile: DatabaseFile = {
         if (["begin", "commit", "rollback"].includes(source))
           isInTransaction = source === "begin";
         if (!source.startsWith("select")) {
-          clearTimeout(saveTimer);
-          saveTimer = setTimeout(saveDatabase);
+          cancelIdleCallback(saveRequestId);
+          saveRequestId = requestIdleCallback(saveDatabase);
         }
         return connection.executeStatement(source, parameters);
       },

@@ -3,9 +3,10 @@
  * virtualized list then measures each row as zero high and mounts all of them.
  * On a phone a covered screen keeps its layout, as it does with this rule.
  */
-#root [aria-hidden="true"][style*="display: none"],
-#root [style*="display: none"]:has(> [aria-hidden="true"]) {
+#root [style*="display: none"] {
   /* biome-ignore lint/complexity/noImportantStyles: overrides an inline style */
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  opacity: 0;
+  pointer-events: none;
 }

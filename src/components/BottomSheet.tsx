@@ -9,8 +9,8 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { useTheme } from "@/lib/theme";
 import { useScreenInsets } from "@/lib/useScreenInsets";
+import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 import {
   KEYBOARD_BAR_HEIGHT,
   useIsKeyboardBarVisible,
@@ -28,6 +28,8 @@ interface BottomSheetProps {
   title: string;
   subtitle?: string;
   onClose(): void;
+  /** Asks before `onClose` is called. */
+  hasUnsavedChanges?: boolean;
   /** Actions that stay visible below the content. */
   footer?: ReactNode;
   /** Gives `children`, such as a virtualized list, the full height without a scroll view. */
@@ -56,20 +58,25 @@ function SheetPanel({
   title,
   subtitle,
   onClose,
+  hasUnsavedChanges = false,
   footer,
   isFullHeight = false,
   children,
 }: BottomSheetProps) {
   const { top, bottom } = useScreenInsets();
-  const { colors } = useTheme();
-  const slide = useSlideGesture(onClose);
+
+  async function requestClose() {
+    if (!hasUnsavedChanges || (await confirmDiscardChanges())) onClose();
+  }
+
+  const slide = useSlideGesture(requestClose);
   const paddingBottom = useIsKeyboardBarVisible()
     ? KEYBOARD_BAR_HEIGHT + 12
     : bottom;
 
   return (
     <>
-      <Scrim onDismiss={onClose} />
+      <Scrim onDismiss={requestClose} />
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
@@ -97,9 +104,9 @@ function SheetPanel({
             role="dialog"
             aria-modal
             aria-label={title}
-            onAccessibilityEscape={onClose}
-            className="shrink grow rounded-t-sheet border border-gray-6 border-b-0"
-            style={{ paddingBottom, backgroundColor: colors.overlay }}
+            onAccessibilityEscape={requestClose}
+            className="shrink grow rounded-t-sheet border border-gray-6 border-b-0 bg-overlay"
+            style={{ paddingBottom }}
           >
             <GestureDetector gesture={slide.gesture}>
               <View collapsable={false} className="px-4 pt-2 pb-3">
@@ -124,7 +131,7 @@ function SheetPanel({
                       </Text>
                     )}
                   </View>
-                  <CloseButton onPress={onClose} />
+                  <CloseButton onPress={requestClose} />
                 </View>
               </View>
             </GestureDetector>

@@ -3,7 +3,7 @@ import {
   resolveConfirmation,
   useConfirmationStore,
 } from "@/lib/confirmationStore";
-import { FLOATING_SHADOW, useTheme } from "@/lib/theme";
+import { FLOATING_SHADOW } from "@/lib/theme";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
@@ -16,7 +16,6 @@ const declineConfirmation = () => resolveConfirmation(false);
 export function ConfirmationDialog() {
   const request = useConfirmationStore((state) => state.request);
   const { top, bottom } = useScreenInsets();
-  const { colors } = useTheme();
   if (!request) return null;
 
   return (
@@ -31,8 +30,8 @@ export function ConfirmationDialog() {
           aria-modal
           aria-label={request.title}
           onAccessibilityEscape={declineConfirmation}
-          className="w-full max-w-[400px] shrink gap-5 rounded-sheet border border-gray-6 p-5"
-          style={[FLOATING_SHADOW, { backgroundColor: colors.overlay }]}
+          className="w-full max-w-[400px] shrink gap-5 rounded-sheet border border-gray-6 bg-overlay p-5"
+          style={FLOATING_SHADOW}
         >
           <ScrollView className="grow-0" contentContainerClassName="gap-2">
             <Text

@@ -3,7 +3,7 @@ import { BottomSheet } from "./BottomSheet";
 import { RowGroup, RowGroupItem } from "./Card";
 import { VirtualList } from "./VirtualList";
 
-const MAX_UNVIRTUALIZED_COUNT = 8;
+export const MAX_UNVIRTUALIZED_COUNT = 8;
 
 interface ListSheetProps<Item>
   extends Omit<
@@ -11,7 +11,7 @@ interface ListSheetProps<Item>
     "children" | "isFullHeight"
   > {
   items: Item[];
-  getKey(item: Item): string;
+  getKey(item: Item, index: number): string;
   renderItem(item: NoInfer<Item>): ReactElement;
   /** Shown instead of the list while `items` is empty. */
   emptyContent?: ReactElement;
@@ -31,8 +31,8 @@ export function ListSheet<Item>({
     return (
       <BottomSheet {...sheetProps}>
         <RowGroup>
-          {items.map((item) => (
-            <Fragment key={getKey(item)}>{renderItem(item)}</Fragment>
+          {items.map((item, index) => (
+            <Fragment key={getKey(item, index)}>{renderItem(item)}</Fragment>
           ))}
         </RowGroup>
       </BottomSheet>

@@ -2,20 +2,23 @@ import type { ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
+  StyleSheet,
 } from "react-native";
 import { FONT_FAMILIES } from "@/lib/fonts";
 import { type Tone, useTheme } from "@/lib/theme";
 
-const VARIANTS = {
-  progress: { fontSize: 48, lineHeight: 52, weight: "bold" },
-  figure: { fontSize: 22, lineHeight: 28, weight: "bold" },
-  input: { fontSize: 20, lineHeight: 26, weight: "semibold" },
-  header: { fontSize: 17, lineHeight: 22, weight: "semibold" },
-  title: { fontSize: 16, lineHeight: 22, weight: "semibold" },
-  label: { fontSize: 16, lineHeight: 22, weight: "medium" },
-  body: { fontSize: 15, lineHeight: 20, weight: "regular" },
-  caption: { fontSize: 13, lineHeight: 18, weight: "regular" },
-} as const;
+const { regular, medium, semibold, bold } = FONT_FAMILIES;
+
+const VARIANTS = StyleSheet.create({
+  progress: { fontSize: 48, lineHeight: 52, fontFamily: bold },
+  figure: { fontSize: 22, lineHeight: 28, fontFamily: bold },
+  input: { fontSize: 20, lineHeight: 26, fontFamily: semibold },
+  header: { fontSize: 17, lineHeight: 22, fontFamily: semibold },
+  title: { fontSize: 16, lineHeight: 22, fontFamily: semibold },
+  label: { fontSize: 16, lineHeight: 22, fontFamily: medium },
+  body: { fontSize: 15, lineHeight: 20, fontFamily: regular },
+  caption: { fontSize: 13, lineHeight: 18, fontFamily: regular },
+});
 
 export const MAX_FONT_SCALE = 2;
 /** Headers and buttons do not scroll, so they must leave room for the content. */
@@ -47,12 +50,17 @@ export function Text({
   ...props
 }: TextProps) {
   const { tones } = useTheme();
-  const { fontSize, lineHeight, weight: defaultWeight } = VARIANTS[variant];
-  const fontFamily = FONT_FAMILIES[weight ?? defaultWeight];
   return (
     <NativeText
+      // NativeWind wraps even a component that has no class.
+      cssInterop={props.className !== undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[{ fontSize, lineHeight, fontFamily, color: tones[tone] }, style]}
+      style={[
+        VARIANTS[variant],
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        { color: tones[tone] },
+        style,
+      ]}
       {...props}
     >
       {preventBreaksInLengths(children)}

@@ -3,6 +3,8 @@ import { useImperativeHandle, useRef, useState } from "react";
 import { type LayoutChangeEvent, View, type ViewProps } from "react-native";
 
 const DRAW_DISTANCE = 250;
+/** Each batch costs a layout pass, and the default is two rows. */
+const INITIAL_BATCH_SIZE = 12;
 
 interface CellProps extends ViewProps {
   index: number;
@@ -32,6 +34,7 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       CellRendererComponent={Cell}
+      overrideProps={{ initialDrawBatchSize: INITIAL_BATCH_SIZE }}
       drawDistance={isLoaded ? DRAW_DISTANCE : 0}
       onLoad={() => setIsLoaded(true)}
       {...props}

@@ -24,10 +24,10 @@ export function useDatabase(): Database {
  */
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
-  read: (database: Database) => Data,
+  read: (database: Database) => Data | Promise<Data>,
   options?: Pick<
     UseQueryOptions<NoInfer<Data>>,
-    "placeholderData" | "structuralSharing"
+    "gcTime" | "placeholderData" | "structuralSharing"
   >,
 ) {
   const database = useDatabase();
@@ -41,16 +41,22 @@ export function useDatabaseQuery<Data>(
   return useQuery({ ...queryOptions, enabled: () => navigation.isFocused() });
 }
 
-/** Success invalidates every query; failure shows a message. */
+/**
+ * Success invalidates every query; failure shows a message. With `leavesScreen`,
+ * the caller's screen reads again only when the user returns to it.
+ */
 export function useDatabaseMutation<Input = void, Result = void>(
   write: (database: Database, input: Input) => Result | Promise<Result>,
+  { leavesScreen = false } = {},
 ) {
   const database = useDatabase();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (input: Input) => write(database, input),
     onSuccess: () => {
-      queryClient.invalidateQueries();
+      queryClient.invalidateQueries({
+        refetchType: leavesScreen ? "none" : "active",
+      });
     },
   });
 }

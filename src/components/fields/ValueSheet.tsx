@@ -2,7 +2,6 @@ import { type ReactNode, useState } from "react";
 import type { ZodType } from "zod";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
-import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 
 interface FieldProps<Draft> {
   value: Draft;
@@ -46,14 +45,11 @@ export function ValueSheet<Value>({
     else onClose();
   }
 
-  async function handleClose() {
-    if (!isChanged || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
     <BottomSheet
       {...sheetProps}
-      onClose={handleClose}
+      hasUnsavedChanges={isChanged}
+      onClose={onClose}
       footer={<Button label="Save" onPress={handleSave} />}
     >
       {renderField({

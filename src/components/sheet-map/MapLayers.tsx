@@ -56,16 +56,13 @@ export function PieceLayer({
   return (
     <>
       {/* Hides the hatching in the gaps between pieces. */}
-      <G
+      <Path
+        d={fills.map(({ pathData }) => pathData).join("")}
         fill="none"
         stroke={colors.gray[2]}
         strokeWidth={2.6 * mapStyle.pieceInset}
         strokeLinejoin="bevel"
-      >
-        {fills.map(({ partNumber, pathData }) => (
-          <Path key={partNumber} d={pathData} />
-        ))}
-      </G>
+      />
       <G
         strokeWidth={0.7 * mapStyle.lineWidth}
         strokeOpacity={mapStyle.pieceOutlineOpacity}

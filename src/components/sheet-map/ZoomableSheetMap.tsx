@@ -1,8 +1,6 @@
-import { MagnifyingGlassMinusIcon } from "phosphor-react-native/src/icons/MagnifyingGlassMinus";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import Animated from "react-native-reanimated";
 import Svg from "react-native-svg";
 import type { Point } from "@/core/drawing/figures";
 import { findPieceAt } from "@/core/drawing/hitTest";
@@ -12,10 +10,10 @@ import type { Zoom } from "@/core/drawing/zoom";
 import type { Placement } from "@/core/model/layout";
 import { formatCount } from "@/core/units/formatNumber";
 import { useTheme } from "@/lib/theme";
-import { IconButton } from "../IconButton";
 import { Highlight } from "./MapLayers";
 import { SheetMap, type SheetMapProps } from "./SheetMap";
 import { useMapZoom } from "./useMapZoom";
+import { ResetZoomButton, ZoomLayers } from "./ZoomLayers";
 
 interface ZoomableSheetMapProps extends SheetMapProps {
   /** Prefixes the test ids of the gestures. */
@@ -24,15 +22,7 @@ interface ZoomableSheetMapProps extends SheetMapProps {
   onPiecePress(placement: Placement): void;
 }
 
-function invertZoom({ factor, x, y }: Zoom) {
-  return [{ scale: 1 / factor }, { translateX: -x }, { translateY: -y }];
-}
-
-/**
- * A map on a card that zooms and reports taps on pieces. No Svg outgrows the
- * viewport: gestures scale the fitted map, and a second map, drawn for the
- * settled zoom and counter-transformed, covers it with sharp, refitted detail.
- */
+/** A map on a card that zooms and reports taps on pieces. */
 export function ZoomableSheetMap({
   testID,
   selectedPlacements,
@@ -52,15 +42,15 @@ export function ZoomableSheetMap({
     if (placement) onPiecePress(placement);
   }
 
-  const { zoom, isZoomed, liveStyle, gesture, resetZoom } = useMapZoom(
-    limits,
-    testID,
-    handleTap,
-  );
+  const { zoom, isZoomed, liveZoom, pressedPoint, gesture, resetZoom } =
+    useMapZoom(limits, testID, handleTap);
+  const settledView = createMapView(sheet, limits.viewport, zoom);
+  const pressedPlacement =
+    pressedPoint && findPieceAt(sheet.placements, pressedPoint, settledView);
   const selectedPieces = drawPieces(
-    selectedPlacements,
+    pressedPlacement ? [pressedPlacement] : selectedPlacements,
     partsById,
-    createMapView(sheet, limits.viewport, zoom),
+    settledView,
   );
 
   return (
@@ -76,43 +66,33 @@ export function ZoomableSheetMap({
           collapsable={false}
           className="flex-1 overflow-hidden"
         >
-          <Animated.View
-            style={[{ width, height, pointerEvents: "none" }, liveStyle]}
+          <ZoomLayers
+            liveZoom={liveZoom}
+            settledZoom={zoom}
+            fittedMap={<SheetMap {...mapProps} />}
           >
-            <SheetMap {...mapProps} />
-            <View
-              style={[StyleSheet.absoluteFill, { transform: invertZoom(zoom) }]}
-            >
-              {isZoomed && (
-                <View className="bg-card">
-                  <SheetMap {...mapProps} zoom={zoom} />
-                </View>
-              )}
-              {selectedPieces.length > 0 && (
-                <Svg
-                  width={width}
-                  height={height}
-                  style={StyleSheet.absoluteFill}
-                >
-                  <Highlight
-                    outlines={selectedPieces.map((piece) => piece.outline)}
-                    color={colors.selection}
-                  />
-                </Svg>
-              )}
-            </View>
-          </Animated.View>
+            {isZoomed && (
+              <View className="bg-card">
+                <SheetMap {...mapProps} zoom={zoom} />
+              </View>
+            )}
+            {selectedPieces.length > 0 && (
+              <Svg
+                testID="piece-highlight"
+                width={width}
+                height={height}
+                style={StyleSheet.absoluteFill}
+              >
+                <Highlight
+                  outlines={selectedPieces.map((piece) => piece.outline)}
+                  color={colors.selection}
+                />
+              </Svg>
+            )}
+          </ZoomLayers>
         </View>
       </GestureDetector>
-      {isZoomed && (
-        <View className="absolute right-2 bottom-2">
-          <IconButton
-            icon={MagnifyingGlassMinusIcon}
-            label="Show whole sheet"
-            onPress={resetZoom}
-          />
-        </View>
-      )}
+      {isZoomed && <ResetZoomButton onPress={resetZoom} />}
     </View>
   );
 }

@@ -1,10 +1,6 @@
 import { useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Point } from "@/core/drawing/figures";
 import {
@@ -23,7 +19,7 @@ const MIN_PAN_DISTANCE = 6;
 const ZOOM_TIMING = { duration: 220 };
 
 /**
- * Gestures change `liveStyle` on the UI thread. `zoom` follows when a gesture
+ * Gestures change `liveZoom` on the UI thread. `zoom` follows when a gesture
  * ends, so the map is redrawn once per gesture.
  */
 export function useMapZoom(
@@ -32,6 +28,8 @@ export function useMapZoom(
   onTap: (point: Point, zoom: Zoom) => void,
 ) {
   const [zoom, setZoom] = useState(NO_ZOOM);
+  // A tap is reported only after the double-tap timeout, but is shown at once.
+  const [pressedPoint, setPressedPoint] = useState<Point | null>(null);
   const liveZoom = useSharedValue(NO_ZOOM);
   const isZoomed = zoom.factor > 1;
 
@@ -70,19 +68,15 @@ export function useMapZoom(
   const tap = Gesture.Tap()
     .withTestId(`${gestureId}-tap`)
     .maxDistance(MAX_TAP_DISTANCE)
-    .onEnd(({ x, y }) => scheduleOnRN(onTap, { x, y }, liveZoom.get()));
-
-  const liveStyle = useAnimatedStyle(() => {
-    const { x, y, factor } = liveZoom.get();
-    return {
-      transform: [{ translateX: x }, { translateY: y }, { scale: factor }],
-    };
-  });
+    .onBegin(({ x, y }) => scheduleOnRN(setPressedPoint, { x, y }))
+    .onEnd(({ x, y }) => scheduleOnRN(onTap, { x, y }, liveZoom.get()))
+    .onFinalize(() => scheduleOnRN(setPressedPoint, null));
 
   return {
     zoom,
     isZoomed,
-    liveStyle,
+    liveZoom,
+    pressedPoint,
     gesture: Gesture.Race(
       Gesture.Simultaneous(pinch, pan),
       Gesture.Exclusive(doubleTap, tap),

@@ -60,7 +60,7 @@ export function useLayoutSearch(
     runSearch(controller.signal);
     return () => {
       controller.abort();
-      calculationRef.current?.stop();
+      calculationRef.current?.cancel();
     };
   }, [shouldRun]);
 

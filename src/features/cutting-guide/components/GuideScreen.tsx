@@ -2,10 +2,9 @@ import { router } from "expo-router";
 import { ListNumbersIcon } from "phosphor-react-native/src/icons/ListNumbers";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { NotFoundScreen } from "@/components/NotFoundScreen";
-import { QueryBoundary } from "@/components/QueryBoundary";
 import { CloseButton, Screen } from "@/components/Screen";
 import type { ResultsWithStock } from "@/db/repositories/projectResults";
+import { ProjectQueryBoundary } from "@/features/projects/components/ProjectBoundary";
 import { useProjectId } from "@/features/projects/projectRoutes";
 import { useResultsWithStock } from "@/features/results/hooks/useResultsWithStock";
 import { OptionGuide } from "./OptionGuide";
@@ -41,17 +40,10 @@ function ProjectGuide({ details, option, stock }: ResultsWithStock) {
 }
 
 export function GuideScreen() {
-  // Results holds the same query, so opening the guide does not read the layout again.
-  const query = useResultsWithStock(useProjectId(), null);
+  const query = useResultsWithStock(useProjectId());
   return (
-    <QueryBoundary query={query} header={HEADER}>
-      {(results) =>
-        results ? (
-          <ProjectGuide {...results} />
-        ) : (
-          <NotFoundScreen title="This project no longer exists" />
-        )
-      }
-    </QueryBoundary>
+    <ProjectQueryBoundary query={query} header={HEADER}>
+      {(results) => <ProjectGuide {...results} />}
+    </ProjectQueryBoundary>
   );
 }

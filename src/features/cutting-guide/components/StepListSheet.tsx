@@ -83,7 +83,6 @@ export function StepListSheet({
         initialScrollIndex={
           sheetOffset === 0 && firstRowIndex > 0 ? firstRowIndex : undefined
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16 }}
         renderItem={({ index }) => (
           <RowGroupItem

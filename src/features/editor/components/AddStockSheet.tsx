@@ -30,12 +30,8 @@ export function AddStockSheet({ onClose }: { onClose(): void }) {
   const unit = useUnit();
   const sheets = useEditorState((state) => state.sheets);
   const query = useStockSupplies();
-  const items = listSpareStock(query.data ?? [], sheets).map((supply) => ({
-    id: getStockKey(supply),
-    supply,
-  }));
 
-  function renderSupply({ supply }: { supply: StockSupply }) {
+  function renderSupply(supply: StockSupply) {
     const material = getRequired(session.materialsById, supply.materialId);
     return (
       <Row
@@ -62,8 +58,8 @@ export function AddStockSheet({ onClose }: { onClose(): void }) {
       title="Add sheet"
       subtitle="A sheet left empty is not saved"
       onClose={onClose}
-      items={items}
-      getKey={(item) => item.id}
+      items={listSpareStock(query.data ?? [], sheets)}
+      getKey={getStockKey}
       renderItem={renderSupply}
       emptyContent={
         <QueryBoundary query={query}>

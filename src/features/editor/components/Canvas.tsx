@@ -1,4 +1,3 @@
-import { MagnifyingGlassMinusIcon } from "phosphor-react-native/src/icons/MagnifyingGlassMinus";
 import { memo, useEffect, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -8,7 +7,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { DotGrid } from "@/components/DotGrid";
-import { IconButton } from "@/components/IconButton";
+import { ResetZoomButton, ZoomLayers } from "@/components/sheet-map/ZoomLayers";
 import type { MapView } from "@/core/drawing/projection";
 import { NO_ZOOM } from "@/core/drawing/zoom";
 import {
@@ -29,10 +28,7 @@ import { Ruler } from "./Ruler";
 
 const FIT_TIMING = { duration: 220 };
 
-/**
- * Layered like `ZoomableSheetMap`: gestures transform the fitted map, and a
- * counter-transformed map, drawn for the settled `view`, keeps a zoom sharp.
- */
+/** `view` is the projection at the settled zoom. */
 export const Canvas = memo(function Canvas({
   view,
   drag,
@@ -60,27 +56,12 @@ export const Canvas = memo(function Canvas({
     if (zoom === NO_ZOOM) liveZoom.set(withTiming(NO_ZOOM, FIT_TIMING));
   }, [zoom, liveZoom]);
 
-  const liveStyle = useAnimatedStyle(() => {
-    const live = liveZoom.get();
-    return {
-      transform: [
-        { translateX: live.x },
-        { translateY: live.y },
-        { scale: live.factor },
-      ],
-    };
-  });
   const rulerStyle = useAnimatedStyle(() => {
     const live = liveZoom.get();
     const isSettled =
       live.factor === zoom.factor && live.x === zoom.x && live.y === zoom.y;
     return { opacity: isSettled ? 1 : 0 };
   });
-  const inverseTransform = [
-    { scale: 1 / zoom.factor },
-    { translateX: -zoom.x },
-    { translateY: -zoom.y },
-  ];
 
   return (
     <>
@@ -92,18 +73,19 @@ export const Canvas = memo(function Canvas({
           collapsable={false}
           className="absolute inset-0 overflow-hidden"
         >
-          <Animated.View style={[styles.layer, liveStyle]}>
-            <DraftMap sheet={sheet} view={fittedView} />
-            <View style={[styles.layer, { transform: inverseTransform }]}>
-              {isZoomed && (
-                <View className="absolute inset-0 bg-gray-1">
-                  <DotGrid />
-                  <DraftMap sheet={sheet} view={view} />
-                </View>
-              )}
-              <FeedbackLayer sheet={sheet} view={view} />
-            </View>
-          </Animated.View>
+          <ZoomLayers
+            liveZoom={liveZoom}
+            settledZoom={zoom}
+            fittedMap={<DraftMap sheet={sheet} view={fittedView} />}
+          >
+            {isZoomed && (
+              <View className="absolute inset-0 bg-gray-1">
+                <DotGrid />
+                <DraftMap sheet={sheet} view={view} />
+              </View>
+            )}
+            <FeedbackLayer sheet={sheet} view={view} />
+          </ZoomLayers>
           <Animated.View style={[styles.layer, rulerStyle]}>
             <Ruler
               widthMm={sheet.widthMm}
@@ -114,13 +96,7 @@ export const Canvas = memo(function Canvas({
         </View>
       </GestureDetector>
       {isZoomed && (
-        <View className="absolute right-4 bottom-2">
-          <IconButton
-            icon={MagnifyingGlassMinusIcon}
-            label="Show whole sheet"
-            onPress={() => store.setState({ zoom: NO_ZOOM })}
-          />
-        </View>
+        <ResetZoomButton onPress={() => store.setState({ zoom: NO_ZOOM })} />
       )}
     </>
   );

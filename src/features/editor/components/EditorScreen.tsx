@@ -4,12 +4,11 @@ import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { type ComponentProps, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { NotFoundScreen } from "@/components/NotFoundScreen";
-import { QueryBoundary } from "@/components/QueryBoundary";
 import { CloseButton, Screen } from "@/components/Screen";
-import type { ProjectResults } from "@/db/repositories/projectResults";
+import type { ResultsWithStock } from "@/db/repositories/projectResults";
+import { ProjectQueryBoundary } from "@/features/projects/components/ProjectBoundary";
 import { useProjectId } from "@/features/projects/projectRoutes";
-import { useProjectResults } from "@/features/results/hooks/useProjectResults";
+import { useResultsWithStock } from "@/features/results/hooks/useResultsWithStock";
 import { useUnit } from "@/lib/settingsStore";
 import {
   createEditorSession,
@@ -50,12 +49,9 @@ export function EditorScreen({
 }: {
   initialSheetIndex: number;
 }) {
-  const query = useProjectResults(useProjectId());
+  const query = useResultsWithStock(useProjectId());
 
-  function renderResults(results: ProjectResults | null) {
-    if (!results)
-      return <NotFoundScreen title="This project no longer exists" />;
-    const { details, option } = results;
+  function renderResults({ details, option }: ResultsWithStock) {
     if (details.project.cutAt !== null) {
       return (
         <UnavailableScreen
@@ -84,8 +80,8 @@ export function EditorScreen({
   }
 
   return (
-    <QueryBoundary query={query} header={HEADER}>
+    <ProjectQueryBoundary query={query} header={HEADER}>
       {renderResults}
-    </QueryBoundary>
+    </ProjectQueryBoundary>
   );
 }

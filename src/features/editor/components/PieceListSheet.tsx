@@ -18,12 +18,8 @@ export function PieceListSheet({ onClose }: { onClose(): void }) {
   const unit = useUnit();
   const sheet = useVisibleSheet();
   const material = getRequired(materialsById, sheet.materialId);
-  const items = sheet.placements.map((placement, index) => ({
-    id: String(index),
-    placement,
-  }));
 
-  function renderPiece({ placement }: { placement: Placement }) {
+  function renderPiece(placement: Placement) {
     const part = getRequired(partsById, placement.partId);
     const issue = getValidation(sheet).issues.find(({ placements }) =>
       placements.includes(placement),
@@ -56,8 +52,8 @@ export function PieceListSheet({ onClose }: { onClose(): void }) {
       title="Select a part"
       subtitle={`${formatCatalogName(material, unit)}\n${formatSize(sheet, unit)} ${unit}`}
       onClose={onClose}
-      items={items}
-      getKey={(item) => item.id}
+      items={sheet.placements}
+      getKey={(_placement, index) => String(index)}
       renderItem={renderPiece}
     />
   );

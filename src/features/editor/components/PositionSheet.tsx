@@ -15,7 +15,6 @@ import type { DropTarget } from "@/core/editor/dragFrame";
 import { listTargetSheetIndexes, type Piece } from "@/core/editor/pieceEdits";
 import { createPositionSchema } from "@/core/editor/position";
 import { formatPartName } from "@/core/model/displayNames";
-import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 import { applyMove } from "../editorActions";
 import {
   useEditorSession,
@@ -53,10 +52,6 @@ export function PositionSheet({
     moveToTarget({ kind: "position", ...position }),
   );
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
-
   if (isChoosingSheet) {
     return (
       <TargetListSheet
@@ -71,7 +66,8 @@ export function PositionSheet({
     <BottomSheet
       title={`Move ${formatPartName(piece.part)}`}
       subtitle="From the sheet’s top left corner"
-      onClose={handleClose}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
       footer={<Button label="Move part" onPress={() => submitPosition()} />}
     >
       <FieldRow>

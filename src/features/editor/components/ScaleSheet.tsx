@@ -15,7 +15,6 @@ import { formatPartName } from "@/core/model/displayNames";
 import type { Size } from "@/core/model/layout";
 import { computeCutSize, computeFinishedSize } from "@/core/model/resolvedPart";
 import { useUnit } from "@/lib/settingsStore";
-import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 import { applyEdit } from "../editorActions";
 import { useEditorSession } from "../hooks/useEditor";
 
@@ -51,15 +50,12 @@ export function ScaleSheet({
     applyEdit(session, (sheets) => scalePiece(sheets, piece, nextScale));
   }
 
-  async function handleClose() {
-    if (scale === placement.scale || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
     <BottomSheet
       title={`Scale ${formatPartName(part)}`}
       subtitle="Resizes only the selected part"
-      onClose={handleClose}
+      hasUnsavedChanges={scale !== placement.scale}
+      onClose={onClose}
       footer={
         <View className="flex-row flex-wrap gap-2">
           <Button

@@ -27,12 +27,8 @@ export function TargetListSheet({
   const unit = useUnit();
   const sheets = useEditorState((state) => state.sheets);
   const material = getRequired(materialsById, piece.part.materialId);
-  const items = sheetIndexes.map((sheetIndex) => ({
-    id: String(sheetIndex),
-    sheetIndex,
-  }));
 
-  function renderSheet({ sheetIndex }: { sheetIndex: number }) {
+  function renderSheet(sheetIndex: number) {
     const sheet = sheets[sheetIndex];
     const hasRoom = findFreePlacement(sheet, piece, option.kerfMm) !== null;
     const label = `Sheet ${sheetIndex + 1}`;
@@ -61,8 +57,8 @@ export function TargetListSheet({
       title="Move to sheet"
       subtitle={formatPartName(piece.part)}
       onClose={onClose}
-      items={items}
-      getKey={(item) => item.id}
+      items={sheetIndexes}
+      getKey={String}
       renderItem={renderSheet}
     />
   );

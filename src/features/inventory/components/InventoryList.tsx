@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
@@ -19,7 +19,7 @@ interface InventoryListProps extends Inventory, ItemRowOptions {
   onToggleGroup(key: string): void;
 }
 
-export function InventoryList({
+export const InventoryList = memo(function InventoryList({
   items,
   locations,
   selection,
@@ -82,4 +82,4 @@ export function InventoryList({
       }
     />
   );
-}
+});

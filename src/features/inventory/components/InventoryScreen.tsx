@@ -49,7 +49,7 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
   const [openItemId, setOpenItemId] = useState<string | null>(null);
   const selection = useSelection();
   const { mutate: deleteItems } = useDeleteStockItems();
-  const items = useMatchingStock(allItems, filter, searchText);
+  const items = useMatchingStock(allItems, filter, searchText ?? "");
   const openItem = allItems.find(({ id }) => id === openItemId);
   const isSearching = searchText !== null;
 
@@ -61,7 +61,11 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
     selection.exit();
   }
 
-  // The rows are memoized, so their callbacks must be stable.
+  // The list is memoized, so its callbacks must be stable.
+  const toggleGroup = useCallback(
+    (key: string) => setCollapsedKeys((keys) => toggleId(keys, key)),
+    [],
+  );
   const showItem = useCallback((item: InventoryItem) => {
     Keyboard.dismiss();
     setOpenItemId(item.id);
@@ -120,9 +124,7 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
           isUsed={filter.isUsed}
           selection={selection}
           collapsedKeys={collapsedKeys}
-          onToggleGroup={(key) =>
-            setCollapsedKeys(toggleId(collapsedKeys, key))
-          }
+          onToggleGroup={toggleGroup}
           onOpen={showItem}
           onDelete={deleteItem}
         />

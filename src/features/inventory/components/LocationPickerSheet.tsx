@@ -27,6 +27,21 @@ export function LocationPickerSheet({
   ...sheetProps
 }: LocationPickerSheetProps) {
   const [isAdding, setIsAdding] = useState(false);
+  function renderLocation(location: Location | null) {
+    const id = location?.id ?? null;
+    return (
+      <Row
+        role="radio"
+        aria-label={formatLocation(location)}
+        aria-checked={id === selectedId}
+        label={location ? getLocationName(location) : formatLocation(null)}
+        leading={<LocationIcon location={location} />}
+        trailing={<CheckMark isChecked={id === selectedId} />}
+        onPress={() => onSelect(id)}
+      />
+    );
+  }
+
   if (isAdding) {
     return (
       <NewLocationSheet onSaved={onSelect} onClose={() => setIsAdding(false)} />
@@ -35,22 +50,9 @@ export function LocationPickerSheet({
   return (
     <ListSheet
       {...sheetProps}
-      items={[null, ...locations].map((location) => ({
-        id: location?.id ?? null,
-        location,
-      }))}
-      getKey={({ id }) => id ?? "unassigned"}
-      renderItem={({ id, location }) => (
-        <Row
-          role="radio"
-          aria-label={formatLocation(location)}
-          aria-checked={id === selectedId}
-          label={location ? getLocationName(location) : formatLocation(null)}
-          leading={<LocationIcon location={location} />}
-          trailing={<CheckMark isChecked={id === selectedId} />}
-          onPress={() => onSelect(id)}
-        />
-      )}
+      items={[null, ...locations]}
+      getKey={(location) => location?.id ?? "unassigned"}
+      renderItem={renderLocation}
       footer={
         <Button
           label="New location"

@@ -6,7 +6,6 @@ import { Button } from "@/components/Button";
 import { TextField } from "@/components/fields/TextField";
 import { useTextFieldProps } from "@/components/fields/useFieldProps";
 import { type LocationInput, locationInputSchema } from "@/core/model/stock";
-import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 import { useAddLocation } from "../hooks/useLocationMutations";
 
 const NEXT_KEY_PROPS = {
@@ -26,7 +25,6 @@ export function NewLocationSheet({ onSaved, onClose }: NewLocationSheetProps) {
       defaultValues: { zone: "", rack: "", shelf: "" },
     },
   );
-  const { isDirty } = formState;
   const zoneProps = useTextFieldProps(control, "zone");
   const rackProps = useTextFieldProps(control, "rack");
   const shelfProps = useTextFieldProps(control, "shelf");
@@ -36,15 +34,12 @@ export function NewLocationSheet({ onSaved, onClose }: NewLocationSheetProps) {
     addLocation.mutate(input, { onSuccess: (id) => onSaved(id) }),
   );
 
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
     <BottomSheet
       title="New location"
       subtitle="The rack and the shelf are optional."
-      onClose={handleClose}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
       footer={<Button label="Save" onPress={() => handleSave()} />}
     >
       <TextField

@@ -4,20 +4,20 @@ import { createStockSearch } from "@/core/inventory/stockSearch";
 import type { InventoryItem } from "@/core/model/stock";
 import { useUnit } from "@/lib/settingsStore";
 
-/** `searchText` is null while the search field is closed, which defers indexing. */
+/** Builds the search index only once `searchText` is not empty. */
 export function useMatchingStock(
   items: InventoryItem[],
   filter: StockFilter,
-  searchText: string | null,
+  searchText: string,
 ): InventoryItem[] {
   const unit = useUnit();
-  const isSearching = searchText !== null;
+  const isSearching = searchText !== "";
   const search = useMemo(
     () => (isSearching ? createStockSearch(items, unit) : null),
     [items, unit, isSearching],
   );
   return useMemo(
-    () => filterStock(search?.(searchText ?? "") ?? items, filter),
+    () => filterStock(search?.(searchText) ?? items, filter),
     [items, filter, search, searchText],
   );
 }

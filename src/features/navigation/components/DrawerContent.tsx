@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { DiscIcon } from "phosphor-react-native/src/icons/Disc";
 import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix";
@@ -16,13 +15,14 @@ import { RecentProjects } from "./RecentProjects";
 
 interface DrawerContentProps {
   activeRouteName: string;
-  isOpen: boolean;
+  /** A change of route also closes the drawer. */
+  onNavigate(routeName: string): void;
   onClose(): void;
 }
 
 export const DrawerContent = memo(function DrawerContent({
   activeRouteName,
-  isOpen,
+  onNavigate,
   onClose,
 }: DrawerContentProps) {
   const { top, bottom } = useScreenInsets();
@@ -30,60 +30,56 @@ export const DrawerContent = memo(function DrawerContent({
 
   const getLinkProps = (routeName: string) => ({
     isActive: routeName === activeRouteName,
-    onPress() {
-      onClose();
-      router.navigate(routeName === "index" ? "/" : `/${routeName}`);
-    },
+    onPress: () =>
+      routeName === activeRouteName ? onClose() : onNavigate(routeName),
   });
 
   return (
-    <View aria-hidden={!isOpen} className="flex-1">
-      <ScrollView
-        contentContainerStyle={{
-          flexGrow: 1,
-          paddingHorizontal: 12,
-          paddingTop: top,
-          paddingBottom: bottom,
-        }}
-      >
-        <View className="flex-row items-center gap-3 px-2.5 pt-1 pb-4">
-          <Logo size={40} />
-          <Text variant="figure">Sawmap</Text>
-        </View>
-        <DrawerItem
-          label="Projects"
-          icon={FolderSimpleIcon}
-          count={counts?.projectCount}
-          {...getLinkProps("index")}
-        />
-        <DrawerItem
-          label="Inventory"
-          icon={WarehouseIcon}
-          count={counts?.stockItemCount}
-          {...getLinkProps("inventory")}
-        />
-        <DrawerItem
-          label="Materials"
-          icon={StackIcon}
-          count={counts?.materialCount}
-          {...getLinkProps("materials")}
-        />
-        <DrawerItem
-          label="Edge bands"
-          icon={DiscIcon}
-          count={counts?.edgeBandTypeCount}
-          {...getLinkProps("edge-bands")}
-        />
-        <View className="grow">
-          <RecentProjects onOpenProject={onClose} />
-        </View>
-        <View className="mx-3 my-2 h-px bg-gray-4" />
-        <DrawerItem
-          label="Settings"
-          icon={GearSixIcon}
-          {...getLinkProps("settings")}
-        />
-      </ScrollView>
-    </View>
+    <ScrollView
+      contentContainerStyle={{
+        flexGrow: 1,
+        paddingHorizontal: 12,
+        paddingTop: top,
+        paddingBottom: bottom,
+      }}
+    >
+      <View className="flex-row items-center gap-3 px-2.5 pt-1 pb-4">
+        <Logo size={40} />
+        <Text variant="figure">Sawmap</Text>
+      </View>
+      <DrawerItem
+        label="Projects"
+        icon={FolderSimpleIcon}
+        count={counts?.projectCount}
+        {...getLinkProps("index")}
+      />
+      <DrawerItem
+        label="Inventory"
+        icon={WarehouseIcon}
+        count={counts?.stockItemCount}
+        {...getLinkProps("inventory")}
+      />
+      <DrawerItem
+        label="Materials"
+        icon={StackIcon}
+        count={counts?.materialCount}
+        {...getLinkProps("materials")}
+      />
+      <DrawerItem
+        label="Edge bands"
+        icon={DiscIcon}
+        count={counts?.edgeBandTypeCount}
+        {...getLinkProps("edge-bands")}
+      />
+      <View className="grow">
+        <RecentProjects onOpenProject={onClose} />
+      </View>
+      <View className="mx-3 my-2 h-px bg-gray-4" />
+      <DrawerItem
+        label="Settings"
+        icon={GearSixIcon}
+        {...getLinkProps("settings")}
+      />
+    </ScrollView>
   );
 });

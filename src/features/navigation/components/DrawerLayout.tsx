@@ -1,4 +1,6 @@
 import { Drawer } from "expo-router/drawer";
+import { View } from "react-native";
+import { DeferredContent } from "@/components/DeferredContent";
 import { useTheme } from "@/lib/theme";
 import { DrawerContent } from "./DrawerContent";
 
@@ -19,11 +21,18 @@ export function DrawerLayout() {
         },
       }}
       drawerContent={({ state, navigation }) => (
-        <DrawerContent
-          activeRouteName={state.routes[state.index].name}
-          isOpen={state.history.some((entry) => entry.type === "drawer")}
-          onClose={navigation.closeDrawer}
-        />
+        <View
+          aria-hidden={!state.history.some((entry) => entry.type === "drawer")}
+          className="flex-1"
+        >
+          <DeferredContent>
+            <DrawerContent
+              activeRouteName={state.routes[state.index].name}
+              onNavigate={navigation.navigate}
+              onClose={navigation.closeDrawer}
+            />
+          </DeferredContent>
+        </View>
       )}
     />
   );

@@ -1,10 +1,12 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
 import type { LineMessage } from "@/core/part-list/types";
 import { FONT_FAMILIES } from "@/lib/fonts";
 
 const LINE_HEIGHT = 28;
+/** Fills the field. The other lines of a paste mount in the background. */
+const MAX_IMMEDIATE_LINE_COUNT = 12;
 export const VERTICAL_PADDING = 10;
 
 /** The input and its backdrop share this style, so that they wrap alike. */
@@ -57,7 +59,9 @@ export function LineBackdrop({
   errors: LineMessage[];
 }) {
   const invalidLineNumbers = new Set(errors.map((error) => error.lineNumber));
-  const numberedLines = lines.map((text, index) => ({
+  const mountedCount =
+    useDeferredValue(lines.length) + MAX_IMMEDIATE_LINE_COUNT;
+  const numberedLines = lines.slice(0, mountedCount).map((text, index) => ({
     text,
     lineNumber: index + 1,
   }));

@@ -24,7 +24,6 @@ import {
   materialInputSchema,
 } from "@/core/model/catalog";
 import { MAX_THICKNESS_MM } from "@/core/model/limits";
-import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 
 export interface NewEntrySheetProps<Values> {
   initialValues: Partial<Values>;
@@ -54,17 +53,13 @@ function EntryFormSheet<Values extends MaterialInput | EdgeBandTypeInput>({
   const thicknessField = "thicknessMm" as FieldPath<Values>;
   const { value: name, ...nameProps } = useTextFieldProps(control, nameField);
   const thicknessProps = useNumberFieldProps(control, thicknessField);
-  const { isDirty } = formState;
-
-  async function handleClose() {
-    if (!isDirty || (await confirmDiscardChanges())) onClose();
-  }
 
   return (
     <BottomSheet
       title={title}
       subtitle="Created when you add the parts."
-      onClose={handleClose}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
       footer={<Button label="Save" onPress={() => handleSubmit(onSave)()} />}
     >
       <TextField

@@ -11,31 +11,33 @@ interface TextState {
   typedLineNumber: number | null;
 }
 
+const EMPTY_STATE: TextState = { text: "", typedLineNumber: null };
 const MAX_IMMEDIATE_TEXT_LENGTH = 2000;
 const DEBOUNCE_DELAY_MS = 250;
 
+/** Returns false, and shows a message, if `text` is past a limit. */
+function checkTextLimits(text: string): boolean {
+  const message = findTextLimitMessage(text);
+  if (message) showToast({ message, isError: true });
+  return !message;
+}
+
 /**
- * Delays a long text until typing pauses. `useDeferredValue` is not an option:
+ * Holds the text of a part list. While the user types in a long one,
+ * `parsedList` follows after a pause. `useDeferredValue` is not an option:
  * FlashList crashes when a render with new data is interrupted.
  */
-function useDebouncedState(state: TextState): TextState {
-  const [debouncedState, setDebouncedState] = useState(state);
+export function usePartListText(unit: ListUnit) {
+  const [state, setState] = useState(EMPTY_STATE);
+  const [{ text, typedLineNumber }, setParsedState] = useState(EMPTY_STATE);
+
   useEffect(() => {
     const delayMs =
       state.text.length > MAX_IMMEDIATE_TEXT_LENGTH ? DEBOUNCE_DELAY_MS : 0;
-    const timer = setTimeout(() => setDebouncedState(state), delayMs);
+    const timer = setTimeout(() => setParsedState(state), delayMs);
     return () => clearTimeout(timer);
   }, [state]);
-  return debouncedState;
-}
 
-/** Holds the text of a part list; `parsedList` follows it after a delay. */
-export function usePartListText(unit: ListUnit) {
-  const [state, setState] = useState<TextState>({
-    text: "",
-    typedLineNumber: null,
-  });
-  const { text, typedLineNumber } = useDebouncedState(state);
   const completeList = useMemo(() => parsePartList(text, unit), [text, unit]);
   const parsedList = useMemo(
     () => ({
@@ -47,11 +49,19 @@ export function usePartListText(unit: ListUnit) {
     [completeList, typedLineNumber],
   );
 
-  /** A text past a limit is refused, and the previous text stays. */
-  function changeState(nextState: TextState) {
-    const message = findTextLimitMessage(nextState.text);
-    if (message) showToast({ message, isError: true });
-    else setState(nextState);
+  function editText(nextText: string) {
+    if (!checkTextLimits(nextText)) return;
+    setState({
+      text: nextText,
+      typedLineNumber: findTypedLineNumber(state.text, nextText),
+    });
+  }
+
+  function replaceText(nextText: string) {
+    if (!checkTextLimits(nextText)) return;
+    const nextState = { text: nextText, typedLineNumber: null };
+    setState(nextState);
+    setParsedState(nextState);
   }
 
   return {
@@ -60,13 +70,8 @@ export function usePartListText(unit: ListUnit) {
     /** Does not wait for the delay, and reports the line being typed too. */
     parseCurrentText: () =>
       state.text === text ? completeList : parsePartList(state.text, unit),
-    editText: (nextText: string) =>
-      changeState({
-        text: nextText,
-        typedLineNumber: findTypedLineNumber(state.text, nextText),
-      }),
-    replaceText: (nextText: string) =>
-      changeState({ text: nextText, typedLineNumber: null }),
+    editText,
+    replaceText,
     finishTyping: () =>
       setState((previous) => ({ ...previous, typedLineNumber: null })),
   };

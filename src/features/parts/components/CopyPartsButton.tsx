@@ -9,10 +9,12 @@ import { Notice } from "@/components/Notice";
 import { QueryBoundary } from "@/components/QueryBoundary";
 import { Row } from "@/components/Row";
 import { formatDate } from "@/core/units/formatDate";
+import { formatMaterialSummary } from "@/features/projects/formatMaterialSummary";
 import {
   useProjectDetails,
   useProjectSummaries,
 } from "@/features/projects/hooks/useProjectQueries";
+import { useUnit } from "@/lib/settingsStore";
 import { showToast } from "@/lib/toastStore";
 import { formatPieceCount } from "../formatPieceCount";
 import { useAddParts } from "../hooks/usePartMutations";
@@ -70,6 +72,7 @@ function SourcePartsSheet({
 }
 
 function SourceProjectsSheet({ projectId, onCopied, onClose }: SheetProps) {
+  const unit = useUnit();
   const query = useProjectSummaries();
   const [sourceId, setSourceId] = useState<string | null>(null);
   if (!query.data) return <FailedQuerySheet query={query} onClose={onClose} />;
@@ -106,7 +109,7 @@ function SourceProjectsSheet({ projectId, onCopied, onClose }: SheetProps) {
       renderItem={({ id, name, materials, updatedAt }) => (
         <Row
           label={name}
-          description={`${formatDate(updatedAt)} · ${materials[0].name}${materials.length > 1 ? ` +${materials.length - 1}` : ""}`}
+          description={`${formatDate(updatedAt)} · ${formatMaterialSummary(materials, unit)}`}
           onPress={() => setSourceId(id)}
         />
       )}

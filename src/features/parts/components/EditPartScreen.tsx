@@ -57,7 +57,11 @@ function EditPartForm({
       }
     >
       <ScrollContent gap={8}>
-        <PartFields form={form} details={details} partNumber={part.number} />
+        <PartFields
+          formHandle={form.handle}
+          details={details}
+          partNumber={part.number}
+        />
       </ScrollContent>
       <Footer>
         <Button label="Save" onPress={() => form.submit(savePart)} />

@@ -8,7 +8,6 @@ import { type PartInput, SIDES } from "@/core/model/part";
 import { findSharedValues, type PartChanges } from "@/core/model/partChanges";
 import { createBandChanges } from "@/core/model/partDraft";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 import { formatPieceCount } from "../formatPieceCount";
 import { SideBandsField } from "./SideBandsField";
 
@@ -38,15 +37,12 @@ export function EditPartsSheet({
   const addChanges = (nextChanges: PartChanges) =>
     setChanges({ ...changes, ...nextChanges });
 
-  async function handleClose() {
-    if (!isChanged || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
     <BottomSheet
       title={`Edit ${formatPieceCount(parts)}`}
       subtitle="Only what you set here changes."
-      onClose={handleClose}
+      hasUnsavedChanges={isChanged}
+      onClose={onClose}
       footer={
         <Button
           label="Apply"

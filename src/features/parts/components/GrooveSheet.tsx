@@ -16,7 +16,6 @@ import { type Groove, SIDES } from "@/core/model/part";
 import { createGrooveSchema } from "@/core/model/partValidation";
 import { formatLengthWithUnit } from "@/core/units/formatLength";
 import { useUnit } from "@/lib/settingsStore";
-import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 import { EDGE_NAMES } from "../partText";
 
 const SIDE_OPTIONS = SIDES.map((side) => ({
@@ -64,15 +63,11 @@ export function GrooveSheet({
     depthMm: 0,
   };
 
-  async function handleClose() {
-    const isChanged = Object.keys(dirtyFields).length > 0;
-    if (!isChanged || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
     <BottomSheet
       title={onRemove ? "Edit groove" : "New groove"}
-      onClose={handleClose}
+      hasUnsavedChanges={Object.keys(dirtyFields).length > 0}
+      onClose={onClose}
       footer={
         <View className="flex-row flex-wrap gap-2">
           {onRemove && (

@@ -75,7 +75,7 @@ function NewPartForm({
         )}
         <PartFields
           autoFocus
-          form={form}
+          formHandle={form.handle}
           details={details}
           partNumber={partNumber}
         />

@@ -1,6 +1,7 @@
 import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
 import { RectangleIcon } from "phosphor-react-native/src/icons/Rectangle";
 import { SquareIcon } from "phosphor-react-native/src/icons/Square";
+import { memo } from "react";
 import { View } from "react-native";
 import { RowGroup } from "@/components/Card";
 import { MaterialRow } from "@/components/fields/MaterialRow";
@@ -13,7 +14,7 @@ import {
   findLastGroove,
 } from "@/core/model/partDraft";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import type { PartForm } from "../hooks/usePartForm";
+import { type PartFormHandle, usePartFormState } from "../hooks/usePartForm";
 import { SHAPE_NAMES } from "../partText";
 import { BandCard } from "./BandCard";
 import { GrooveRows } from "./GrooveRows";
@@ -35,19 +36,20 @@ const SHAPE_OPTIONS = SHAPES.map((shape) => ({
 }));
 
 interface PartFieldsProps {
-  form: PartForm;
+  formHandle: PartFormHandle;
   details: ProjectDetails;
   /** Selects the drawing's colour. */
   partNumber: number;
   autoFocus?: boolean;
 }
 
-export function PartFields({
-  form,
+export const PartFields = memo(function PartFields({
+  formHandle,
   details,
   partNumber,
   autoFocus = false,
 }: PartFieldsProps) {
+  const form = usePartFormState(formHandle);
   const { draft, updateDraft, errors } = form;
   const { materials } = details.catalog;
   const part = { ...convertDraftToPart(draft), number: partNumber };
@@ -102,4 +104,4 @@ export function PartFields({
       </RowGroup>
     </>
   );
-}
+});

@@ -1,6 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useMemo } from "react";
-import { type FieldErrors, useForm } from "react-hook-form";
+import {
+  type Control,
+  type FieldErrors,
+  type UseFormSetFocus,
+  useForm,
+  useFormState,
+  useWatch,
+} from "react-hook-form";
 import { z } from "zod";
 import type { PartInput } from "@/core/model/part";
 import { convertDraftToPart, type PartDraft } from "@/core/model/partDraft";
@@ -14,6 +21,13 @@ function showRowError({ materialId, grooves }: FieldErrors<PartDraft>): void {
     ? "A groove no longer fits this part"
     : materialId?.message;
   if (message) showToast({ message, isError: true });
+}
+
+/** Its identity is stable, so that saving does not render the fields again. */
+export interface PartFormHandle {
+  control: Control<PartDraft, unknown, PartInput>;
+  setFocus: UseFormSetFocus<PartDraft>;
+  updateDraft(changes: Partial<PartDraft>): void;
 }
 
 export function usePartForm(
@@ -41,33 +55,40 @@ export function usePartForm(
     defaultValues: initialDraft,
   });
   const { isDirty, isSubmitted } = formState;
-  // Errors describe the converted part, which also has `diameterMm`.
-  const errors: FieldErrors<PartInput> = formState.errors;
 
   // Rules span fields, but react-hook-form revalidates only the changed one.
   useEffect(() => {
     if (isSubmitted) return watch(() => trigger()).unsubscribe;
   }, [isSubmitted, watch, trigger]);
 
-  function updateDraft(changes: Partial<PartDraft>) {
-    for (const [field, value] of Object.entries(changes)) {
-      setValue(field as keyof PartDraft, value, { shouldDirty: true });
-    }
-  }
+  const handle = useMemo(
+    (): PartFormHandle => ({
+      control,
+      setFocus,
+      updateDraft(changes) {
+        for (const [field, value] of Object.entries(changes)) {
+          setValue(field as keyof PartDraft, value, { shouldDirty: true });
+        }
+      },
+    }),
+    [control, setFocus, setValue],
+  );
 
   function submit(onValid: (part: PartInput) => void) {
     handleSubmit(onValid, showRowError)();
   }
 
-  return {
-    draft: watch(),
-    updateDraft,
-    control,
-    errors,
-    isDirty,
-    submit,
-    setFocus,
-  };
+  return { handle, isDirty, submit };
 }
 
-export type PartForm = ReturnType<typeof usePartForm>;
+/** Subscribes the caller to the values and errors of a part form. */
+export function usePartFormState(handle: PartFormHandle) {
+  const { control } = handle;
+  // Every field has a default value, so the watched values are not partial.
+  const draft = useWatch({ control }) as PartDraft;
+  // Errors describe the converted part, which also has `diameterMm`.
+  const errors: FieldErrors<PartInput> = useFormState({ control }).errors;
+  return { ...handle, draft, errors };
+}
+
+export type PartForm = ReturnType<typeof usePartFormState>;

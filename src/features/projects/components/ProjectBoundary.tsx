@@ -1,9 +1,35 @@
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { NotFoundScreen } from "@/components/NotFoundScreen";
 import { QueryBoundary } from "@/components/QueryBoundary";
+import type { ScreenHeaderProps } from "@/components/Screen";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import { useProjectDetails } from "../hooks/useProjectQueries";
 import { useProjectId } from "../projectRoutes";
+
+interface ProjectQueryBoundaryProps<Data> {
+  /** Its data is null for a project that does not exist. */
+  query: UseQueryResult<Data | null>;
+  header?: ScreenHeaderProps;
+  children(data: Data): ReactNode;
+}
+
+export function ProjectQueryBoundary<Data>({
+  children,
+  ...props
+}: ProjectQueryBoundaryProps<Data>) {
+  return (
+    <QueryBoundary {...props}>
+      {(data) =>
+        data === null ? (
+          <NotFoundScreen title="This project no longer exists" />
+        ) : (
+          children(data)
+        )
+      }
+    </QueryBoundary>
+  );
+}
 
 interface ProjectBoundaryProps {
   /** Heads the loading and error states. A tab, which has no header, omits it. */
@@ -15,17 +41,11 @@ interface ProjectBoundaryProps {
 export function ProjectBoundary({ title, children }: ProjectBoundaryProps) {
   const query = useProjectDetails(useProjectId());
   return (
-    <QueryBoundary
+    <ProjectQueryBoundary
       query={query}
       header={title === undefined ? undefined : { title }}
     >
-      {(details) =>
-        details ? (
-          children(details)
-        ) : (
-          <NotFoundScreen title="This project no longer exists" />
-        )
-      }
-    </QueryBoundary>
+      {children}
+    </ProjectQueryBoundary>
   );
 }

@@ -1,6 +1,7 @@
+import { Slot } from "expo-router";
 import { useTabsWithTriggers } from "expo-router/ui";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
-import { type ReactNode, useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
@@ -21,13 +22,7 @@ import { ProjectFooter } from "./ProjectFooter";
 import { ProjectMenu } from "./ProjectMenu";
 import { PROJECT_TABS, ProjectTabBar } from "./ProjectTabBar";
 
-function ProjectEditor({
-  details: { project, parts },
-  children,
-}: {
-  details: ProjectDetails;
-  children: ReactNode;
-}) {
+function ProjectEditor({ project, parts }: ProjectDetails) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { horizontal } = useScreenInsets();
   const pieceCount = sumBy(parts, (part) => part.quantity);
@@ -61,7 +56,10 @@ function ProjectEditor({
         </View>
       )}
       <PartSelectionContext value={selection}>
-        <View className="flex-1">{children}</View>
+        {/* Only the selected tab is mounted: a hidden list cannot measure its rows. */}
+        <View className="flex-1">
+          <Slot />
+        </View>
       </PartSelectionContext>
       {!selection.isActive && (
         <ProjectFooter project={project} hasParts={parts.length > 0} />
@@ -76,9 +74,18 @@ function ProjectEditor({
   );
 }
 
+/** Memoized, because the tab navigator renders on every navigation in the app. */
+const LoadedProjectEditor = memo(function LoadedProjectEditor() {
+  return (
+    <ProjectBoundary title="Project">
+      {(details) => <ProjectEditor {...details} />}
+    </ProjectBoundary>
+  );
+});
+
 export function ProjectEditorScreen() {
   const projectId = useProjectId();
-  const { NavigationContent, state, descriptors } = useTabsWithTriggers({
+  const { NavigationContent } = useTabsWithTriggers({
     backBehavior: "none",
     triggers: PROJECT_TABS.map(({ name }) => ({
       type: "internal",
@@ -86,17 +93,9 @@ export function ProjectEditorScreen() {
       href: `/projects/${projectId}/${name}`,
     })),
   });
-  // Only the selected tab is mounted: a hidden list cannot measure its rows.
-  const selectedTab = descriptors[state.routes[state.index].key];
   return (
     <NavigationContent>
-      <ProjectBoundary title="Project">
-        {(details) => (
-          <ProjectEditor details={details}>
-            {selectedTab.render()}
-          </ProjectEditor>
-        )}
-      </ProjectBoundary>
+      <LoadedProjectEditor />
     </NavigationContent>
   );
 }

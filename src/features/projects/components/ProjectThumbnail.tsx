@@ -4,8 +4,7 @@ import { Icon } from "@/components/Icon";
 import { SheetThumbnail } from "@/components/sheet-map/SheetThumbnail";
 import type { Extent } from "@/core/drawing/figures";
 import type { Project } from "@/core/model/project";
-import { findSheetPreview } from "@/db/repositories/sheetPreview";
-import { useDatabaseQuery } from "@/lib/databaseHooks";
+import { useSheetPreview } from "../hooks/useProjectQueries";
 
 function Placeholder({ extent }: { extent: Extent }) {
   return (
@@ -29,10 +28,7 @@ function FirstSheet({
   projectId: string;
   extent: Extent;
 }) {
-  const { data: preview, isPending } = useDatabaseQuery(
-    ["sheetPreview", projectId],
-    (database) => findSheetPreview(database, projectId),
-  );
+  const { data: preview, isPending } = useSheetPreview(projectId);
   if (isPending) return <View className="rounded bg-gray-2" style={extent} />;
   if (!preview) return <Placeholder extent={extent} />;
   return <SheetThumbnail {...preview} {...extent} />;

@@ -14,8 +14,13 @@ import { useGeometryMutation } from "./useGeometryMutation";
 
 export function useCreateProject() {
   const { defaultKerfMm, defaultCutMode } = useSettingsStore();
-  return useDatabaseMutation((database) =>
-    createProject(database, { kerfMm: defaultKerfMm, cutMode: defaultCutMode }),
+  return useDatabaseMutation(
+    (database) =>
+      createProject(database, {
+        kerfMm: defaultKerfMm,
+        cutMode: defaultCutMode,
+      }),
+    { leavesScreen: true },
   );
 }
 

@@ -1,6 +1,8 @@
 import { findProjectDetails } from "@/db/repositories/projectDetails";
 import { listProjectSummaries } from "@/db/repositories/projectSummaries";
+import { findSheetPreview } from "@/db/repositories/sheetPreview";
 import { useDatabaseQuery } from "@/lib/databaseHooks";
+import { yieldThread } from "@/lib/progressHandler";
 
 export function useProjectSummaries() {
   return useDatabaseQuery(["projectSummaries"], listProjectSummaries);
@@ -9,5 +11,17 @@ export function useProjectSummaries() {
 export function useProjectDetails(projectId: string) {
   return useDatabaseQuery(["projectDetails", projectId], (database) =>
     findProjectDetails(database, projectId),
+  );
+}
+
+/** Reads after the row is shown, and keeps the result for when the row returns. */
+export function useSheetPreview(projectId: string) {
+  return useDatabaseQuery(
+    ["sheetPreview", projectId],
+    async (database) => {
+      await yieldThread();
+      return findSheetPreview(database, projectId);
+    },
+    { gcTime: Number.POSITIVE_INFINITY },
   );
 }

@@ -5,6 +5,7 @@ import { Card, Divider } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { StatRow } from "@/components/StatRow";
 import { Text } from "@/components/Text";
+import { computeAreaBreakdown } from "@/core/calculation/areaBreakdown";
 import { listHatchLines } from "@/core/drawing/figures";
 import { formatPathData } from "@/core/drawing/pathData";
 import type { LayoutMetrics } from "@/core/model/layoutOption";
@@ -19,15 +20,15 @@ import { useTheme } from "@/lib/theme";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 
 const AREA_KINDS = [
-  { label: "Parts", field: "partsAreaM2", className: "bg-accent-9" },
+  { label: "Parts", field: "parts", className: "bg-accent-9" },
   {
     label: "Remnants",
-    field: "remnantAreaM2",
+    field: "remnants",
     className: "border border-success border-dashed bg-success-tint",
   },
   {
     label: "Waste",
-    field: "wasteAreaM2",
+    field: "waste",
     className: "overflow-hidden bg-gray-2",
   },
 ] as const;
@@ -48,10 +49,11 @@ function Hatching({ width, height }: { width: number; height: number }) {
 function AreaBreakdown({ metrics }: { metrics: LayoutMetrics }) {
   const unit = useUnit();
   const { contentWidth } = useScreenInsets();
+  const breakdown = computeAreaBreakdown(metrics, unit);
   const areas = AREA_KINDS.map((kind) => ({
     ...kind,
-    isHatched: kind.field === "wasteAreaM2",
-    percent: (100 * metrics[kind.field]) / metrics.stockAreaM2,
+    isHatched: kind.field === "waste",
+    ...breakdown[kind.field],
   }));
   return (
     <>
@@ -75,7 +77,7 @@ function AreaBreakdown({ metrics }: { metrics: LayoutMetrics }) {
           ))}
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {areas.map(({ label, field, className, isHatched, percent }) => (
+        {areas.map(({ label, areaM2, className, isHatched, percent }) => (
           <View key={label} accessible className="grow">
             <View className="flex-row items-center gap-1.5">
               <View
@@ -89,7 +91,7 @@ function AreaBreakdown({ metrics }: { metrics: LayoutMetrics }) {
                 {label}
               </Text>
             </View>
-            <Text variant="title">{formatArea(metrics[field], unit)}</Text>
+            <Text variant="title">{formatArea(areaM2, unit)}</Text>
             <Text variant="caption" tone="secondary">
               {formatPercent(percent)}
             </Text>

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
 import { RowGroup } from "@/components/Card";
 import { Text } from "@/components/Text";
+import { computeAreaBreakdown } from "@/core/calculation/areaBreakdown";
 import type { LayoutMetrics } from "@/core/model/layoutOption";
 import { formatArea, formatPercent } from "@/core/units/formatNumber";
 import { useUnit } from "@/lib/settingsStore";
@@ -38,9 +39,10 @@ export function EfficiencySheet({
   onClose(): void;
 }) {
   const unit = useUnit();
-  const parts = `${formatArea(metrics.partsAreaM2, unit)} of parts`;
-  const stock = `${formatArea(metrics.stockAreaM2, unit)} of stock`;
-  const remnants = `${formatArea(metrics.remnantAreaM2, unit)} of remnants`;
+  const breakdown = computeAreaBreakdown(metrics, unit);
+  const parts = `${formatArea(breakdown.parts.areaM2, unit)} of parts`;
+  const stock = `${formatArea(breakdown.stockAreaM2, unit)} of stock`;
+  const remnants = `${formatArea(breakdown.remnants.areaM2, unit)} of remnants`;
   return (
     <BottomSheet title="Two efficiency figures" onClose={onClose}>
       <RowGroup>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/IconButton";
 import { Overlay } from "@/components/Overlay";
 import { CloseButton, Screen } from "@/components/Screen";
-import { Text } from "@/components/Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/Text";
 import type { Extent } from "@/core/drawing/figures";
 import { useBackButton } from "@/lib/useBackButton";
 import { useScreenInsets } from "@/lib/useScreenInsets";
@@ -69,7 +69,7 @@ export function FullScreenMap({
           <Text
             variant="caption"
             tone="secondary"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             className="px-4 text-center"
           >
             Pinch or double-tap to zoom. Tap a part for details.

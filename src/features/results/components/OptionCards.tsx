@@ -2,6 +2,7 @@ import clsx from "clsx";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { CheckMark } from "@/components/CheckMark";
 import { Text } from "@/components/Text";
+import { computeAreaBreakdown } from "@/core/calculation/areaBreakdown";
 import { getOptionTitles } from "@/core/calculation/optionTitles";
 import type {
   LayoutMetrics,
@@ -25,12 +26,13 @@ const SMALL_TYPE = { fontSize: 12, letterSpacing: -0.1 };
 
 function listFigures(option: LayoutMetrics, unit: Unit) {
   const isMetric = unit === "mm";
+  const { waste } = computeAreaBreakdown(option, unit);
   const lengthDigitCount = isMetric && option.cutLengthM < 100 ? 1 : 0;
   return [
     ["Net", formatPercent(option.netEfficiencyPct)],
     ["Sheets", formatNumber(option.newSheetCount)],
     ["Remnants", formatNumber(option.usedRemnantCount)],
-    ["Waste", formatArea(option.wasteAreaM2, unit, isMetric ? 2 : 1)],
+    ["Waste", formatArea(waste.areaM2, unit, isMetric ? 2 : 1)],
     ["Cuts", formatNumber(option.cutCount)],
     ["Length", formatDistance(option.cutLengthM, unit, lengthDigitCount)],
   ];

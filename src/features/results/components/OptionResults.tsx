@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
+import { DeferredContent } from "@/components/DeferredContent";
 import { Footer } from "@/components/Footer";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
@@ -22,7 +23,7 @@ import { EfficiencySheet } from "./EfficiencySheet";
 import { GroovesCard } from "./GroovesCard";
 import { InventoryStockCard } from "./InventoryStockCard";
 import { NonGuillotineNotice } from "./NonGuillotineNotice";
-import { OptionCards } from "./OptionCards";
+import { OptionSelector } from "./OptionSelector";
 import { PreviewFooter } from "./PreviewFooter";
 import { SheetMaps } from "./SheetMaps";
 import { SheetsToBuyCard } from "./SheetsToBuyCard";
@@ -64,9 +65,7 @@ export function OptionResults({
     [option, details, settings],
   );
   const explainEfficiency = () => setIsEfficiencyOpen(true);
-  const { requirements, reservedCount, savedRemnants } = stock;
-  // Switching would release stock or detach remnants, so a tap then only previews.
-  const isLinkedToStock = reservedCount > 0 || savedRemnants.length > 0;
+  const { requirements, reservedCount } = stock;
   const isPreview = option.index !== project.selectedOptionIndex;
 
   return (
@@ -78,13 +77,13 @@ export function OptionResults({
       }
     >
       <ScrollContent gap={10}>
-        <OptionCards
+        <OptionSelector
+          details={details}
           summaries={summaries}
-          selectedIndex={project.selectedOptionIndex}
+          stock={stock}
           visibleIndex={option.index}
-          disabled={project.cutAt !== null}
+          onPreview={onPreview}
           onExplain={explainEfficiency}
-          onSelect={isLinkedToStock ? onPreview : selectOption.mutate}
         />
         <UnplacedParts details={details} unplacedParts={option.unplacedParts} />
         <StockNotice project={project} requirements={requirements} />
@@ -112,16 +111,18 @@ export function OptionResults({
             )
           }
         />
-        <AreaCard metrics={option} onExplainEfficiency={explainEfficiency} />
-        <EdgeBandingCard
-          lines={costs.bandLines}
-          allowancePct={costs.bandAllowancePct}
-        />
-        <GroovesCard lines={costs.grooveLines} />
-        <InventoryStockCard requirements={requirements} />
-        <SheetsToBuyCard purchases={costs.sheetPurchases} />
-        <CostCard costs={costs} project={project} />
-        {!isPreview && <StockActions project={project} stock={stock} />}
+        <DeferredContent>
+          <AreaCard metrics={option} onExplainEfficiency={explainEfficiency} />
+          <EdgeBandingCard
+            lines={costs.bandLines}
+            allowancePct={costs.bandAllowancePct}
+          />
+          <GroovesCard lines={costs.grooveLines} />
+          <InventoryStockCard requirements={requirements} />
+          <SheetsToBuyCard purchases={costs.sheetPurchases} />
+          <CostCard costs={costs} project={project} />
+          {!isPreview && <StockActions project={project} stock={stock} />}
+        </DeferredContent>
       </ScrollContent>
       {isPreview ? (
         <PreviewFooter

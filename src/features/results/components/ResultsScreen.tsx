@@ -6,12 +6,11 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { NotFoundScreen } from "@/components/NotFoundScreen";
-import { QueryBoundary } from "@/components/QueryBoundary";
 import { Screen } from "@/components/Screen";
 import type { UnplacedPart } from "@/core/model/layout";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import type { ResultsWithStock } from "@/db/repositories/projectResults";
+import { ProjectQueryBoundary } from "@/features/projects/components/ProjectBoundary";
 import { useProjectId } from "@/features/projects/projectRoutes";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 import { useResultsWithStock } from "../hooks/useResultsWithStock";
@@ -74,9 +73,7 @@ export function ResultsScreen() {
   const [previewIndex, setPreviewIndex] = useState<number | null>(null);
   const query = useResultsWithStock(useProjectId(), previewIndex);
 
-  function renderResults(results: ResultsWithStock | null) {
-    if (!results)
-      return <NotFoundScreen title="This project no longer exists" />;
+  function renderResults(results: ResultsWithStock) {
     const { details, option } = results;
     if (option && option.sheets.length > 0) {
       return (
@@ -102,8 +99,8 @@ export function ResultsScreen() {
   }
 
   return (
-    <QueryBoundary query={query} header={{ title: "Results" }}>
+    <ProjectQueryBoundary query={query} header={{ title: "Results" }}>
       {renderResults}
-    </QueryBoundary>
+    </ProjectQueryBoundary>
   );
 }

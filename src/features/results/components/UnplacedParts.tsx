@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
+import { MAX_UNVIRTUALIZED_COUNT } from "@/components/ListSheet";
 import { Notice } from "@/components/Notice";
 import { VirtualList } from "@/components/VirtualList";
 import { sumBy } from "@/core/collections";
@@ -62,16 +63,14 @@ export function UnplacedParts({
     [unplacedParts, details, unit],
   );
 
-  if (notices.length <= MAX_INLINE_NOTICE_COUNT) {
-    return notices.map((notice) => (
-      <PartNotice
-        key={notice.partId}
-        project={details.project}
-        notice={notice}
-      />
-    ));
-  }
+  const renderNotice = (notice: UnplacedPartNotice) => (
+    <PartNotice key={notice.partId} project={details.project} notice={notice} />
+  );
 
+  if (notices.length <= MAX_INLINE_NOTICE_COUNT)
+    return notices.map(renderNotice);
+
+  const isVirtualized = notices.length > MAX_UNVIRTUALIZED_COUNT;
   const pieceCount = sumBy(unplacedParts, (part) => part.quantity);
   const title = `${formatCount(pieceCount, "part")} not placed`;
   return (
@@ -84,19 +83,21 @@ export function UnplacedParts({
       />
       {isListOpen && (
         <BottomSheet
-          isFullHeight
+          isFullHeight={isVirtualized}
           title={title}
           onClose={() => setIsListOpen(false)}
         >
-          <VirtualList
-            data={notices}
-            keyExtractor={(notice) => notice.partId}
-            renderItem={({ item }) => (
-              <View className="px-4 py-1">
-                <PartNotice project={details.project} notice={item} />
-              </View>
-            )}
-          />
+          {isVirtualized ? (
+            <VirtualList
+              data={notices}
+              keyExtractor={(notice) => notice.partId}
+              renderItem={({ item }) => (
+                <View className="px-4 py-1">{renderNotice(item)}</View>
+              )}
+            />
+          ) : (
+            notices.map(renderNotice)
+          )}
         </BottomSheet>
       )}
     </>

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import Svg from "react-native-svg";
 import { DotGrid } from "@/components/DotGrid";
 import { MaterialSurface } from "@/components/MaterialSurface";
-import { Text } from "@/components/Text";
+import { MAX_CONTROL_FONT_SCALE, Text } from "@/components/Text";
 import type { Material } from "@/core/model/catalog";
 import {
   type ProjectSheetInput,
@@ -77,7 +77,7 @@ export function SheetPreview(props: SheetPreviewProps) {
           <Text
             variant="caption"
             tone="secondary"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             className="text-center"
           >
             Enter a size below
