@@ -195,3 +195,36 @@ describe("parsePartList", () => {
     });
   });
 });
+
+describe("a note that names the unit", () => {
+  it.each([
+    ["All sizes in cm\nWidth;Height\n72;56", 720],
+    ["Alle Maße in cm;;\nBreite;Höhe;Anzahl\n72;56;1", 720],
+    ["Размеры в см:\n72×56", 720],
+    ["Units: cm\n72×56", 720],
+    ["Cut list (inches)\n10×12", 254],
+    ["Sizes in cm\nSizes in mm\n72×56", 72],
+  ])("applies to the lines below it in %j", (text, widthMm) => {
+    expect(readValues(text)).toMatchObject([{ widthMm }]);
+  });
+
+  it.each([
+    "Sizes in cm\n72×56 mm",
+    "Sizes in cm\nWidth (mm);Height (mm)\n72;56",
+  ])("yields to the unit of a line or a column in %j", (text) => {
+    expect(readValues(text)).toMatchObject([{ widthMm: 72 }]);
+  });
+
+  it.each(["Doors in oak", "Built in", "Back panel: 3 mm", "Thickness in mm"])(
+    "is not found in %j",
+    (line) => {
+      expect(parsePartList(`${line}\n72×56`, "cm").headers).toEqual([]);
+    },
+  );
+});
+
+it("reads a fraction in superscript and subscript digits", () => {
+  expect(parsePartList("20 x 1³⁄₁₆ Rail", "in").parts).toMatchObject([
+    { heightMm: 30.1625, name: "Rail" },
+  ]);
+});

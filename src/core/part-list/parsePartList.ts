@@ -2,6 +2,7 @@ import { formatNumber } from "@/core/units/formatNumber";
 import { isTotalLabel } from "./keywords";
 import { createFailure } from "./lineResult";
 import { parsePartCells } from "./parsePartCells";
+import { parseUnitNote } from "./parseUnitNote";
 import { splitRows } from "./rows";
 import {
   applyUnitsRow,
@@ -91,6 +92,7 @@ export function parsePartList(text: string, unit: ListUnit): ParsedPartList {
   );
   const firstHeaderIndex = headers.findIndex(Boolean);
   let currentHeader: Header | null = null;
+  let currentUnit = unit;
 
   for (const [index, { lineNumber, text: rowText }] of rows.entries()) {
     const headerAbove = headers[index - 1];
@@ -101,14 +103,27 @@ export function parsePartList(text: string, unit: ListUnit): ParsedPartList {
       list.headers.push({
         lineNumber,
         message: describeHeader(header),
-        isUnitsRow: headers[index] === null,
+        scope: headers[index] ? "titles" : "units",
       });
       continue;
     }
+    const noteUnit =
+      rowText.length <= MAX_LINE_LENGTH &&
+      parseUnitNote(removeLineDecorations(rowText));
+    if (noteUnit) {
+      currentUnit = noteUnit;
+      list.headers.push({
+        lineNumber,
+        message: `Sizes below are read in ${noteUnit === "in" ? "inches" : noteUnit}`,
+        scope: "note",
+      });
+      continue;
+    }
+
     const result =
       index < firstHeaderIndex
         ? { skipReason: "Above the header" }
-        : parseRow(rowText, currentHeader, unit);
+        : parseRow(rowText, currentHeader, currentUnit);
     if ("skipReason" in result)
       list.skippedLines.push({ lineNumber, message: result.skipReason });
     else if (result.success) list.parts.push({ lineNumber, ...result.value });

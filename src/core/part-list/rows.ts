@@ -13,6 +13,7 @@ const OPEN_CELL_PATTERN = /(?:^|[\t;,|])"/;
 const INVISIBLE_PATTERN =
   /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]|\ufe0f/g;
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/g;
+const SCRIPT_FRACTION_PATTERN = /[⁰¹²³⁴-⁹]{1,4}[⁄/][₀-₉]{1,3}/g;
 
 export function splitLines(text: string): string[] {
   return text.split(/\r\n|[\n\r\u2028\u2029]/);
@@ -40,7 +41,12 @@ export function splitRows(text: string): Row[] {
   const lines = splitLines(
     text
       .replace(INVISIBLE_PATTERN, "")
-      .replace(FULL_WIDTH_PATTERN, (character) => character.normalize("NFKC")),
+      .replace(FULL_WIDTH_PATTERN, (character) => character.normalize("NFKC"))
+      // The space keeps "1³⁄₁₆" from becoming 13/16.
+      .replace(
+        SCRIPT_FRACTION_PATTERN,
+        (fraction) => ` ${fraction.normalize("NFKC")}`,
+      ),
   );
   const rows: Row[] = [];
   let index = 0;

@@ -23,6 +23,11 @@ describe("extractInvalidLines", () => {
       "L;W;Qty\ncm;cm;pcs\n72;56;0",
     ],
     [
+      "the note that names the unit",
+      "Sizes in cm\nW;H\n72;56\n72;0",
+      "Sizes in cm\nW;H\n72;0",
+    ],
+    [
       "no header without invalid rows",
       "W;H\n600;400\nL,W\n0,400\nH|W\n1|1",
       "L,W\n0,400",

@@ -11,15 +11,19 @@ export function extractInvalidLines(
     headers.map((header) => [header.lineNumber, header]),
   );
   const keptTexts: string[] = [];
+  let pendingNoteTexts: string[] = [];
   let pendingHeaderTexts: string[] = [];
   for (const row of splitRows(text)) {
     const header = headersByLineNumber.get(row.lineNumber);
-    if (header?.isUnitsRow) {
+    if (header?.scope === "note") {
+      pendingNoteTexts = [row.text];
+    } else if (header?.scope === "units") {
       pendingHeaderTexts.push(row.text);
     } else if (header) {
       pendingHeaderTexts = [row.text];
     } else if (errorLineNumbers.has(row.lineNumber)) {
-      keptTexts.push(...pendingHeaderTexts, row.text);
+      keptTexts.push(...pendingNoteTexts, ...pendingHeaderTexts, row.text);
+      pendingNoteTexts = [];
       pendingHeaderTexts = [];
     }
   }

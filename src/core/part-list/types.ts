@@ -51,8 +51,11 @@ export interface LineMessage {
 
 /** The message names the columns that are not used. */
 interface HeaderLine extends LineMessage {
-  /** True for a row such as ";cm;cm;pcs", which extends the header above it. */
-  isUnitsRow: boolean;
+  /**
+   * "units" is a row such as ";cm;cm;pcs", which extends the titles above it.
+   * "note" is a line such as "Sizes in cm", which holds up to the next note.
+   */
+  scope: "titles" | "units" | "note";
 }
 
 export interface ParsedPartList {
