@@ -26,7 +26,7 @@ export const browserDatabaseFile: DatabaseFile = {
   readBytes,
   async openConnection() {
     const connection = await openSqlJsConnection(await readBytes());
-    let saveRequestId = 0;
+    let saveTimer: ReturnType<typeof setTimeout> | undefined;
     let isInTransaction = false;
 
     function saveDatabase() {
@@ -39,8 +39,8 @@ export const browserDatabaseFile: DatabaseFile = {
         if (["begin", "commit", "rollback"].includes(source))
           isInTransaction = source === "begin";
         if (!source.startsWith("select")) {
-          cancelIdleCallback(saveRequestId);
-          saveRequestId = requestIdleCallback(saveDatabase);
+          clearTimeout(saveTimer);
+          saveTimer = setTimeout(saveDatabase);
         }
         return connection.executeStatement(source, parameters);
       },

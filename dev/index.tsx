@@ -5,12 +5,14 @@ import { createBackHandler } from "./backHandler";
 import { browserDatabaseFile } from "./browserDatabaseFile";
 import { browserExporter } from "./browserExporter";
 import { pickBrowserFile } from "./browserFilePicker";
+import { suppressClicksAfterDrags } from "./dragClicks";
 import { injectRequestedFault } from "./faults";
 import { createInlineWorkers } from "./inlineWorkers";
 import { nameModalsByHeading } from "./modalNames";
 import { loadRequestedSample } from "./samples/loadRequestedSample";
 
 nameModalsByHeading();
+suppressClicksAfterDrags();
 
 const sampleLoad = loadRequestedSample();
 

@@ -8,5 +8,4 @@
   display: flex !important;
   content-visibility: hidden;
   opacity: 0;
-  pointer-events: none;
 }

@@ -1,4 +1,5 @@
 import clsx from "clsx";
+import { memo } from "react";
 import { View } from "react-native";
 import { Icon, type IconComponent } from "./Icon";
 import { Text } from "./Text";
@@ -18,7 +19,11 @@ export interface BadgeProps {
   tone?: keyof typeof TINT_CLASS_NAMES;
 }
 
-export function Badge({ label, icon, tone = "primary" }: BadgeProps) {
+export const Badge = memo(function Badge({
+  label,
+  icon,
+  tone = "primary",
+}: BadgeProps) {
   return (
     <View
       className={clsx(
@@ -38,4 +43,4 @@ export function Badge({ label, icon, tone = "primary" }: BadgeProps) {
       </Text>
     </View>
   );
-}
+});

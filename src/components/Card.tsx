@@ -37,11 +37,17 @@ export function RowGroup({ children }: { children: ReactNode }) {
 interface RowGroupItemProps {
   isFirst: boolean;
   isLast: boolean;
+  className?: string;
   children: ReactNode;
 }
 
 /** One row's share of a `RowGroup`, for virtualized lists. */
-export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
+export function RowGroupItem({
+  isFirst,
+  isLast,
+  className,
+  children,
+}: RowGroupItemProps) {
   return (
     <View
       className={clsx(
@@ -49,6 +55,7 @@ export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
         // Android clips all content of a recycled view whose border width is unset.
         isFirst ? "rounded-t-card border-t" : "border-t-0",
         isLast && "rounded-b-card",
+        className,
       )}
     >
       {children}

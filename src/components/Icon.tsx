@@ -1,5 +1,5 @@
 import type { PlusIcon } from "phosphor-react-native/src/icons/Plus";
-import type { ComponentProps } from "react";
+import { type ComponentProps, memo } from "react";
 import { type Tone, useTheme } from "@/lib/theme";
 
 export type IconComponent = typeof PlusIcon;
@@ -10,7 +10,7 @@ interface IconProps extends Pick<ComponentProps<IconComponent>, "weight"> {
   size?: number;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   tone = "primary",
   size = 20,
@@ -25,4 +25,4 @@ export function Icon({
       style={{ flexShrink: 0 }}
     />
   );
-}
+});

@@ -1,9 +1,9 @@
-import Svg, { G, Path, Text as SvgText } from "react-native-svg";
+import Svg, { Path, Text as SvgText } from "react-native-svg";
+import type { Extent } from "@/core/drawing/figures";
 import {
   createBandPath,
   createGroovePath,
   createOutlinePath,
-  type FigureSize,
   fitFigure,
   getLabelCenter,
 } from "@/core/drawing/partFigure";
@@ -26,7 +26,7 @@ export function PartShape({
   figure,
 }: {
   part: NumberedPart;
-  figure: FigureSize;
+  figure: Extent;
 }) {
   const { fill, edge } = getPartColors(part.number, useTheme().scheme);
   return (
@@ -77,32 +77,34 @@ export function PartGlyph({
   const bandPath = createBandPath(part, figure, BAND_WIDTH / 2);
 
   return (
-    <Svg aria-hidden width={size} height={size} style={{ flexShrink: 0 }}>
-      <G
-        transform={`translate(${(size - figure.width) / 2} ${(size - figure.height) / 2})`}
-      >
-        <PartShape part={part} figure={figure} />
-        {bandPath !== "" && (
-          <Path
-            d={bandPath}
-            fill="none"
-            stroke={getPartColors(part.number, scheme).edge}
-            strokeWidth={BAND_WIDTH}
-          />
-        )}
-        {isNumberVisible && (
-          <SvgText
-            x={center.x}
-            y={center.y + 4}
-            textAnchor="middle"
-            fontFamily={FONT_FAMILIES.bold}
-            fontSize={NUMBER_FONT_SIZE}
-            fill={colors.partText}
-          >
-            {part.number}
-          </SvgText>
-        )}
-      </G>
+    <Svg
+      aria-hidden
+      width={size}
+      height={size}
+      viewBox={`${(figure.width - size) / 2} ${(figure.height - size) / 2} ${size} ${size}`}
+      style={{ flexShrink: 0 }}
+    >
+      <PartShape part={part} figure={figure} />
+      {bandPath !== "" && (
+        <Path
+          d={bandPath}
+          fill="none"
+          stroke={getPartColors(part.number, scheme).edge}
+          strokeWidth={BAND_WIDTH}
+        />
+      )}
+      {isNumberVisible && (
+        <SvgText
+          x={center.x}
+          y={center.y + 4}
+          textAnchor="middle"
+          fontFamily={FONT_FAMILIES.bold}
+          fontSize={NUMBER_FONT_SIZE}
+          fill={colors.partText}
+        >
+          {part.number}
+        </SvgText>
+      )}
     </Svg>
   );
 }

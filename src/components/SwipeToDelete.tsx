@@ -89,7 +89,7 @@ export function SwipeToDelete({
   const backgroundColor = useTheme().colors.card;
 
   return (
-    <View>
+    <View cssInterop={false}>
       {isSwiped && (
         <Pressable
           role="button"

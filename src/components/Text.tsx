@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -41,7 +41,7 @@ function preventBreaksInLengths(children: ReactNode): ReactNode {
 }
 
 /** Size, weight and colour come from the props; `className` is for layout. */
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   weight,
   tone = "primary",
@@ -66,4 +66,4 @@ export function Text({
       {preventBreaksInLengths(children)}
     </NativeText>
   );
-}
+});

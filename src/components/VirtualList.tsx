@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useImperativeHandle, useRef, useState } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { type LayoutChangeEvent, View, type ViewProps } from "react-native";
+import { waitForPaint } from "@/lib/scheduling";
 
 const DRAW_DISTANCE = 250;
 /** Each batch costs a layout pass, and the default is two rows. */
@@ -18,7 +19,13 @@ interface CellProps extends ViewProps {
 function Cell({ index: _index, onLayout, ...props }: CellProps) {
   const handlerRef = useRef<CellProps["onLayout"]>(null);
   useImperativeHandle(handlerRef, () => onLayout, [onLayout]);
-  return <View {...props} onLayout={(event) => handlerRef.current?.(event)} />;
+  return (
+    <View
+      cssInterop={false}
+      {...props}
+      onLayout={(event) => handlerRef.current?.(event)}
+    />
+  );
 }
 
 /**
@@ -27,7 +34,12 @@ function Cell({ index: _index, onLayout, ...props }: CellProps) {
  * FlashList throws when a render with new data is interrupted.
  */
 export function VirtualList<Item>(props: FlashListProps<Item>) {
-  const [isLoaded, setIsLoaded] = useState(false);
+  const { data } = props;
+  const [paintedData, setPaintedData] = useState<typeof data>(null);
+  useEffect(() => {
+    waitForPaint().then(() => setPaintedData(data));
+  }, [data]);
+
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -35,8 +47,7 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
       maintainVisibleContentPosition={{ disabled: true }}
       CellRendererComponent={Cell}
       overrideProps={{ initialDrawBatchSize: INITIAL_BATCH_SIZE }}
-      drawDistance={isLoaded ? DRAW_DISTANCE : 0}
-      onLoad={() => setIsLoaded(true)}
+      drawDistance={data === paintedData ? DRAW_DISTANCE : 0}
       {...props}
     />
   );

@@ -1,4 +1,5 @@
-import type { ProgressHandler } from "@/core/documents/documentSource";
+/** Awaited after each item, so that the caller can yield the thread, or abort by rejecting. */
+export type ProgressHandler = (fraction: number) => Promise<void>;
 
 export async function mapWithProgress<Item, Result>(
   items: Item[],

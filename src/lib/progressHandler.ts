@@ -1,11 +1,7 @@
-import type { ProgressHandler } from "@/core/documents/documentSource";
+import type { ProgressHandler } from "@/core/progress";
+import { yieldThread } from "./scheduling";
 
 const SLICE_DURATION_MS = 40;
-
-/** Resolves after pending renders and input have had their turn. */
-export function yieldThread(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
 
 /** Calls `onSliceEnd` and yields the thread every 40 ms, so that the screen stays responsive. */
 export function createProgressHandler(

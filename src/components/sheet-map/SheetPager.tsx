@@ -8,6 +8,7 @@ import {
   type SheetStack,
 } from "@/core/drawing/sheetStacks";
 import type { PartsById } from "@/core/model/resolvedPart";
+import { DeferredContent } from "../DeferredContent";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { SheetThumbnail } from "./SheetThumbnail";
@@ -15,6 +16,7 @@ import { SheetThumbnail } from "./SheetThumbnail";
 const TAB_WIDTH = 66;
 const TAB_GAP = 7;
 const TAB_PITCH = TAB_WIDTH + TAB_GAP;
+const THUMBNAIL_HEIGHT = 36;
 const MAX_TAB_FONT_SCALE = 1.2;
 
 interface SheetTabProps {
@@ -40,12 +42,16 @@ function SheetTab({ stack, partsById, isSelected, onPress }: SheetTabProps) {
       )}
       style={{ width: TAB_WIDTH, marginRight: TAB_GAP }}
     >
-      <SheetThumbnail
-        sheet={stack.sheet}
-        partsById={partsById}
-        width={isRemnant ? 36 : 50}
-        height={36}
-      />
+      <View style={{ height: THUMBNAIL_HEIGHT }}>
+        <DeferredContent>
+          <SheetThumbnail
+            sheet={stack.sheet}
+            partsById={partsById}
+            width={isRemnant ? 36 : 50}
+            height={THUMBNAIL_HEIGHT}
+          />
+        </DeferredContent>
+      </View>
       <View className="flex-row items-center gap-1">
         <Text
           variant="caption"

@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
-import type { ProgressHandler } from "@/core/documents/documentSource";
 import type { Settings } from "@/core/model/settings";
+import type { ProgressHandler } from "@/core/progress";
 import { BackupError } from "./BackupError";
 import {
   BACKUP_FORMAT,

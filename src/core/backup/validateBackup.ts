@@ -1,5 +1,6 @@
 import type { z } from "zod";
-import type { ProgressHandler } from "@/core/documents/documentSource";
+import type { ProgressHandler } from "@/core/progress";
+import { mapWithProgress } from "@/core/progress";
 import { BackupError } from "./BackupError";
 import {
   BACKUP_VERSION,
@@ -10,7 +11,6 @@ import {
 } from "./backupSchema";
 import { assertIdsValid } from "./idChecks";
 import { assertInventoryConsistent } from "./inventoryChecks";
-import { mapWithProgress } from "./mapWithProgress";
 import { assertProjectConsistent } from "./projectChecks";
 
 /** `rootPath` is the position of `value` in the file. */

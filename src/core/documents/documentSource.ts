@@ -37,9 +37,6 @@ export interface SheetSource
   unit: Unit;
 }
 
-/** Awaited after each sheet or page, so that the caller can yield the thread, or abort by rejecting. */
-export type ProgressHandler = (fraction: number) => Promise<void>;
-
 export function listSheetSources(source: DocumentSource): SheetSource[] {
   const { details, option, createdAt } = source;
   const partsById = indexById(details.parts);

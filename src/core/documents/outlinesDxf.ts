@@ -26,9 +26,10 @@ import {
   projectSheet,
 } from "@/core/drawing/projection";
 import { formatCatalogName } from "@/core/model/displayNames";
+import type { ProgressHandler } from "@/core/progress";
 import { formatSize } from "@/core/units/formatLength";
 import { MM_PER_INCH, type Unit } from "@/core/units/unit";
-import type { ProgressHandler, SheetSource } from "./documentSource";
+import type { SheetSource } from "./documentSource";
 
 const LAYER_COLORS = {
   SHEET: Colors.White,

@@ -5,8 +5,6 @@ import { computeEdgeFigure, computeOutline } from "./pieceGeometry";
 
 // SVG paths for one upright part, in pixels from its top left corner.
 
-export type FigureSize = Extent;
-
 /** Keeps a groove distinct from the outline and the band beside it. */
 const MIN_GROOVE_INSET = 4;
 
@@ -20,8 +18,8 @@ function getDrawableSize({ widthMm, heightMm }: PartInput) {
 export function fitFigure(
   part: PartInput,
   maxLength: number,
-  labelSize: FigureSize,
-): FigureSize {
+  labelSize: Extent,
+): Extent {
   const { widthMm, heightMm } = getDrawableSize(part);
   const scale = maxLength / Math.max(widthMm, heightMm);
   // The largest rectangle inside a right triangle has half of each leg.
@@ -34,17 +32,17 @@ export function fitFigure(
   };
 }
 
-export function getLabelCenter(shape: Shape, { width, height }: FigureSize) {
+export function getLabelCenter(shape: Shape, { width, height }: Extent) {
   return shape === "triangle"
     ? { x: width * 0.28, y: height * 0.72 }
     : { x: width / 2, y: height / 2 };
 }
 
-function createBox(figure: FigureSize): Box {
+function createBox(figure: Extent): Box {
   return { x: 0, y: 0, ...figure };
 }
 
-export function createOutlinePath(shape: Shape, figure: FigureSize): string {
+export function createOutlinePath(shape: Shape, figure: Extent): string {
   // An upright part has the orientation of a `rotated` piece on a map.
   return formatPathData([computeOutline(shape, createBox(figure), true)]);
 }
@@ -52,7 +50,7 @@ export function createOutlinePath(shape: Shape, figure: FigureSize): string {
 /** A negative `inset` draws the bands outside the outline. */
 export function createBandPath(
   part: PartInput,
-  figure: FigureSize,
+  figure: Extent,
   inset: number,
 ): string {
   return formatPathData(
@@ -63,7 +61,7 @@ export function createBandPath(
 }
 
 /** Returns the centre line of every groove. */
-export function createGroovePath(part: PartInput, figure: FigureSize): string {
+export function createGroovePath(part: PartInput, figure: Extent): string {
   const size = getDrawableSize(part);
   const lines = part.grooves.map(({ side, offsetMm, widthMm }) => {
     const [span, spanMm] = isHorizontalSide(side)

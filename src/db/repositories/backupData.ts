@@ -1,9 +1,9 @@
 import { sql } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { BackupData, BackupProject } from "@/core/backup/backupSchema";
-import { mapWithProgress } from "@/core/backup/mapWithProgress";
-import type { ProgressHandler } from "@/core/documents/documentSource";
 import type { Project } from "@/core/model/project";
+import type { ProgressHandler } from "@/core/progress";
+import { mapWithProgress } from "@/core/progress";
 import type { Database } from "@/db/database";
 import { insertRows } from "@/db/insertRows";
 import * as tables from "@/db/schema";

@@ -3,7 +3,6 @@ import { renderCuttingMaps } from "@/core/documents/cutting-map/cuttingMaps";
 import {
   type DocumentSource,
   listSheetSources,
-  type ProgressHandler,
 } from "@/core/documents/documentSource";
 import { formatFileName } from "@/core/documents/fileName";
 import { renderLabels } from "@/core/documents/labels/labelSheets";
@@ -15,6 +14,7 @@ import {
   type SheetRange,
   selectRange,
 } from "@/core/documents/sheetRanges";
+import type { ProgressHandler } from "@/core/progress";
 import type { Exporter } from "@/platform/services";
 
 /** The PDFs that grow with the number of sheets. */

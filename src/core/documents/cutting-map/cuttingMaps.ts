@@ -1,4 +1,5 @@
-import type { ProgressHandler, SheetSource } from "../documentSource";
+import type { ProgressHandler } from "@/core/progress";
+import type { SheetSource } from "../documentSource";
 import { type PrintDocument, renderDocument, renderPage } from "../page/html";
 import { getLandscapePaper } from "../page/paper";
 import { listSheetRanges, type SheetRange } from "../sheetRanges";

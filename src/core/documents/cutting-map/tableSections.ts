@@ -13,6 +13,7 @@ import {
   formatDistance,
   formatPercent,
 } from "@/core/units/formatNumber";
+import { roundAreas } from "@/core/units/rounding";
 import { formatEdgeCodes } from "../bandMarks";
 import type { SheetSource } from "../documentSource";
 import { drawBox, drawText, MEDIUM_LINE, SHADE_COLOR } from "../page/graphics";
@@ -126,21 +127,25 @@ export function listTotals({
     { sheets: [sheet], kerfMm: option.kerfMm },
     partsById,
   );
-  const formatTotalArea = (areaM2: number) =>
-    formatArea(areaM2, unit, unit === "mm" ? 3 : 2);
+  const digitCount = unit === "mm" ? 3 : 2;
+  const areaTexts = roundAreas(
+    [metrics.partsAreaM2, ...remnants.map(computeAreaM2), metrics.wasteAreaM2],
+    unit,
+    digitCount,
+  ).map((areaM2) => formatArea(areaM2, unit, digitCount));
   const totals: Total[] = [
-    ["Parts", formatTotalArea(metrics.partsAreaM2)],
-    ...remnants.map((remnant): Total => {
+    ["Parts", areaTexts[0]],
+    ...remnants.map((remnant, index): Total => {
       const code = remnant.savedItem?.code
         ? ` (${remnant.savedItem.code})`
         : "";
       return [
         `Remnant R${remnant.number}${code}, ${formatSize(remnant, unit)}`,
-        formatTotalArea(computeAreaM2(remnant)),
+        areaTexts[1 + index],
       ];
     }),
-    ["Waste", formatTotalArea(metrics.wasteAreaM2)],
-    ["Whole sheet", formatTotalArea(metrics.stockAreaM2)],
+    ["Waste", areaTexts[1 + remnants.length]],
+    ["Whole sheet", formatArea(metrics.stockAreaM2, unit, digitCount)],
     [
       `Cut length, ${formatCount(metrics.cutCount, "cut")}`,
       formatDistance(metrics.cutLengthM, unit),

@@ -1,5 +1,6 @@
 import { sumBy } from "@/core/collections";
-import type { ProgressHandler, SheetSource } from "../documentSource";
+import type { ProgressHandler } from "@/core/progress";
+import type { SheetSource } from "../documentSource";
 import type { Page } from "../page/graphics";
 import { type PrintDocument, renderDocument, renderPage } from "../page/html";
 import {

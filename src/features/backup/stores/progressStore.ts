@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { ProgressHandler } from "@/core/documents/documentSource";
+import type { ProgressHandler } from "@/core/progress";
 import { createProgressHandler } from "@/lib/progressHandler";
 import { MutationCancelledError } from "@/lib/queryClient";
 

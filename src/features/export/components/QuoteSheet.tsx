@@ -19,7 +19,6 @@ import {
   quoteTermsSchema,
 } from "@/core/costing/quote";
 import type { DocumentSource } from "@/core/documents/documentSource";
-import { confirmDiscardChanges } from "@/lib/useUnsavedChangesGuard";
 import { useExport } from "../hooks/useExport";
 import { QuoteSummary } from "./QuoteSummary";
 import { ShareButton } from "./ShareButton";
@@ -65,16 +64,12 @@ export function QuoteSheet({
     );
   });
 
-  async function handleClose() {
-    const hasUnsharedText = dirtyFields.customerName || dirtyFields.markupPct;
-    if (!hasUnsharedText || (await confirmDiscardChanges())) onClose();
-  }
-
   return (
     <BottomSheet
       title="Quote"
       subtitle="Your markup goes into each line, so the customer doesn’t see it."
-      onClose={handleClose}
+      hasUnsavedChanges={dirtyFields.customerName || dirtyFields.markupPct}
+      onClose={onClose}
       footer={
         <ShareButton
           label="Share quote"

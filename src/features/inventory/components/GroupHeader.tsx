@@ -3,7 +3,7 @@ import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
 import { CaretUpIcon } from "phosphor-react-native/src/icons/CaretUp";
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { TrayIcon } from "phosphor-react-native/src/icons/Tray";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 import { AdaptiveRow } from "@/components/AdaptiveRow";
 import { RowGroupItem } from "@/components/Card";
 import { Icon, type IconComponent } from "@/components/Icon";
@@ -70,13 +70,15 @@ export function GroupHeader(props: GroupHeaderProps) {
     );
   }
   return (
-    <View className={isCollapsed ? "pb-2" : "pb-0"}>
-      <RowGroupItem isFirst isLast={isCollapsed}>
-        <ToggleButton
-          {...props}
-          className="min-h-12 px-3 py-1 active:bg-gray-2"
-        />
-      </RowGroupItem>
-    </View>
+    <RowGroupItem
+      isFirst
+      isLast={isCollapsed}
+      className={isCollapsed ? "mb-2" : "mb-0"}
+    >
+      <ToggleButton
+        {...props}
+        className="min-h-12 px-3 py-1 active:bg-gray-2"
+      />
+    </RowGroupItem>
   );
 }

@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { View } from "react-native";
 import { RowGroupItem } from "@/components/Card";
 import { SwipeToDelete } from "@/components/SwipeToDelete";
 import { Text } from "@/components/Text";
@@ -38,42 +37,44 @@ export const InventoryItemRow = memo(function InventoryItemRow({
   const isSelecting = isChecked !== undefined;
   const toggle = () => onToggle(item.id);
   return (
-    <View className={isLast ? "pb-2" : "pb-0"}>
-      <RowGroupItem isFirst={isFirst} isLast={isLast}>
-        {shelfName !== null && (
-          <Text
-            role="heading"
-            variant="caption"
-            weight="semibold"
-            tone="secondary"
-            numberOfLines={2}
-            className="px-3 pt-2"
-          >
-            {shelfName}
-          </Text>
-        )}
-        <SwipeToDelete
-          itemId={item.id}
-          itemName={formatSize(item, unit)}
-          disabled={isUsed || isSelecting}
-          onDelete={() => onDelete(item)}
+    <RowGroupItem
+      isFirst={isFirst}
+      isLast={isLast}
+      className={isLast ? "mb-2" : "mb-0"}
+    >
+      {shelfName !== null && (
+        <Text
+          role="heading"
+          variant="caption"
+          weight="semibold"
+          tone="secondary"
+          numberOfLines={2}
+          className="px-3 pt-2"
         >
-          <StockRow
-            stock={item}
-            material={item.material}
-            tag={item.code}
-            description={formatCatalogName(item.material, unit)}
-            quantity={{
-              kind: item.kind,
-              count: getListedCount(item, isUsed),
-            }}
-            badges={isUsed ? listUsageBadges(item) : listOnHandBadges(item)}
-            isChecked={isChecked}
-            onPress={isSelecting ? toggle : () => onOpen(item)}
-            onLongPress={isUsed ? undefined : toggle}
-          />
-        </SwipeToDelete>
-      </RowGroupItem>
-    </View>
+          {shelfName}
+        </Text>
+      )}
+      <SwipeToDelete
+        itemId={item.id}
+        itemName={formatSize(item, unit)}
+        disabled={isUsed || isSelecting}
+        onDelete={() => onDelete(item)}
+      >
+        <StockRow
+          stock={item}
+          material={item.material}
+          tag={item.code}
+          description={formatCatalogName(item.material, unit)}
+          quantity={{
+            kind: item.kind,
+            count: getListedCount(item, isUsed),
+          }}
+          badges={isUsed ? listUsageBadges(item) : listOnHandBadges(item)}
+          isChecked={isChecked}
+          onPress={isSelecting ? toggle : () => onOpen(item)}
+          onLongPress={isUsed ? undefined : toggle}
+        />
+      </SwipeToDelete>
+    </RowGroupItem>
   );
 });

@@ -7,9 +7,8 @@ import { memo } from "react";
 import { ScrollView, View } from "react-native";
 import { Logo } from "@/components/Logo";
 import { Text } from "@/components/Text";
-import { getRecordCounts } from "@/db/repositories/recordCounts";
-import { useDatabaseQuery } from "@/lib/databaseHooks";
 import { useScreenInsets } from "@/lib/useScreenInsets";
+import { useRecordCounts } from "../hooks/useRecordCounts";
 import { DrawerItem } from "./DrawerItem";
 import { RecentProjects } from "./RecentProjects";
 
@@ -26,7 +25,7 @@ export const DrawerContent = memo(function DrawerContent({
   onClose,
 }: DrawerContentProps) {
   const { top, bottom } = useScreenInsets();
-  const counts = useDatabaseQuery(["recordCounts"], getRecordCounts).data;
+  const counts = useRecordCounts().data;
 
   const getLinkProps = (routeName: string) => ({
     isActive: routeName === activeRouteName,

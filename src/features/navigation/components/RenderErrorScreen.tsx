@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from "expo-router";
+import { useNavigationContainerRef, useRoute } from "expo-router";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -7,12 +7,16 @@ import { ShareDatabaseButton } from "@/features/backup/components/ShareDatabaseB
 import { resolveConfirmation } from "@/lib/confirmationStore";
 import { AppProviders } from "./AppProviders";
 
-/** Replaces the root layout after a render error; `retry` mounts it again at Projects. */
-export function RenderErrorScreen({ retry }: ErrorBoundaryProps) {
+/** Replaces the root layout after a render error. */
+export function RenderErrorScreen() {
+  const navigationRef = useNavigationContainerRef();
+  const { name } = useRoute();
+
   function restartApp() {
     // An open dialog outlives the screen that asked.
     resolveConfirmation(false);
-    retry();
+    // A new root route mounts the layout again, without the link that failed.
+    navigationRef.resetRoot({ routes: [{ name }] });
   }
 
   return (

@@ -27,8 +27,11 @@ function EditPartForm({
   part: ResolvedPart;
 }) {
   const { project } = details;
-  const form = usePartForm(details, convertPartToDraft(part));
-  const closeScreen = useUnsavedChangesGuard(form.isDirty);
+  const { form, isDirty, submit } = usePartForm(
+    details,
+    convertPartToDraft(part),
+  );
+  const closeScreen = useUnsavedChangesGuard(isDirty);
   const updateParts = useUpdateParts(project.id);
   const renamePart = useRenamePart(project.id);
   const deleteParts = useDeleteParts(project.id);
@@ -57,14 +60,10 @@ function EditPartForm({
       }
     >
       <ScrollContent gap={8}>
-        <PartFields
-          formHandle={form.handle}
-          details={details}
-          partNumber={part.number}
-        />
+        <PartFields form={form} details={details} partNumber={part.number} />
       </ScrollContent>
       <Footer>
-        <Button label="Save" onPress={() => form.submit(savePart)} />
+        <Button label="Save" onPress={() => submit(savePart)} />
       </Footer>
     </Screen>
   );
@@ -77,10 +76,11 @@ export function EditPartScreen({
   details: ProjectDetails;
   partId: string;
 }) {
-  // Read once, so that the form stays visible while it closes after a deletion.
-  const [part] = useState(() => details.parts.find(({ id }) => id === partId));
+  // Read once, so that the form stays as it is while it closes.
+  const [initialDetails] = useState(details);
+  const part = initialDetails.parts.find(({ id }) => id === partId);
   return part ? (
-    <EditPartForm details={details} part={part} />
+    <EditPartForm details={initialDetails} part={part} />
   ) : (
     <NotFoundScreen title="This part no longer exists" />
   );

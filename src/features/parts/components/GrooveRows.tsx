@@ -9,7 +9,7 @@ import type { Material } from "@/core/model/catalog";
 import type { Groove } from "@/core/model/part";
 import { formatLength, formatLengthWithUnit } from "@/core/units/formatLength";
 import { useUnit } from "@/lib/settingsStore";
-import type { PartForm } from "../hooks/usePartForm";
+import { type PartForm, usePartErrors } from "../hooks/usePartForm";
 import { EDGE_NAMES } from "../partText";
 import { GrooveSheet } from "./GrooveSheet";
 import { RowError } from "./RowError";
@@ -29,6 +29,7 @@ export function GrooveRows({
   lastGroove,
 }: GrooveRowsProps) {
   const unit = useUnit();
+  const errors = usePartErrors(form);
   const { grooves } = part;
   // An index of `grooves.length` stands for a new groove.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -60,8 +61,8 @@ export function GrooveRows({
             value={`${formatLength(groove.widthMm, unit)} × ${formatLengthWithUnit(groove.depthMm, unit)}`}
             onPress={() => openSheet(index)}
           />
-          <RowError message={form.errors.grooves?.[index]?.offsetMm?.message} />
-          <RowError message={form.errors.grooves?.[index]?.depthMm?.message} />
+          <RowError message={errors.grooves?.[index]?.offsetMm?.message} />
+          <RowError message={errors.grooves?.[index]?.depthMm?.message} />
           <Divider />
         </Fragment>
       ))}

@@ -37,13 +37,13 @@ function NewPartForm({
   onAddAnother,
 }: NewPartFormProps) {
   const unit = useUnit();
-  const form = usePartForm(
+  const { form, isDirty, submit } = usePartForm(
     details,
     previousPart
       ? createNextDraft(previousPart)
       : createEmptyDraft(findDefaultMaterial(details)),
   );
-  const closeScreen = useUnsavedChangesGuard(form.isDirty);
+  const closeScreen = useUnsavedChangesGuard(isDirty);
   const addParts = useAddParts(details.project.id);
   const [partNumber] = useState(
     (previousPart?.number ?? details.parts.length) + 1,
@@ -52,7 +52,7 @@ function NewPartForm({
   function savePart(onSaved: (savedPart: NumberedPart) => void) {
     // A second tap while the screen closes must not add the part twice.
     if (addParts.isPending || addParts.isSuccess) return;
-    form.submit((part) =>
+    submit((part) =>
       addParts.mutate([part], {
         onSuccess: () => onSaved({ ...part, number: partNumber }),
       }),
@@ -75,7 +75,7 @@ function NewPartForm({
         )}
         <PartFields
           autoFocus
-          formHandle={form.handle}
+          form={form}
           details={details}
           partNumber={partNumber}
         />

@@ -1,9 +1,9 @@
 import { Pressable, View, type ViewStyle } from "react-native";
 import Svg, { G, Path, Text as SvgText } from "react-native-svg";
 import { type NumberedPart, PartShape } from "@/components/PartGlyph";
+import type { Extent } from "@/core/drawing/figures";
 import {
   createBandPath,
-  type FigureSize,
   fitFigure,
   getLabelCenter,
 } from "@/core/drawing/partFigure";
@@ -26,7 +26,7 @@ const TOUCH_AREAS: Record<Edge, ViewStyle> = {
   perimeter: { top: 0, left: 0, width: "100%", height: "100%" },
 };
 
-function GrainArrow({ shape, figure }: { shape: Shape; figure: FigureSize }) {
+function GrainArrow({ shape, figure }: { shape: Shape; figure: Extent }) {
   const { partText } = useTheme().colors;
   const center = getLabelCenter(shape, figure);
   const hasCaption =

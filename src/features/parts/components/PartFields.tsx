@@ -12,9 +12,14 @@ import {
   convertDraftToPart,
   createMaterialChanges,
   findLastGroove,
+  swapDimensions,
 } from "@/core/model/partDraft";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import { type PartFormHandle, usePartFormState } from "../hooks/usePartForm";
+import {
+  type PartForm,
+  usePartDraft,
+  usePartErrors,
+} from "../hooks/usePartForm";
 import { SHAPE_NAMES } from "../partText";
 import { BandCard } from "./BandCard";
 import { GrooveRows } from "./GrooveRows";
@@ -35,8 +40,12 @@ const SHAPE_OPTIONS = SHAPES.map((shape) => ({
   icon: SHAPE_ICONS[shape],
 }));
 
+function MaterialError({ form }: { form: PartForm }) {
+  return <RowError message={usePartErrors(form).materialId?.message} />;
+}
+
 interface PartFieldsProps {
-  formHandle: PartFormHandle;
+  form: PartForm;
   details: ProjectDetails;
   /** Selects the drawing's colour. */
   partNumber: number;
@@ -44,13 +53,13 @@ interface PartFieldsProps {
 }
 
 export const PartFields = memo(function PartFields({
-  formHandle,
+  form,
   details,
   partNumber,
   autoFocus = false,
 }: PartFieldsProps) {
-  const form = usePartFormState(formHandle);
-  const { draft, updateDraft, errors } = form;
+  const draft = usePartDraft(form);
+  const { updateDraft } = form;
   const { materials } = details.catalog;
   const part = { ...convertDraftToPart(draft), number: partNumber };
   const material = materials.find(({ id }) => id === draft.materialId);
@@ -63,8 +72,13 @@ export const PartFields = memo(function PartFields({
         value={draft.shape}
         onChange={(shape) => updateDraft({ shape })}
       />
-      <SizeFields form={form} autoFocus={autoFocus} />
-      <BandCard form={form} part={part} details={details} />
+      <SizeFields form={form} shape={draft.shape} autoFocus={autoFocus} />
+      <BandCard
+        part={part}
+        details={details}
+        onChange={updateDraft}
+        onSwap={() => updateDraft(swapDimensions(draft))}
+      />
       <RowGroup>
         <LabelRow form={form} />
         <View>
@@ -81,7 +95,7 @@ export const PartFields = memo(function PartFields({
               )
             }
           />
-          <RowError message={errors.materialId?.message} />
+          <MaterialError form={form} />
         </View>
         <SwitchRow
           label="Lock grain"

@@ -2,21 +2,25 @@ import { FieldRow } from "@/components/fields/FieldRow";
 import { LengthField } from "@/components/fields/LengthField";
 import { NumberField } from "@/components/fields/NumberField";
 import { useNumberFieldProps } from "@/components/fields/useFieldProps";
+import type { Shape } from "@/core/model/part";
 import { hasSingleDimension } from "@/core/model/part";
-import type { PartForm } from "../hooks/usePartForm";
+import { type PartForm, usePartErrors } from "../hooks/usePartForm";
 
 export function SizeFields({
   form,
+  shape,
   autoFocus,
 }: {
   form: PartForm;
+  shape: Shape;
   autoFocus: boolean;
 }) {
-  const { control, draft, errors, setFocus } = form;
+  const { control, setFocus } = form;
+  const errors = usePartErrors(form);
   const widthProps = useNumberFieldProps(control, "widthMm");
   const heightProps = useNumberFieldProps(control, "heightMm");
   const quantityProps = useNumberFieldProps(control, "quantity");
-  const hasHeight = !hasSingleDimension(draft.shape);
+  const hasHeight = !hasSingleDimension(shape);
   const widthError = hasHeight
     ? errors.widthMm
     : (errors.diameterMm ?? errors.widthMm ?? errors.heightMm);
@@ -25,7 +29,7 @@ export function SizeFields({
     <FieldRow>
       <LengthField
         {...widthProps}
-        label={draft.shape === "circle" ? "Diameter" : "Width"}
+        label={shape === "circle" ? "Diameter" : "Width"}
         error={widthError?.message}
         autoFocus={autoFocus}
         onNext={() => setFocus(hasHeight ? "heightMm" : "quantity")}

@@ -24,7 +24,7 @@ function showRowError({ materialId, grooves }: FieldErrors<PartDraft>): void {
 }
 
 /** Its identity is stable, so that saving does not render the fields again. */
-export interface PartFormHandle {
+export interface PartForm {
   control: Control<PartDraft, unknown, PartInput>;
   setFocus: UseFormSetFocus<PartDraft>;
   updateDraft(changes: Partial<PartDraft>): void;
@@ -61,8 +61,8 @@ export function usePartForm(
     if (isSubmitted) return watch(() => trigger()).unsubscribe;
   }, [isSubmitted, watch, trigger]);
 
-  const handle = useMemo(
-    (): PartFormHandle => ({
+  const form = useMemo(
+    (): PartForm => ({
       control,
       setFocus,
       updateDraft(changes) {
@@ -78,17 +78,16 @@ export function usePartForm(
     handleSubmit(onValid, showRowError)();
   }
 
-  return { handle, isDirty, submit };
+  return { form, isDirty, submit };
 }
 
-/** Subscribes the caller to the values and errors of a part form. */
-export function usePartFormState(handle: PartFormHandle) {
-  const { control } = handle;
+/** Subscribes the caller to the values of a part form. */
+export function usePartDraft({ control }: PartForm): PartDraft {
   // Every field has a default value, so the watched values are not partial.
-  const draft = useWatch({ control }) as PartDraft;
-  // Errors describe the converted part, which also has `diameterMm`.
-  const errors: FieldErrors<PartInput> = useFormState({ control }).errors;
-  return { ...handle, draft, errors };
+  return useWatch({ control }) as PartDraft;
 }
 
-export type PartForm = ReturnType<typeof usePartFormState>;
+/** The errors describe the converted part, which also has `diameterMm`. */
+export function usePartErrors({ control }: PartForm): FieldErrors<PartInput> {
+  return useFormState({ control }).errors;
+}

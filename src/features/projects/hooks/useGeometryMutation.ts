@@ -1,6 +1,6 @@
 import type { Database } from "@/db/database";
 import { getEditableProject } from "@/db/repositories/projectDetails";
-import { useDatabaseMutation } from "@/lib/databaseHooks";
+import { type MutationOptions, useDatabaseMutation } from "@/lib/databaseHooks";
 import { confirmLayoutChange } from "../confirmLayoutChange";
 
 /**
@@ -10,6 +10,7 @@ import { confirmLayoutChange } from "../confirmLayoutChange";
 export function useGeometryMutation<Input = void, Result = void>(
   projectId: string,
   write: (database: Database, input: Input) => Result,
+  options?: MutationOptions,
 ) {
   return useDatabaseMutation(async (database, input: Input) => {
     const { status } = getEditableProject(database, projectId);
@@ -25,5 +26,5 @@ export function useGeometryMutation<Input = void, Result = void>(
       },
       write: () => write(database, input),
     });
-  });
+  }, options);
 }

@@ -2,7 +2,6 @@ import { findProjectDetails } from "@/db/repositories/projectDetails";
 import { listProjectSummaries } from "@/db/repositories/projectSummaries";
 import { findSheetPreview } from "@/db/repositories/sheetPreview";
 import { useDatabaseQuery } from "@/lib/databaseHooks";
-import { yieldThread } from "@/lib/progressHandler";
 
 export function useProjectSummaries() {
   return useDatabaseQuery(["projectSummaries"], listProjectSummaries);
@@ -18,10 +17,7 @@ export function useProjectDetails(projectId: string) {
 export function useSheetPreview(projectId: string) {
   return useDatabaseQuery(
     ["sheetPreview", projectId],
-    async (database) => {
-      await yieldThread();
-      return findSheetPreview(database, projectId);
-    },
-    { gcTime: Number.POSITIVE_INFINITY },
+    (database) => findSheetPreview(database, projectId),
+    { isDeferred: true, gcTime: Number.POSITIVE_INFINITY },
   );
 }

@@ -1,4 +1,3 @@
-import { keepPreviousData } from "@tanstack/react-query";
 import { findResultsWithStock } from "@/db/repositories/projectResults";
 import { useDatabaseQuery } from "@/lib/databaseHooks";
 
@@ -13,6 +12,5 @@ export function useResultsWithStock(
   return useDatabaseQuery(
     ["resultsWithStock", projectId, previewIndex],
     (database) => findResultsWithStock(database, projectId, previewIndex),
-    { placeholderData: keepPreviousData },
   );
 }
