@@ -6,7 +6,7 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
-import { createContext, use, useEffect } from "react";
+import { createContext, use, useEffect, useState } from "react";
 import type { Database } from "@/db/database";
 import { waitForPaint, yieldThread } from "./scheduling";
 
@@ -23,12 +23,23 @@ type QueryOptions<Data> = Pick<
   UseQueryOptions<NoInfer<Data>>,
   "gcTime" | "structuralSharing"
 > & {
-  /** Shows the loading state first, for a read that is slow or secondary. */
-  isDeferred?: boolean;
+  /** Every read waits until the rest of the screen is painted. */
+  isSecondary?: boolean;
+  /** If true, the loading state is painted before the first read. */
+  isSlow?(database: Database): boolean;
 };
 
+/** Without data a query runs its `queryFn`, which then reports the error. */
+function tryRead<Data>(read: () => Data): Data | undefined {
+  try {
+    return read();
+  } catch {
+    return undefined;
+  }
+}
+
 /**
- * The first render has the data, unless the read fails or is deferred.
+ * The first render has the data, unless the read fails or an option delays it.
  *
  * A screen that is not focused refetches only when it is focused again.
  * `useIsFocused` would re-render the covered screen on every navigation.
@@ -36,26 +47,28 @@ type QueryOptions<Data> = Pick<
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
   read: (database: Database) => Data,
-  { isDeferred = false, ...options }: QueryOptions<Data> = {},
+  { isSecondary = false, isSlow, ...options }: QueryOptions<Data> = {},
 ) {
   const database = useDatabase();
   const queryClient = useQueryClient();
   const navigation = useNavigation();
 
-  function readInitialData(): Data | undefined {
-    try {
-      return isDeferred ? undefined : read(database);
-    } catch {
-      // Without data the query runs `queryFn`, which reports the error.
-      return undefined;
-    }
-  }
+  // A covered screen may hold outdated data, which a form or a calculation on
+  // this screen would copy at its first render.
+  useState(() => {
+    if (!isSecondary && queryClient.getQueryState(queryKey)?.isInvalidated)
+      queryClient.setQueryData(
+        queryKey,
+        tryRead(() => read(database)),
+      );
+  });
 
   const queryOptions = {
     ...options,
     queryKey,
     async queryFn() {
-      if (isDeferred) await waitForPaint();
+      const isFirstRead = queryClient.getQueryData(queryKey) === undefined;
+      if (isSecondary || isFirstRead) await waitForPaint();
       return read(database);
     },
   };
@@ -65,14 +78,17 @@ export function useDatabaseQuery<Data>(
 
   return useQuery({
     ...queryOptions,
-    initialData: readInitialData,
+    initialData: () =>
+      tryRead(() =>
+        isSecondary || isSlow?.(database) ? undefined : read(database),
+      ),
     enabled: () => navigation.isFocused(),
   });
 }
 
 export interface MutationOptions {
   /** Paints the pending state before the write blocks the thread. */
-  isDeferred?: boolean;
+  isSlow?: boolean;
   /** The caller's screen then refetches only when the user returns to it. */
   leavesScreen?: boolean;
 }
@@ -80,14 +96,14 @@ export interface MutationOptions {
 /** Success invalidates every query; failure shows a message. */
 export function useDatabaseMutation<Input = void, Result = void>(
   write: (database: Database, input: Input) => Result | Promise<Result>,
-  { isDeferred = false, leavesScreen = false }: MutationOptions = {},
+  { isSlow = false, leavesScreen = false }: MutationOptions = {},
 ) {
   const database = useDatabase();
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn(input: Input) {
       // The pending state is rendered in a task of its own.
-      if (isDeferred) await yieldThread().then(waitForPaint);
+      if (isSlow) await yieldThread().then(waitForPaint);
       return write(database, input);
     },
     onSuccess: () => {

@@ -1,18 +1,18 @@
 import { getCatalog } from "@/db/repositories/catalog";
 import { findInventoryItem, getInventory } from "@/db/repositories/inventory";
 import { listLocations } from "@/db/repositories/locations";
-import { useRecordCounts } from "@/features/navigation/hooks/useRecordCounts";
+import { getRecordCounts } from "@/db/repositories/recordCounts";
 import { useDatabaseQuery } from "@/lib/databaseHooks";
 
 /** A larger inventory shows the loading state while it is read. */
 const MAX_IMMEDIATE_ITEM_COUNT = 1000;
 
 export function useInventory() {
-  const itemCount = useRecordCounts().data?.stockItemCount ?? 0;
   return useDatabaseQuery(["inventory"], getInventory, {
     // Comparing thousands of joined items takes longer than reading them.
     structuralSharing: false,
-    isDeferred: itemCount > MAX_IMMEDIATE_ITEM_COUNT,
+    isSlow: (database) =>
+      getRecordCounts(database).stockItemCount > MAX_IMMEDIATE_ITEM_COUNT,
   });
 }
 

@@ -6,6 +6,6 @@ export function useAddPartSet(projectId: string) {
     projectId,
     (database, partSet: PartSetInput) =>
       addPartSet(database, projectId, partSet),
-    { isDeferred: true },
+    { isSlow: true },
   );
 }

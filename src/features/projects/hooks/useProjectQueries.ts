@@ -18,6 +18,6 @@ export function useSheetPreview(projectId: string) {
   return useDatabaseQuery(
     ["sheetPreview", projectId],
     (database) => findSheetPreview(database, projectId),
-    { isDeferred: true, gcTime: Number.POSITIVE_INFINITY },
+    { isSecondary: true, gcTime: Number.POSITIVE_INFINITY },
   );
 }

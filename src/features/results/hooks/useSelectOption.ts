@@ -3,13 +3,13 @@ import { confirmLayoutChange } from "@/features/projects/confirmLayoutChange";
 import { useDatabaseMutation } from "@/lib/databaseHooks";
 
 export function useSelectOption(projectId: string) {
-  return useDatabaseMutation(
-    (database, optionIndex: number) =>
+  return useDatabaseMutation<number>(
+    (database, optionIndex) =>
       confirmLayoutChange(database, {
         projectIds: [projectId],
         confirmation: null,
         write: () => selectLayoutOption(database, projectId, optionIndex),
       }),
-    { isDeferred: true },
+    { isSlow: true },
   );
 }
