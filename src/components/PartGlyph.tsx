@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
 import type { Extent } from "@/core/drawing/figures";
 import {
@@ -58,7 +59,7 @@ interface PartGlyphProps {
 }
 
 /** A part in its own proportions; a narrow one is widened to hold its number. */
-export function PartGlyph({
+export const PartGlyph = memo(function PartGlyph({
   part,
   size = 44,
   isNumberVisible = true,
@@ -107,4 +108,4 @@ export function PartGlyph({
       )}
     </Svg>
   );
-}
+});

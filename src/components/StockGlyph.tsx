@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Svg, { Rect } from "react-native-svg";
 import type { Size } from "@/core/model/layout";
 import { useTheme } from "@/lib/theme";
@@ -17,7 +18,10 @@ interface StockGlyphProps {
  * Draws a sheet or remnant at a fixed scale, so that rows compare at a glance.
  * Stock that exceeds the dashed frame is scaled down to fit.
  */
-export function StockGlyph({ stock, material }: StockGlyphProps) {
+export const StockGlyph = memo(function StockGlyph({
+  stock,
+  material,
+}: StockGlyphProps) {
   const { gray } = useTheme().colors;
   const mmPerPixel = Math.max(
     MM_PER_PIXEL,
@@ -51,4 +55,4 @@ export function StockGlyph({ stock, material }: StockGlyphProps) {
       />
     </Svg>
   );
-}
+});

@@ -16,11 +16,9 @@ const REFUSED_TEXTS = {
 
 test("restore", async ({ page }) => {
   await openPreview(page, "/settings?sample=kitchen");
-  await captureScreen(
-    page,
-    "backup-rows",
-    page.getByText(/stays on this phone/),
-  );
+  await captureScreen(page, "backup-rows", {
+    scrollTarget: page.getByText(/stays on this phone/),
+  });
   await pickFile(page, "Restore", BACKUP_PATH);
   await getButton(page, "Replace everything").waitFor();
   await captureScreen(page, "backup-confirmation");
@@ -37,6 +35,7 @@ test("refused files", async ({ page }) => {
     await page.getByRole("alert").waitFor();
     await captureScreen(page, `backup-${reason}`);
     await clickButton(page, "Close");
+    await page.getByRole("alert").waitFor({ state: "hidden" });
   }
 });
 

@@ -12,6 +12,12 @@ const ANIMATION_DURATION_MS = 350;
 const requestedSizes =
   process.env.SCREENSHOT_SIZES?.split(",") ?? Object.keys(VIEWPORTS);
 
+interface CaptureOptions {
+  scrollTarget?: Locator;
+  /** Restores state that a change of viewport resets. */
+  afterResize?(): Promise<void>;
+}
+
 /**
  * Writes screenshots/NAME.SIZE.SCHEME.png for each viewport and colour scheme,
  * then audits the screen. A violation fails the test without stopping it.
@@ -19,11 +25,12 @@ const requestedSizes =
 export async function captureScreen(
   page: Page,
   name: string,
-  scrollTarget?: Locator,
+  { scrollTarget, afterResize }: CaptureOptions = {},
 ): Promise<void> {
   for (const [size, viewport] of Object.entries(VIEWPORTS)) {
     if (!requestedSizes.includes(size)) continue;
     await page.setViewportSize(viewport);
+    await afterResize?.();
     for (const colorScheme of ["dark", "light"] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -22,16 +22,12 @@ test("project with extreme values", async ({ page }) => {
   await captureScreen(page, "extreme-project-settings");
   await clickButton(page, "View results");
   await captureScreen(page, "extreme-results");
-  await captureScreen(
-    page,
-    "extreme-results-area",
-    page.getByRole("heading", { name: "Edge banding" }),
-  );
-  await captureScreen(
-    page,
-    "extreme-results-costs",
-    page.getByText("Total cost"),
-  );
+  await captureScreen(page, "extreme-results-area", {
+    scrollTarget: page.getByRole("heading", { name: "Edge banding" }),
+  });
+  await captureScreen(page, "extreme-results-costs", {
+    scrollTarget: page.getByText("Total cost"),
+  });
   await clickButton(page, "Start cutting guide");
   await clickButton(page, "Next");
   await captureScreen(page, "extreme-guide");

@@ -101,21 +101,17 @@ test("stock actions", async ({ page }) => {
   await openKitchen(page);
   await clickButton(page, "View results");
   await clickButton(page, "Reserve stock");
-  await captureScreen(
-    page,
-    "inventory-results-actions",
-    getButton(page, "Mark as cut"),
-  );
+  await captureScreen(page, "inventory-results-actions", {
+    scrollTarget: getButton(page, "Mark as cut"),
+  });
   await clickButton(page, "Mark as cut");
   await captureScreen(page, "inventory-mark-as-cut");
   await clickButton(page, "Mark as cut");
   await captureScreen(page, "inventory-codes");
   await clickButton(page, "Done");
-  await captureScreen(
-    page,
-    "inventory-results-cut",
-    getButton(page, "Undo mark as cut"),
-  );
+  await captureScreen(page, "inventory-results-cut", {
+    scrollTarget: getButton(page, "Undo mark as cut"),
+  });
 });
 
 test("stock conflict and option preview", async ({ page }) => {

@@ -1,5 +1,5 @@
 import { expect, type Page, test } from "@playwright/test";
-import { clickButton, openPreview } from "../e2e/preview";
+import { clickButton, getButton, openPreview } from "../e2e/preview";
 import { captureScreen } from "./capture";
 
 function getMap(page: Page) {
@@ -44,8 +44,12 @@ test("results", async ({ page }) => {
   await clickButton(page, /^Efficiency/);
   await captureScreen(page, "results-efficiency");
   await clickButton(page, "Close");
-  await captureScreen(page, "results-area", getHeading(page, "Edge banding"));
-  await captureScreen(page, "results-costs", getHeading(page, "Costs"));
+  await captureScreen(page, "results-area", {
+    scrollTarget: getHeading(page, "Edge banding"),
+  });
+  await captureScreen(page, "results-costs", {
+    scrollTarget: getHeading(page, "Costs"),
+  });
   await returnToProjects(page);
   await openResults(page, /^Display cabinet/);
   await captureScreen(page, "results-shapes");
@@ -55,12 +59,15 @@ test("map zoom", async ({ page }) => {
   await openPreview(page, "/?sample=calculatedKitchen");
   await openResults(page, /^Oak kitchen/);
   await page.getByRole("tab", { name: "Sheet 2" }).click();
-  await getMap(page).dblclick({ position: { x: 280, y: 200 } });
-  await captureScreen(page, "results-zoomed");
+  const afterResize = async () => {
+    await getButton(page, "Show whole sheet").waitFor({ state: "hidden" });
+    await getMap(page).dblclick();
+    await getButton(page, "Show whole sheet").waitFor();
+  };
+  await captureScreen(page, "results-zoomed", { afterResize });
   await clickButton(page, "Full screen");
   await captureScreen(page, "results-full-screen");
-  await getMap(page).dblclick();
-  await captureScreen(page, "results-full-screen-zoomed");
+  await captureScreen(page, "results-full-screen-zoomed", { afterResize });
 });
 
 test("results edge cases", async ({ page }) => {
@@ -72,7 +79,9 @@ test("results edge cases", async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, "results-identical-sheets");
-  await captureScreen(page, "results-no-prices", getHeading(page, "Costs"));
+  await captureScreen(page, "results-no-prices", {
+    scrollTarget: getHeading(page, "Costs"),
+  });
   await returnToProjects(page);
 
   await openResults(page, /^Tokens/);

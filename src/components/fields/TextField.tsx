@@ -59,7 +59,11 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? suffix}
-          className="min-h-14 px-[11px] pb-1 font-semibold text-[20px]"
+          className={clsx(
+            "min-h-14 px-[11px] pb-1 text-[20px]",
+            // A bold placeholder would look like a typed value.
+            inputProps.value ? "font-semibold" : "font-regular",
+          )}
           style={[{ paddingTop: LABEL_LINE_HEIGHT * fontScale + 5 }, style]}
           onFocus={(event) => {
             setIsFocused(true);
