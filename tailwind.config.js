@@ -19,8 +19,6 @@ module.exports = {
   presets: [require("nativewind/preset")],
   content: ["./src/**/*.tsx"],
   darkMode: "class",
-  // Otherwise every element declares about fifty unused variables.
-  experimental: { optimizeUniversalDefaults: true },
   // Each weight is a font family of its own, so font-semibold selects a family.
   corePlugins: { fontWeight: false },
   theme: {
