@@ -4,7 +4,9 @@ import {
   type SqlJsConnection,
 } from "@dev/sqlJsConnection";
 import { PART_DEFAULTS, type PartInput } from "@/core/model/part";
+import { DEFAULT_SETTINGS } from "@/core/model/settings";
 import { type Database, openDatabase } from "@/db/database";
+import { markAsCut } from "@/db/repositories/cutProjects";
 import { saveCalculatedLayouts } from "@/db/repositories/layoutWrites";
 import { addParts } from "@/db/repositories/parts";
 import { listParts } from "@/db/repositories/projectDetails";
@@ -64,5 +66,12 @@ export function insertCalculatedProject(
   saveCalculatedLayouts(database, projectId, [
     buildLayout({ sheets: [sheet] }),
   ]);
+  return projectId;
+}
+
+/** Inserts the project of `insertCalculatedProject` and marks it as cut. */
+export function insertCutProject(database: Database): string {
+  const projectId = insertCalculatedProject(database);
+  markAsCut(database, projectId, DEFAULT_SETTINGS.bandAllowancePct);
   return projectId;
 }

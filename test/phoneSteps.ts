@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { router } from "expo-router";
+import { screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import {
   KeyboardController,
@@ -7,7 +6,7 @@ import {
 } from "react-native-keyboard-controller";
 import type { Settings } from "@/core/model/settings";
 import { insertCalculatedProject, openTestDatabase } from "./database";
-import { flushUpdates, pressButton } from "./interactions";
+import { pressButton, pushRoute } from "./interactions";
 import { renderApp } from "./renderApp";
 
 type Element = ReturnType<typeof screen.getByRole>;
@@ -21,25 +20,12 @@ export async function openScreen(path: string, settings?: Partial<Settings>) {
   return app;
 }
 
-export async function pushRoute(path: string) {
-  act(() => router.push(path));
-  await flushUpdates();
-}
-
 export async function openRenameSheet() {
   const app = await openScreen("/projects/:id/parts");
   await pressButton("Project menu");
   await pressButton("Rename");
   return app;
 }
-
-export async function focusField(label: string) {
-  fireEvent(screen.getByLabelText(label), "focus");
-  await flushUpdates();
-}
-
-export const getButton = (name: string | RegExp) =>
-  screen.getByRole("button", { name });
 
 function listHostAncestors({ parent }: Element): Element[] {
   if (!parent) return [];

@@ -11,7 +11,7 @@ import { createFakeExporter } from "./fakeExporter";
 import { flushUpdates } from "./interactions";
 import { createTestWorkers } from "./optimizer/testWorkers";
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   url?: string;
   /** Defaults to the database of a fresh install. */
   database?: TestDatabase;

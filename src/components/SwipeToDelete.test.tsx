@@ -1,8 +1,6 @@
+import { fireGesture } from "@test/gestures";
+import { getButton, queryButton } from "@test/queries";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from "react-native-gesture-handler/jest-utils";
 import { SwipeToDelete } from "./SwipeToDelete";
 import { Text } from "./Text";
 
@@ -34,17 +32,15 @@ function finishAnimation(): Promise<void> {
 }
 
 async function swipeRow(translationX: number, velocityX = 0): Promise<void> {
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId("swipe-to-delete"), [
-      { translationX: 0 },
-      { translationX, velocityX },
-    ]),
-  );
+  await fireGesture("swipe-to-delete", [
+    { translationX: 0 },
+    { translationX, velocityX },
+  ]);
   await finishAnimation();
 }
 
 function queryDeleteButton() {
-  return screen.queryByRole("button", { name: /^Delete/ });
+  return queryButton(/^Delete/);
 }
 
 describe("SwipeToDelete", () => {
@@ -55,7 +51,7 @@ describe("SwipeToDelete", () => {
     render(<NameRow name="Door" onDelete={onDelete} />);
     await swipeRow(-60);
 
-    fireEvent.press(screen.getByRole("button", { name: "Delete Door" }));
+    fireEvent.press(getButton("Delete Door"));
 
     expect(onDelete).toHaveBeenCalledTimes(1);
   });

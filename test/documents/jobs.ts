@@ -27,7 +27,7 @@ const side = {
   grooves: [{ side: "right" as const, offsetMm: 20, widthMm: 4, depthMm: 8 }],
 };
 
-function describePart(
+function buildNamedPart(
   name: string,
   widthMm: number,
   heightMm: number,
@@ -36,13 +36,13 @@ function describePart(
   return { name, widthMm, heightMm, quantity };
 }
 
-function describeInchPart(
+function buildInchPart(
   name: string,
   width: number,
   height: number,
   quantity: number,
 ) {
-  return describePart(
+  return buildNamedPart(
     name,
     roundToTick(width * MM_PER_INCH),
     roundToTick(height * MM_PER_INCH),
@@ -57,7 +57,7 @@ export function listDistinctParts(
   spreadMm: number,
 ) {
   return Array.from({ length: count }, (_, index) =>
-    describePart(
+    buildNamedPart(
       `Block ${index + 1}`,
       minMm + ((index * 37) % spreadMm),
       minMm + ((index * 53) % spreadMm),
@@ -66,16 +66,16 @@ export function listDistinctParts(
 }
 
 const KITCHEN_PARTS = [
-  { ...describePart("Base door", 596, 716, 3), ...front },
-  { ...describePart("Wall door", 396, 716, 4), ...front },
-  { ...describePart("Drawer front", 596, 284, 4), ...front },
-  { ...describePart("Top drawer", 596, 140, 2), ...front },
-  { ...describePart("End panel", 560, 720, 6), ...side },
+  { ...buildNamedPart("Base door", 596, 716, 3), ...front },
+  { ...buildNamedPart("Wall door", 396, 716, 4), ...front },
+  { ...buildNamedPart("Drawer front", 596, 284, 4), ...front },
+  { ...buildNamedPart("Top drawer", 596, 140, 2), ...front },
+  { ...buildNamedPart("End panel", 560, 720, 6), ...side },
   {
-    ...describePart("Corner shelf", 300, 300, 2),
+    ...buildNamedPart("Corner shelf", 300, 300, 2),
     shape: "triangle" as const,
   },
-  { ...describePart("Rail", 564, 100, 6), bands: { bottom: abs } },
+  { ...buildNamedPart("Rail", 564, 100, 6), bands: { bottom: abs } },
 ];
 
 function calculateKitchen(unit: Unit) {
@@ -102,35 +102,35 @@ export const PRINT_JOBS = {
   longTable: () => calculateDocumentSource(listDistinctParts(150, 90, 181)),
   strips: () =>
     calculateDocumentSource([
-      describePart("Slat", 30, 1800, 24),
-      { ...describePart("Lipping", 30, 900, 9), bands: { left: abs } },
-      describePart("Batten", 30, 2400),
-      describePart("Cleat", 30, 450, 2),
-      describePart("Spacer", 30, 120, 12),
-      describePart("Panel", 800, 1200, 2),
+      buildNamedPart("Slat", 30, 1800, 24),
+      { ...buildNamedPart("Lipping", 30, 900, 9), bands: { left: abs } },
+      buildNamedPart("Batten", 30, 2400),
+      buildNamedPart("Cleat", 30, 450, 2),
+      buildNamedPart("Spacer", 30, 120, 12),
+      buildNamedPart("Panel", 800, 1200, 2),
     ]),
   shapes: () =>
     calculateDocumentSource([
       {
-        ...describePart("Table top", 900, 900),
+        ...buildNamedPart("Table top", 900, 900),
         shape: "circle",
         bands: { perimeter: oak },
       },
       {
-        ...describePart("Seat", 350, 350, 4),
+        ...buildNamedPart("Seat", 350, 350, 4),
         shape: "circle",
         bands: { perimeter: abs },
       },
-      { ...describePart("Wheel", 60, 60, 8), shape: "circle" },
-      { ...describePart("Gable", 700, 1100), shape: "triangle" },
-      { ...describePart("Gusset", 150, 200, 4), shape: "triangle" },
-      { ...describePart("Glue block", 50, 50, 10), shape: "triangle" },
+      { ...buildNamedPart("Wheel", 60, 60, 8), shape: "circle" },
+      { ...buildNamedPart("Gable", 700, 1100), shape: "triangle" },
+      { ...buildNamedPart("Gusset", 150, 200, 4), shape: "triangle" },
+      { ...buildNamedPart("Glue block", 50, 50, 10), shape: "triangle" },
       {
-        ...describePart(MARKUP_NAME, 400, 700),
+        ...buildNamedPart(MARKUP_NAME, 400, 700),
         bands: { top: oak, left: abs, right: melamine },
       },
-      describePart(UNICODE_NAME, 400, 700),
-      describePart(
+      buildNamedPart(UNICODE_NAME, 400, 700),
+      buildNamedPart(
         "Side panel with ventilation slots and a very long name",
         400,
         500,
@@ -145,8 +145,8 @@ export const PRINT_JOBS = {
     };
     return calculateDocumentSource(
       [
-        { ...describePart("Door", 396, 596, 2), ...front },
-        describePart("Rail", 80, 560),
+        { ...buildNamedPart("Door", 396, 596, 2), ...front },
+        buildNamedPart("Rail", 80, 560),
       ],
       { supplies: [buildRemnantSupply(700, 1300)] },
       {
@@ -160,10 +160,10 @@ export const PRINT_JOBS = {
   inches: () =>
     calculateDocumentSource(
       [
-        describeInchPart("Side", 23.25, 34.5, 2),
-        describeInchPart("Shelf", 11.875, 22.4375, 3),
-        describeInchPart("Toe kick", 3.5, 22.5, 4),
-        describeInchPart("Drawer side", 5.515625, 20.96875, 4),
+        buildInchPart("Side", 23.25, 34.5, 2),
+        buildInchPart("Shelf", 11.875, 22.4375, 3),
+        buildInchPart("Toe kick", 3.5, 22.5, 4),
+        buildInchPart("Drawer side", 5.515625, 20.96875, 4),
       ],
       {
         supplies: [buildSupply({ widthMm: 2438.4, heightMm: 1219.2 })],

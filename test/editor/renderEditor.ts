@@ -2,16 +2,15 @@ import {
   type SampleSheet,
   saveSampleLayout,
 } from "@dev/samples/saveSampleLayout";
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { router } from "expo-router";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Path } from "react-native-svg";
 import type { PartInput } from "@/core/model/part";
 import type { Settings } from "@/core/model/settings";
 import { findProjectResults } from "@/db/repositories/projectResults";
 import { THEMES } from "@/lib/theme";
-import { insertProject, openTestDatabase } from "../database";
-import { flushUpdates } from "../interactions";
-import { renderApp } from "../renderApp";
+import { insertProject } from "../database";
+import { flushUpdates, pushRoute } from "../interactions";
+import { renderProject } from "../renderProject";
 import { CANVAS_SIZE, TRAY_TOP } from "./builders";
 
 const CANVAS_Y = 120;
@@ -37,20 +36,23 @@ export async function renderEditor({
   query = "",
   settings,
 }: EditorFixture) {
-  const database = await openTestDatabase();
-  const projectId = insertProject(database, parts);
-  saveSampleLayout(database, projectId, sheets);
-  const app = await renderApp({
-    database,
-    settings,
-    url: `/projects/${projectId}/results`,
-  });
-  act(() => router.push(`/projects/${projectId}/editor${query}`));
-  await flushUpdates();
+  const app = await renderProject(
+    "results",
+    (database) => {
+      const projectId = insertProject(database, parts);
+      saveSampleLayout(database, projectId, sheets);
+      return projectId;
+    },
+    { settings },
+  );
+  await pushRoute(`/projects/${app.projectId}/editor${query}`);
   reportLayout("editor-canvas", CANVAS_Y);
   reportLayout("editor-tray", CANVAS_Y + TRAY_TOP);
   await flushUpdates();
-  return { ...app, readResults: () => findProjectResults(database, projectId) };
+  return {
+    ...app,
+    readResults: () => findProjectResults(app.database, app.projectId),
+  };
 }
 
 /** Counts the closed figures that the map strokes in the error colour. */

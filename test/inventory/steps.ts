@@ -8,7 +8,7 @@ export async function openDrawerItem(name: string): Promise<void> {
   await flushUpdates();
 }
 
-/** Presses "Mark as cut" on Results and confirms it. */
+/** Presses "Mark as cut" and confirms it. */
 export async function confirmCut(): Promise<void> {
   await pressButton("Mark as cut");
   await pressButton("Mark as cut");

@@ -1,3 +1,5 @@
+import { calculateProject } from "@test/acceptance/steps";
+import { buildEdgeBandType, buildLayout } from "@test/builders";
 import {
   insertCalculatedProject,
   insertProject,
@@ -6,11 +8,24 @@ import {
 } from "@test/database";
 import { flushUpdates, pressButton } from "@test/interactions";
 import { createTestWorkers } from "@test/optimizer/testWorkers";
+import { findHeading, getHeading } from "@test/queries";
 import { renderApp } from "@test/renderApp";
+import { renderProject } from "@test/renderProject";
 import { act, screen } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 import type { OptimizerWorker } from "@/core/calculation/types";
-import { listLayoutOptionSummaries } from "@/db/repositories/layoutReads";
+import type { Database } from "@/db/database";
+import {
+  createEdgeBandType,
+  updateEdgeBandType,
+} from "@/db/repositories/catalogWrites";
+import { markAsCut } from "@/db/repositories/cutProjects";
+import {
+  findLayoutOption,
+  listLayoutOptionSummaries,
+} from "@/db/repositories/layoutReads";
+import { saveCalculatedLayouts } from "@/db/repositories/layoutWrites";
+import { createProject, duplicateProject } from "@/db/repositories/projects";
 
 /**
  * Workers that report as usual, then stay pending until a pending search is
@@ -66,10 +81,6 @@ async function setAppState(state: AppStateStatus) {
   await flushUpdates();
 }
 
-function findHeading(name: string) {
-  return screen.findByRole("heading", { name });
-}
-
 describe("Calculating", () => {
   it("saves the layouts and opens Results", async () => {
     const { hasNewLayouts } = await renderCalculation(createTestWorkers());
@@ -79,6 +90,18 @@ describe("Calculating", () => {
     expect(hasNewLayouts()).toBe(true);
   });
 
+  it("applies the Smallest remnant setting", async () => {
+    const { database, projectId } = await renderProject(
+      "parts",
+      insertProject,
+      { settings: { minRemnantMm: 300 } },
+    );
+
+    await calculateProject();
+
+    expect(findLayoutOption(database, projectId, 0)?.minRemnantMm).toBe(300);
+  });
+
   it("is skipped when going back from Results", async () => {
     const { getPathname } = await renderCalculation(createTestWorkers());
     await findHeading("Results");
@@ -86,6 +109,15 @@ describe("Calculating", () => {
     await pressButton("Back");
 
     expect(getPathname()).toMatch(/settings$/);
+  });
+
+  it("shows a draft as Calculated after going back from Results", async () => {
+    await renderProject("parts", insertProject);
+    await calculateProject();
+
+    await pressButton("Back");
+
+    expect(screen.getByText("Calculated · 1 part")).toBeOnTheScreen();
   });
 
   it("shows the best layout during the search", async () => {
@@ -161,14 +193,53 @@ describe("Calculating", () => {
   });
 
   it("redirects a project without parts to its editor", async () => {
-    const database = await openTestDatabase();
-    const projectId = insertProject(database, []);
-
-    const { getPathname } = await renderApp({
-      database,
-      url: `/projects/${projectId}/calculation`,
-    });
+    const { projectId, getPathname } = await renderProject(
+      "calculation",
+      createProject,
+    );
 
     expect(getPathname()).toBe(`/projects/${projectId}/parts`);
+  });
+});
+
+/** Cuts a 10 mm strip with two bands, thickens them to 5 mm, and duplicates the project. */
+function insertInvalidDuplicate(database: Database): string {
+  const bandId = createEdgeBandType(database, buildEdgeBandType());
+  const projectId = insertProject(database, [
+    { name: "Strip", widthMm: 10, edgeLeft: bandId, edgeRight: bandId },
+  ]);
+  saveCalculatedLayouts(database, projectId, [buildLayout({ sheets: [] })]);
+  markAsCut(database, projectId, 10);
+  updateEdgeBandType(database, bandId, buildEdgeBandType({ thicknessMm: 5 }));
+  return duplicateProject(database, projectId);
+}
+
+describe("Calculating with a part whose cut size is 0", () => {
+  it("names the part and the cause", async () => {
+    await renderProject("calculation", insertInvalidDuplicate);
+
+    expect(getHeading("Check “Strip” first")).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^The edge bands leave nothing to cut/),
+    ).toBeOnTheScreen();
+  });
+
+  it("starts no search", async () => {
+    const optimizerWorkers = createTestWorkers();
+    const startSearch = jest.spyOn(optimizerWorkers[0], "startSearch");
+
+    await renderProject("calculation", insertInvalidDuplicate, {
+      services: { optimizerWorkers },
+    });
+
+    expect(startSearch).not.toHaveBeenCalled();
+  });
+
+  it("links to the form of the part", async () => {
+    await renderProject("calculation", insertInvalidDuplicate);
+
+    await pressButton("Edit part");
+
+    expect(await screen.findByDisplayValue("Strip")).toBeOnTheScreen();
   });
 });

@@ -5,17 +5,18 @@ import {
 import {
   insertCalculatedProject,
   insertProject,
-  openTestDatabase,
   rejectWrites,
 } from "@test/database";
 import { pressButton, pressControl } from "@test/interactions";
+import { confirmCut } from "@test/inventory/steps";
 import { listMapLabels } from "@test/mapLabels";
+import { getHeading } from "@test/queries";
 import { renderApp } from "@test/renderApp";
+import { renderProject } from "@test/renderProject";
 import { screen } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 import type { Settings } from "@/core/model/settings";
 import { markAsCut } from "@/db/repositories/cutProjects";
-import { getProject } from "@/db/repositories/projectDetails";
 
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
@@ -35,20 +36,20 @@ const PINWHEEL: SampleSheet = [
   ["Leg", 0, 404],
 ];
 
-async function renderGuide(
+function renderGuide(
   sheets: SampleSheet[],
   { isCut, settings }: { isCut?: boolean; settings?: Partial<Settings> } = {},
 ) {
-  const database = await openTestDatabase();
-  const projectId = insertProject(database, PARTS);
-  if (sheets.length > 0) saveSampleLayout(database, projectId, sheets);
-  if (isCut) markAsCut(database, projectId, 10);
-  const url = `/projects/${projectId}/guide`;
-  return { ...(await renderApp({ database, url, settings })), projectId, url };
-}
-
-function getHeading(name: string) {
-  return screen.getByRole("heading", { name });
+  return renderProject(
+    "guide",
+    (database) => {
+      const projectId = insertProject(database, PARTS);
+      if (sheets.length > 0) saveSampleLayout(database, projectId, sheets);
+      if (isCut) markAsCut(database, projectId, 10);
+      return projectId;
+    },
+    { settings },
+  );
 }
 
 describe("Cutting guide", () => {
@@ -75,13 +76,20 @@ describe("Cutting guide", () => {
     expect(listMapLabels()).toContain("23 1/2");
   });
 
-  it("moves to the next sheet and back", async () => {
+  it("moves to the next sheet after the last step", async () => {
     await renderGuide([ONE_SIDE, TWO_SIDES]);
     await pressButton("Next");
     await pressButton("Next sheet");
-    expect(getHeading("Sheet 2 of 2")).toBeVisible();
 
+    expect(getHeading("Sheet 2 of 2")).toBeVisible();
+  });
+
+  it("goes back to the last step of the previous sheet", async () => {
+    await renderGuide([ONE_SIDE, TWO_SIDES]);
+    await pressButton("Next");
+    await pressButton("Next sheet");
     await pressButton("Back");
+
     expect(getHeading("Step 1 of 1")).toBeVisible();
   });
 
@@ -113,9 +121,7 @@ describe("Cutting guide", () => {
   });
 
   it("continues from Results at the step where it was closed", async () => {
-    const database = await openTestDatabase();
-    const projectId = insertCalculatedProject(database);
-    await renderApp({ database, url: `/projects/${projectId}/results` });
+    await renderProject("results", insertCalculatedProject);
     await pressButton("Start cutting guide");
     await pressButton("Next");
     await pressButton("Close");
@@ -150,7 +156,7 @@ describe("Cutting guide", () => {
     expect(useKeepAwake).toHaveBeenCalled();
   });
 
-  it("offers to repeat the steps of identical sheets", async () => {
+  it("returns to the overview to repeat the steps for an identical sheet", async () => {
     await renderGuide([ONE_SIDE, ONE_SIDE, TWO_SIDES]);
     await pressButton("Next");
     await pressButton("Repeat for an identical sheet");
@@ -161,24 +167,27 @@ describe("Cutting guide", () => {
   it.each<{ sheet: SampleSheet; reason: RegExp }>([
     { sheet: PINWHEEL, reason: /^No edge-to-edge cut separates/ },
     { sheet: [["Wall", 0, 0]], reason: /^The part takes up the whole sheet/ },
-  ])(
-    "says $reason for a sheet without steps and goes on",
-    async ({ sheet, reason }) => {
-      await renderGuide([sheet, ONE_SIDE]);
-      expect(screen.getByText(reason)).toBeVisible();
+  ])("says $reason for a sheet without steps", async ({ sheet, reason }) => {
+    await renderGuide([sheet]);
 
-      await pressButton("Next sheet");
-      expect(getHeading("Sheet 2 of 2")).toBeVisible();
-    },
-  );
+    expect(screen.getByText(reason)).toBeVisible();
+  });
+
+  it("moves to the next sheet from a sheet without steps", async () => {
+    await renderGuide([PINWHEEL, ONE_SIDE]);
+    await pressButton("Next sheet");
+
+    expect(getHeading("Sheet 2 of 2")).toBeVisible();
+  });
 
   it("marks the project as cut from the last step", async () => {
-    const { database, projectId, getPathname } = await renderGuide([ONE_SIDE]);
+    const { readProject, projectId, getPathname } = await renderGuide([
+      ONE_SIDE,
+    ]);
     await pressButton("Next");
-    await pressButton("Mark as cut");
-    await pressButton("Mark as cut");
+    await confirmCut();
 
-    expect(getProject(database, projectId).cutAt).not.toBeNull();
+    expect(readProject().cutAt).not.toBeNull();
     expect(getPathname()).toBe(`/projects/${projectId}/results`);
   });
 

@@ -1,19 +1,12 @@
-import { buildLayoutSheet } from "@test/builders";
-import {
-  insertCalculatedProject,
-  insertProject,
-  openTestDatabase,
-  rejectWrites,
-} from "@test/database";
+import { insertCutProject, insertProject, rejectWrites } from "@test/database";
 import { THREE_SHEETS } from "@test/editor/fixtures";
 import { tapSheet } from "@test/editor/gestures";
 import { countRedOutlines, renderEditor } from "@test/editor/renderEditor";
 import { fillField, pressButton, pressControl } from "@test/interactions";
 import { listMapLabels } from "@test/mapLabels";
-import { renderApp } from "@test/renderApp";
-import { render, screen } from "@testing-library/react-native";
-import { projects } from "@/db/schema";
-import { NonGuillotineNotice } from "@/features/results/components/NonGuillotineNotice";
+import { getButton, getHeading } from "@test/queries";
+import { renderProject } from "@test/renderProject";
+import { screen } from "@testing-library/react-native";
 
 /** Selects the piece at the origin and opens its position, as a screen reader user would. */
 async function openPosition() {
@@ -35,8 +28,23 @@ async function typeScale(percent: string) {
   await fillField("Scale", percent);
 }
 
-function getSaveButton() {
-  return screen.getByRole("button", { name: "Save" });
+/** Moves a piece so that four interlock, which no guillotine cut separates. */
+async function arrangePinwheel() {
+  await renderEditor({
+    parts: [
+      { name: "Tall", quantity: 2 },
+      { name: "Wide", quantity: 2, widthMm: 400, heightMm: 600 },
+    ],
+    sheets: [
+      [
+        ["Wide", 0, 0],
+        ["Tall", 1604, 0],
+        ["Wide", 1404, 604],
+        ["Tall", 1000, 404],
+      ],
+    ],
+  });
+  await typePosition("1000", "0");
 }
 
 describe("editing without gestures", () => {
@@ -62,9 +70,7 @@ describe("editing without gestures", () => {
 
     await pressButton("Move to another sheet");
 
-    expect(
-      screen.getByRole("button", { name: /^Sheet \d/ }),
-    ).toHaveAccessibleName("Sheet 2, Has room");
+    expect(getButton(/^Sheet \d/)).toHaveAccessibleName("Sheet 2, Has room");
   });
 
   it("places a tapped tray part on an added sheet", async () => {
@@ -94,7 +100,7 @@ describe("scaling", () => {
     expect(screen.getByText("898 × 600 mm")).toBeOnTheScreen();
   });
 
-  it("marks the one part as resized", async () => {
+  it("resizes only the selected piece", async () => {
     await renderEditor(THREE_SHEETS);
     await typeScale("150");
 
@@ -127,7 +133,7 @@ describe("notices", () => {
     await typePosition(x, "0");
 
     expect(screen.getByText(title)).toBeOnTheScreen();
-    expect(getSaveButton()).toBeDisabled();
+    expect(getButton("Save")).toBeDisabled();
   });
 
   it("jumps to an error on another sheet", async () => {
@@ -142,31 +148,16 @@ describe("notices", () => {
   });
 
   it("outlines a guillotine violation and still allows saving", async () => {
-    await renderEditor({
-      parts: [
-        { name: "Tall", quantity: 2 },
-        { name: "Wide", quantity: 2, widthMm: 400, heightMm: 600 },
-      ],
-      sheets: [
-        [
-          ["Wide", 0, 0],
-          ["Tall", 1604, 0],
-          ["Wide", 1404, 604],
-          ["Tall", 1000, 404],
-        ],
-      ],
-    });
-
-    await typePosition("1000", "0");
+    await arrangePinwheel();
 
     expect(screen.getByText("No through cut frees 4 parts")).toBeOnTheScreen();
     expect(countRedOutlines()).toBe(4);
-    expect(getSaveButton()).toBeEnabled();
+    expect(getButton("Save")).toBeEnabled();
   });
 });
 
 describe("saving", () => {
-  it("stores a rotation and moves the project to edited", async () => {
+  it("stores a rotation", async () => {
     const { readResults } = await renderEditor(THREE_SHEETS);
     await tapSheet(200, 300);
     await pressButton("Rotate");
@@ -177,7 +168,15 @@ describe("saving", () => {
       rotated: true,
       widthMm: 600,
     });
-    expect(readResults()?.details.project.status).toBe("edited");
+  });
+
+  it("sets the project's status to edited", async () => {
+    const { readProject } = await renderEditor(THREE_SHEETS);
+    await typePosition("0", "1000");
+
+    await pressButton("Save");
+
+    expect(readProject().status).toBe("edited");
   });
 
   it("recomputes the metrics without a sheet that was emptied", async () => {
@@ -196,13 +195,33 @@ describe("saving", () => {
     });
   });
 
+  it("keeps the Smallest remnant value that the layout was calculated with", async () => {
+    const { readResults } = await renderEditor({
+      ...THREE_SHEETS,
+      settings: { minRemnantMm: 500 },
+    });
+    await typePosition("0", "1000");
+
+    await pressButton("Save");
+
+    expect(readResults()?.option?.minRemnantMm).toBe(200);
+  });
+
   it("returns to Results without a question", async () => {
     await renderEditor(THREE_SHEETS);
     await typePosition("0", "1000");
 
     await pressButton("Save");
 
-    expect(screen.getByRole("heading", { name: "Results" })).toBeOnTheScreen();
+    expect(getHeading("Results")).toBeOnTheScreen();
+  });
+
+  it("names a sheet with a guillotine violation on Results", async () => {
+    await arrangePinwheel();
+
+    await pressButton("Save");
+
+    expect(screen.getByText("Not for a panel saw: sheet 1")).toBeOnTheScreen();
   });
 
   it("keeps the edits when the write fails", async () => {
@@ -216,7 +235,7 @@ describe("saving", () => {
     expect(screen.getByText("X 0 · Y 1000")).toBeOnTheScreen();
   });
 
-  it("asks before leaving with unsaved edits", async () => {
+  it("keeps the edits when the user declines to discard them", async () => {
     await renderEditor(THREE_SHEETS);
     await typePosition("0", "1000");
 
@@ -229,47 +248,20 @@ describe("saving", () => {
 
 describe("a project that cannot be edited", () => {
   it.each([
-    { title: "No layout to edit", insert: insertProject, cutAt: null },
-    {
-      title: "This project is marked as cut",
-      insert: insertCalculatedProject,
-      cutAt: 1,
-    },
+    { title: "No layout to edit", insertData: insertProject },
+    { title: "This project is marked as cut", insertData: insertCutProject },
   ])(
     "leads back to the project from “$title”",
-    async ({ title, insert, cutAt }) => {
-      const database = await openTestDatabase();
-      const projectId = insert(database);
-      database.orm.update(projects).set({ cutAt }).run();
-      const { getPathname } = await renderApp({
-        database,
-        url: `/projects/${projectId}/editor`,
-      });
-      expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
+    async ({ title, insertData }) => {
+      const { projectId, getPathname } = await renderProject(
+        "editor",
+        insertData,
+      );
+      expect(getHeading(title)).toBeOnTheScreen();
 
       await pressButton("Back to project");
 
       expect(getPathname()).toBe(`/projects/${projectId}/parts`);
     },
   );
-});
-
-describe("NonGuillotineNotice", () => {
-  const sheet = buildLayoutSheet();
-
-  it("names a sheet that holds a cluster", () => {
-    const clusterSheet = buildLayoutSheet({
-      cutTree: { ...sheet.cutTree, kind: "cluster", placementIndexes: [0] },
-    });
-
-    render(<NonGuillotineNotice sheets={[sheet, clusterSheet]} />);
-
-    expect(screen.getByText("Not for a panel saw: sheet 2")).toBeOnTheScreen();
-  });
-
-  it("renders nothing for guillotine sheets", () => {
-    render(<NonGuillotineNotice sheets={[sheet]} />);
-
-    expect(screen.toJSON()).toBeNull();
-  });
 });

@@ -2,13 +2,14 @@ import { getCanvasPoint, TRAY_TOP } from "@test/editor/builders";
 import { THREE_HUNDRED_PIECES, THREE_SHEETS } from "@test/editor/fixtures";
 import {
   dragOnCanvas,
-  fireEditorGesture,
   moveHeldDrag,
   startHeldDrag,
   tapSheet,
 } from "@test/editor/gestures";
 import { countRedOutlines, renderEditor } from "@test/editor/renderEditor";
+import { fireGesture } from "@test/gestures";
 import { pressButton, pressControl } from "@test/interactions";
+import { getButton, queryButton } from "@test/queries";
 import { screen } from "@testing-library/react-native";
 import { selectionAsync } from "expo-haptics";
 import type { ElementType } from "react";
@@ -28,7 +29,7 @@ function getMap() {
 }
 
 function pinchToDouble(): Promise<void> {
-  return fireEditorGesture("pinch", [
+  return fireGesture("editor-pinch", [
     { ...CANVAS_CENTER, scale: 1 },
     { ...CANVAS_CENTER, scale: 2 },
   ]);
@@ -68,11 +69,12 @@ describe("dragging a part", () => {
     expect(selectionAsync).toHaveBeenCalled();
   });
 
-  it("updates the red outlines before the drop", async () => {
+  it("outlines both parts red while it overlaps another", async () => {
     await renderEditor(THREE_SHEETS);
     await startHeldDrag(SECOND_SHELF);
 
     await moveHeldDrag(getCanvasPoint(400, 500));
+
     expect(countRedOutlines()).toBe(1);
     expect(
       screen.getByTestId("dragged-piece-outline", {
@@ -81,14 +83,21 @@ describe("dragging a part", () => {
     ).toHaveStyle({
       borderColor: THEMES.light.colors.error,
     });
+  });
+
+  it("clears the red outline when it leaves the other part", async () => {
+    await renderEditor(THREE_SHEETS);
+    await startHeldDrag(SECOND_SHELF);
+    await moveHeldDrag(getCanvasPoint(400, 500));
 
     await moveHeldDrag(EMPTY_SPACE);
+
     expect(countRedOutlines()).toBe(0);
   });
 
   it("is one undo step", async () => {
     await renderEditor(THREE_SHEETS);
-    await fireEditorGesture("pan", [
+    await fireGesture("editor-pan", [
       SECOND_SHELF,
       getCanvasPoint(1500, 800),
       EMPTY_SPACE,
@@ -97,7 +106,7 @@ describe("dragging a part", () => {
     await pressButton("Undo");
 
     expect(screen.getByText("X 1000 · Y 0")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Redo" })).toBeEnabled();
+    expect(getButton("Redo")).toBeEnabled();
   });
 
   it.each([
@@ -109,7 +118,7 @@ describe("dragging a part", () => {
   ])("returns it when $cause", async ({ lastEvent }) => {
     await renderEditor(THREE_SHEETS);
 
-    await fireEditorGesture("pan", [
+    await fireGesture("editor-pan", [
       SECOND_SHELF,
       EMPTY_SPACE,
       { ...EMPTY_SPACE, ...lastEvent },
@@ -135,7 +144,7 @@ describe("dragging a part", () => {
     expect(
       screen.getByText("Can’t move Door: sheet 1 is a different material"),
     ).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
+    expect(getButton("Undo")).toBeDisabled();
   });
 
   it("moves it into the tray", async () => {
@@ -143,17 +152,13 @@ describe("dragging a part", () => {
 
     await dragOnCanvas(SECOND_SHELF, { x: 200, y: TRAY_TOP + 20 });
 
-    expect(
-      screen.getByRole("button", {
-        name: "Place Shelf, 600 × 400, 2 unplaced",
-      }),
-    ).toBeOnTheScreen();
+    expect(getButton("Place Shelf, 600 × 400, 2 unplaced")).toBeOnTheScreen();
   });
 
   it("moves it from the tray to where it is dropped", async () => {
     await renderEditor(THREE_SHEETS);
 
-    await fireEditorGesture("tray-pan-1", [
+    await fireGesture("editor-tray-pan-1", [
       { absoluteX: 60, y: 20 },
       { absoluteX: EMPTY_SPACE.x, y: EMPTY_SPACE.y - TRAY_TOP },
     ]);
@@ -227,14 +232,10 @@ describe("zooming", () => {
   it("fits the sheet on a double tap", async () => {
     await renderEditor(THREE_SHEETS);
     await pinchToDouble();
-    expect(
-      screen.getByRole("button", { name: "Show whole sheet" }),
-    ).toBeOnTheScreen();
+    expect(getButton("Show whole sheet")).toBeOnTheScreen();
 
-    await fireEditorGesture("double-tap", []);
+    await fireGesture("editor-double-tap", []);
 
-    expect(
-      screen.queryByRole("button", { name: "Show whole sheet" }),
-    ).toBeNull();
+    expect(queryButton("Show whole sheet")).toBeNull();
   });
 });

@@ -1,18 +1,19 @@
 import { insertSample as insertLargeOrder } from "@dev/samples/data/largeOrder";
 import { setSamplePrices } from "@dev/samples/setSamplePrices";
-import { insertCalculatedProject, openTestDatabase } from "@test/database";
+import { insertCalculatedProject } from "@test/database";
 import { fillField, pressButton, pressControl } from "@test/interactions";
-import { renderApp } from "@test/renderApp";
+import { getButton, getHeading } from "@test/queries";
+import { renderProject } from "@test/renderProject";
 import { screen } from "@testing-library/react-native";
 import type { Database } from "@/db/database";
 
 async function renderResults(
-  insertProject: (database: Database) => string = insertCalculatedProject,
+  insertData: (database: Database) => string = insertCalculatedProject,
 ) {
-  const database = await openTestDatabase();
-  setSamplePrices(database);
-  const url = `/projects/${insertProject(database)}/results`;
-  const { exporter } = await renderApp({ database, url });
+  const { exporter } = await renderProject("results", (database) => {
+    setSamplePrices(database);
+    return insertData(database);
+  });
   return exporter;
 }
 
@@ -125,7 +126,7 @@ describe("the quote", () => {
 
     await pressButton("Close");
 
-    expect(screen.getByRole("button", { name: "Discard" })).toBeOnTheScreen();
+    expect(getButton("Discard")).toBeOnTheScreen();
   });
 
   it("closes without a question after it is shared", async () => {
@@ -135,7 +136,7 @@ describe("the quote", () => {
 
     await pressButton("Close");
 
-    expect(screen.getByRole("heading", { name: "Export" })).toBeOnTheScreen();
+    expect(getHeading("Export")).toBeOnTheScreen();
   });
 });
 

@@ -2,16 +2,20 @@ import { openTestDatabase, rejectWrites } from "@test/database";
 import {
   fillField,
   flushUpdates,
+  longPressButton,
+  pickOption,
   pressButton,
   pressControl,
 } from "@test/interactions";
 import { insertProjectOnStock, insertStockItem } from "@test/inventory/stock";
+import { getButton, listMatchingTexts } from "@test/queries";
 import { renderApp } from "@test/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { formatLocation } from "@/core/model/displayNames";
 import type { Database } from "@/db/database";
 import { listInventoryItems } from "@/db/repositories/inventory";
 import { addLocation, listLocations } from "@/db/repositories/locations";
+import { saveRemnants } from "@/db/repositories/remnantWrites";
 import { reserveStock } from "@/db/repositories/reservations";
 
 /** Returns the id of the stack of sheets. */
@@ -29,6 +33,11 @@ function insertSheetsAndRemnant(database: Database): string {
   });
 }
 
+/** Each stack has 10 sheets. */
+function insertStacks(database: Database, stackCount: number): string[] {
+  return Array.from({ length: stackCount }, () => insertStockItem(database));
+}
+
 async function renderInventory(
   insertData: (database: Database) => unknown = insertSheetsAndRemnant,
 ) {
@@ -38,9 +47,7 @@ async function renderInventory(
 }
 
 function listVisibleSizes(): string[] {
-  return screen
-    .queryAllByText(/^\d+ × \d+$/)
-    .map((text) => text.props.children);
+  return listMatchingTexts(/^\d+ × \d+$/);
 }
 
 async function searchFor(text: string): Promise<void> {
@@ -49,7 +56,7 @@ async function searchFor(text: string): Promise<void> {
 }
 
 describe("Inventory list", () => {
-  it("invites the first item on a fresh install", async () => {
+  it("shows the empty state on a fresh install", async () => {
     await renderApp({ url: "/inventory" });
 
     expect(
@@ -71,8 +78,7 @@ describe("Inventory list", () => {
   ])("filters by %s", async (filterName, option, expectedSize) => {
     await renderInventory();
 
-    await pressButton(filterName);
-    await pressControl("radio", option);
+    await pickOption(filterName, option);
 
     expect(listVisibleSizes()).toEqual([expectedSize]);
   });
@@ -97,7 +103,7 @@ describe("Inventory list", () => {
     expect(listVisibleSizes()).toEqual(["2800 × 2070"]);
   });
 
-  it("offers to clear a search that nothing matches", async () => {
+  it("lists every item again after a search without matches is cleared", async () => {
     await renderInventory();
     await searchFor("walnut");
 
@@ -121,7 +127,7 @@ describe("Inventory list", () => {
 
   it("deletes the item that a long press selected", async () => {
     await renderInventory();
-    fireEvent(screen.getByLabelText(/^800 × 600/), "longPress");
+    await longPressButton(/^800 × 600/);
 
     await pressButton("Delete");
     await pressButton("Delete from inventory");
@@ -141,12 +147,25 @@ describe("Inventory list", () => {
     expect(screen.getByText(/reserved for “Kitchen”/)).toBeOnTheScreen();
   });
 
+  it("marks a remnant of an uncut project as “Not cut yet”", async () => {
+    await renderInventory((database) => {
+      const itemId = insertStockItem(database);
+      saveRemnants(database, insertProjectOnStock(database, itemId));
+    });
+
+    expect(getButton(/^2696 × 2070/)).toHaveTextContent(/Not cut yet/);
+  });
+
   it("mounts only the first rows of a long list", async () => {
-    await renderInventory((database) =>
-      Array.from({ length: 300 }, () => insertStockItem(database)),
-    );
+    await renderInventory((database) => insertStacks(database, 300));
 
     expect(screen.getAllByText("2800 × 2070").length).toBeLessThan(60);
+  });
+
+  it("opens with more than 1,000 items, whose read is deferred", async () => {
+    await renderInventory((database) => insertStacks(database, 1001));
+
+    expect(screen.getByText("In stock: 10,010 sheets")).toBeOnTheScreen();
   });
 });
 
@@ -159,14 +178,24 @@ describe("Stock form", () => {
     return app;
   }
 
-  it("requires the grain direction of a remnant of a grain material", async () => {
-    const { database } = await enterNewItem();
+  async function enterPlywoodRemnant() {
+    const app = await enterNewItem();
     await pressControl("radio", "Remnant");
-    await pressButton(/^Material,/);
-    await pressControl("radio", "Plywood 18 mm");
+    await pickOption(/^Material,/, "Plywood 18 mm");
+    return app;
+  }
+
+  it("requires the grain direction of a remnant of a grain material", async () => {
+    await enterPlywoodRemnant();
 
     await pressButton("Save");
-    expect(screen.getAllByText("Choose the grain direction")).toHaveLength(1);
+
+    expect(screen.getByText("Choose the grain direction")).toBeOnTheScreen();
+  });
+
+  it("saves the chosen grain direction", async () => {
+    const { database } = await enterPlywoodRemnant();
+
     await pressControl("radio", "Along height");
     await pressButton("Save");
 
@@ -177,7 +206,7 @@ describe("Stock form", () => {
 
   it("adds one item on a double tap", async () => {
     const { database } = await enterNewItem();
-    const saveButton = screen.getByRole("button", { name: "Save" });
+    const saveButton = getButton("Save");
 
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);

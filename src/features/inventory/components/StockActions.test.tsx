@@ -6,6 +6,7 @@ import {
   insertProjectOnStock,
   insertStockItem,
 } from "@test/inventory/stock";
+import { findHeading } from "@test/queries";
 import { renderApp } from "@test/renderApp";
 import { screen } from "@testing-library/react-native";
 import { markAsCut } from "@/db/repositories/cutProjects";
@@ -16,7 +17,11 @@ import { countReservedStock } from "@/db/repositories/projectStock";
 import { saveRemnants } from "@/db/repositories/remnantWrites";
 import { reserveStock } from "@/db/repositories/reservations";
 import { listSavedRemnants } from "@/db/repositories/savedRemnants";
-import { moveStockItems, updateStockItem } from "@/db/repositories/stockItems";
+import {
+  deleteStockItems,
+  moveStockItems,
+  updateStockItem,
+} from "@/db/repositories/stockItems";
 
 let database: TestDatabase;
 let itemId: string;
@@ -94,10 +99,19 @@ describe("Stock conflicts", () => {
     await pressButton(/the layout needs 3, and you have 2/);
 
     await pressButton("Recalculate");
-    await screen.findByRole("heading", { name: "Sheet 1 of 1" });
+    await findHeading("Sheet 1 of 1");
     await flushUpdates();
 
     expect(screen.queryByText("The stock has changed")).not.toBeOnTheScreen();
+  });
+
+  it("still shows the map of a deleted item, with a notice", async () => {
+    deleteStockItems(database, [itemId]);
+
+    await renderResults();
+
+    expect(screen.getByRole("img", { name: /^Cutting map/ })).toBeOnTheScreen();
+    expect(screen.getByText("The stock has changed")).toBeOnTheScreen();
   });
 
   it("leads to the project that must be cut first", async () => {
@@ -165,5 +179,20 @@ describe("Switching an option that is linked to stock", () => {
     expect(
       remnantIds.map((id) => findInventoryItem(database, id)),
     ).toMatchObject([null, ordinaryStock, ordinaryStock]);
+  });
+});
+
+describe("The saved remnants of an uncut layout", () => {
+  it.each([
+    ["it is discarded", ["Increase kerf", "Discard layouts"]],
+    ["its project is deleted", ["Project menu", "Delete", "Delete project"]],
+    ["it is recalculated", ["Recalculate", "Continue"]],
+  ])("are removed on confirmation when %s", async (_cause, buttonNames) => {
+    const [remnantId] = insertSavedRemnants();
+    await renderApp({ database, url: `/projects/${projectId}/settings` });
+
+    for (const name of buttonNames) await pressButton(name);
+
+    expect(findInventoryItem(database, remnantId)).toBeNull();
   });
 });

@@ -1,10 +1,11 @@
 import { insertSample as insertDamagedProject } from "@dev/samples/data/damagedProject";
 import { openSqlJsConnection } from "@dev/sqlJsConnection";
 import { insertProject, openTestDatabase } from "@test/database";
-import { flushUpdates, pressButton } from "@test/interactions";
+import { pressButton, pushRoute } from "@test/interactions";
+import { getHeading } from "@test/queries";
 import { renderApp } from "@test/renderApp";
-import { act, screen } from "@testing-library/react-native";
-import { router } from "expo-router";
+import { renderProject } from "@test/renderProject";
+import { screen } from "@testing-library/react-native";
 
 const DAMAGED_BYTES = new Uint8Array(4096).fill(7);
 
@@ -15,8 +16,6 @@ async function renderWithDamagedFile() {
   };
   return { ...(await renderApp({ services: { databaseFile } })), databaseFile };
 }
-
-const getHeading = (name: string) => screen.getByRole("heading", { name });
 
 describe("A database that cannot be opened", () => {
   it("can be shared as it is", async () => {
@@ -81,10 +80,7 @@ describe("A render error", () => {
 
   it("leads back to Projects", async () => {
     const { database } = await renderApp();
-    act(() =>
-      router.push(`/projects/${insertDamagedProject(database)}/results`),
-    );
-    await flushUpdates();
+    await pushRoute(`/projects/${insertDamagedProject(database)}/results`);
     expect(getHeading("Couldn’t show this screen")).toBeOnTheScreen();
 
     await pressButton("Go to projects");
@@ -93,9 +89,7 @@ describe("A render error", () => {
   });
 
   it("leads back to Projects when a link opened the app", async () => {
-    const database = await openTestDatabase();
-    const url = `/projects/${insertDamagedProject(database)}/results`;
-    await renderApp({ database, url });
+    await renderProject("results", insertDamagedProject);
 
     await pressButton("Go to projects");
 
@@ -106,6 +100,7 @@ describe("A render error", () => {
 describe("A link to a deleted project", () => {
   it.each([
     "parts",
+    "settings",
     "results",
     "calculation",
     "editor",

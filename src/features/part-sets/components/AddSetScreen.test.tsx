@@ -1,28 +1,29 @@
 import { calculateProject, startProject } from "@test/acceptance/steps";
-import { insertProject, openTestDatabase, rejectWrites } from "@test/database";
+import { rejectWrites } from "@test/database";
 import {
   fillField,
   flushUpdates,
+  pickOption,
   pressButton,
   pressControl,
 } from "@test/interactions";
-import { renderApp } from "@test/renderApp";
+import { getButton, queryButton } from "@test/queries";
+import { renderProject } from "@test/renderProject";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 import { getCatalog } from "@/db/repositories/catalog";
-import { listParts } from "@/db/repositories/projectDetails";
+import { createProject } from "@/db/repositories/projects";
+import { THEMES } from "@/lib/theme";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
 const MIXED_LIST = "600×400×2 Shelf\n764×30000×8 Wall shelf\n564x100 Rail";
 
 async function renderAddSet(text: string) {
-  const database = await openTestDatabase();
-  const projectId = insertProject(database, []);
-  await renderApp({ database, url: `/projects/${projectId}/parts` });
+  const app = await renderProject("parts", createProject);
   await pressButton("Add set");
   await fillField("Part list", text);
-  return { database, readParts: () => listParts(database, projectId) };
+  return app;
 }
 
 function pasteText(text: string): Promise<void> {
@@ -46,6 +47,7 @@ describe("Paste", () => {
     await pressButton("Add 120 parts");
     await calculateProject();
 
+    expect(screen.getByText(/· 120 parts placed$/)).toBeOnTheScreen();
     expect(press).toHaveBeenCalledTimes(5);
     press.mockRestore();
   });
@@ -75,8 +77,7 @@ describe("Paste", () => {
 describe("Names in the list", () => {
   it("maps an unknown material to one of the catalog", async () => {
     const { readParts } = await renderAddSet("W;H;Material\n600;400;Birch");
-    await pressButton("Birch, new material");
-    await pressControl("radio", "Plywood 18 mm");
+    await pickOption("Birch, new material", "Plywood 18 mm");
 
     await pressButton("Add 1 part");
 
@@ -87,8 +88,7 @@ describe("Names in the list", () => {
     const { database, readParts } = await renderAddSet(
       "W;H;Top band\n600;400;Oak",
     );
-    await pressButton(/^Oak, Which band/);
-    await pressControl("radio", "New band");
+    await pickOption(/^Oak, Which band/, "New band");
     await fillField("Thickness", "0.6");
     await pressButton("Save");
 
@@ -105,32 +105,45 @@ describe("Names in the list", () => {
 });
 
 describe("Add set", () => {
-  it("sets unit, lock, bands and swap for the whole set", async () => {
+  it.each([
+    ["Centimetres", /^Unit/, { widthMm: 600, heightMm: 400 }],
+    ["Lock grain", /^Grain/, { grainLocked: true }],
+  ])("applies the option %s", async (optionName, buttonName, expected) => {
     const { readParts } = await renderAddSet("60×40");
-    await pressButton(/^Unit/);
-    await pressControl("radio", "Centimetres");
-    await pressButton(/^Grain/);
-    await pressControl("radio", "Lock grain");
+    await pickOption(buttonName, optionName);
+
+    await pressButton("Add 1 part");
+
+    expect(readParts()).toMatchObject([expected]);
+  });
+
+  it("applies the bands that are chosen for the set", async () => {
+    const { readParts } = await renderAddSet("600×400");
     await pressButton(/^Bands/);
-    await pressButton(/^Top band/);
-    await pressControl("radio", "ABS 2 mm");
+    await pickOption(/^Top band/, "ABS 2 mm");
     await pressButton("Done");
+
+    await pressButton("Add 1 part");
+
+    expect(readParts()).toMatchObject([{ edgeTop: "abs-2" }]);
+  });
+
+  it("swaps width and height", async () => {
+    const { readParts } = await renderAddSet("600×400");
     await pressControl("switch", "Swap width and height");
 
     await pressButton("Add 1 part");
 
-    expect(readParts()).toMatchObject([
-      { widthMm: 400, heightMm: 600, grainLocked: true, edgeTop: "abs-2" },
-    ]);
+    expect(readParts()).toMatchObject([{ widthMm: 400, heightMm: 600 }]);
   });
 
   it("asks about a third number that equals the material's thickness", async () => {
     await renderAddSet("600×400×18");
-    expect(screen.queryByRole("button", { name: /^Add/ })).toBeNull();
+    expect(queryButton(/^Add/)).toBeNull();
 
     await pressButton("Thickness");
 
-    expect(screen.getByRole("button", { name: "Add 1 part" })).toBeEnabled();
+    expect(getButton("Add 1 part")).toBeEnabled();
   });
 
   it("leaves an invalid row in the field below its header", async () => {
@@ -149,6 +162,14 @@ describe("Add set", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(
       "Line 2 · Height must be 1–10000 mm",
     );
+  });
+
+  it("highlights the number of an invalid line", async () => {
+    await renderAddSet(MIXED_LIST);
+
+    expect(screen.getByText("2", { includeHiddenElements: true })).toHaveStyle({
+      color: THEMES.light.colors.error,
+    });
   });
 
   it("adds only the valid lines", async () => {
@@ -177,13 +198,12 @@ describe("Add set", () => {
 
     await pressButton("Add 2 parts");
 
-    expect(screen.getByRole("button", { name: /^Shelf/ })).toBeOnTheScreen();
+    expect(getButton(/^Shelf/)).toBeOnTheScreen();
   });
 
   it("locks the parts of a grain material", async () => {
     const { readParts } = await renderAddSet("600×400");
-    await pressButton(/^Material/);
-    await pressControl("radio", "Plywood 18 mm");
+    await pickOption(/^Material/, "Plywood 18 mm");
 
     await pressButton("Add 1 part");
 

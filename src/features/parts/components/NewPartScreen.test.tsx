@@ -1,21 +1,22 @@
-import { insertProject, openTestDatabase, rejectWrites } from "@test/database";
-import { fillField, pressButton, pressControl } from "@test/interactions";
+import { rejectWrites } from "@test/database";
+import {
+  fillField,
+  focusField,
+  pickOption,
+  pressButton,
+  pressControl,
+} from "@test/interactions";
 import { setKeyboardVisible } from "@test/phoneSteps";
-import { renderApp } from "@test/renderApp";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { getButton } from "@test/queries";
+import { renderProject } from "@test/renderProject";
+import { screen } from "@testing-library/react-native";
 import { TextInput } from "react-native";
+import { Text as SvgText } from "react-native-svg";
 import type { Settings } from "@/core/model/settings";
-import { listParts } from "@/db/repositories/projectDetails";
+import { createProject } from "@/db/repositories/projects";
 
-async function renderEmptyForm(settings?: Partial<Settings>) {
-  const database = await openTestDatabase();
-  const projectId = insertProject(database, []);
-  await renderApp({
-    database,
-    settings,
-    url: `/projects/${projectId}/part-form`,
-  });
-  return { database, readParts: () => listParts(database, projectId) };
+function renderEmptyForm(settings?: Partial<Settings>) {
+  return renderProject("part-form", createProject, { settings });
 }
 
 async function fillSize(width: string, height: string) {
@@ -27,11 +28,6 @@ async function renderFilledForm() {
   const result = await renderEmptyForm();
   await fillSize("600", "400");
   return result;
-}
-
-async function pickOption(buttonName: string | RegExp, optionName: string) {
-  await pressButton(buttonName);
-  await pressControl("radio", optionName);
 }
 
 describe("New part", () => {
@@ -71,13 +67,29 @@ describe("New part", () => {
     );
   });
 
-  it("repeats the last band with one tap and shows the cut size", async () => {
+  it("repeats the last band with one tap", async () => {
     await renderFilledForm();
     await pickOption("Left band, none", "ABS 2 mm");
 
     await pressButton("Right band, none");
 
-    expect(screen.getByText("596 × 400")).toBeOnTheScreen();
+    expect(getButton("Right band, ABS 2 mm")).toBeOnTheScreen();
+  });
+
+  it("shows the cut size of a banded part", async () => {
+    await renderFilledForm();
+
+    await pickOption("Left band, none", "ABS 2 mm");
+
+    expect(screen.getByText("598 × 400")).toBeOnTheScreen();
+  });
+
+  it("marks the grain on the drawing of a locked part", async () => {
+    await renderFilledForm();
+
+    await pressControl("switch", "Lock grain");
+
+    expect(screen.UNSAFE_getByType(SvgText).props.children).toBe("Grain");
   });
 
   it("clears a size error when the bands that caused it are removed", async () => {
@@ -152,7 +164,7 @@ describe("Keyboard bar", () => {
     await renderEmptyForm();
     await pressControl("radio", shape);
     const focusInput = jest.mocked(TextInput.prototype.focus).mockClear();
-    fireEvent(screen.getByLabelText(label), "focus");
+    await focusField(label);
 
     await pressButton("Next");
 
@@ -170,7 +182,7 @@ describe("Keyboard bar", () => {
     "turns %j into a fraction with the %s key",
     async (text, key, expected) => {
       await renderEmptyForm({ unit: "in" });
-      fireEvent(screen.getByLabelText("Width"), "focus");
+      await focusField("Width");
       await fillField("Width", text);
 
       await pressButton(key);

@@ -1,25 +1,26 @@
 import { insertProject } from "@test/database";
 import {
   fillField,
-  flushUpdates,
+  longPressButton,
+  pickOption,
   pressButton,
   pressControl,
 } from "@test/interactions";
-import { renderPartsTab } from "@test/renderPartsTab";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { getButton, listMatchingTexts, queryButton } from "@test/queries";
+import { renderProject } from "@test/renderProject";
+import { screen } from "@testing-library/react-native";
 import type { Part } from "@/core/model/part";
 
 describe("Selection mode", () => {
   async function selectSideAndDoor() {
-    const app = await renderPartsTab((database) =>
+    const app = await renderProject("parts", (database) =>
       insertProject(database, [
         { name: "Side", quantity: 2, edgeLeft: "abs-2" },
         { name: "Shelf" },
         { name: "Door" },
       ]),
     );
-    fireEvent(screen.getByRole("button", { name: /^Side/ }), "longPress");
-    await flushUpdates();
+    await longPressButton(/^Side/);
     await pressControl("checkbox", /^Door/);
     const readValues = (field: keyof Part) =>
       app.readDetails().parts.map((part) => part[field]);
@@ -29,8 +30,7 @@ describe("Selection mode", () => {
   it("applies only the edited values, to the selected parts", async () => {
     const { readDetails } = await selectSideAndDoor();
     await pressButton("Edit");
-    await pressButton(/^Material/);
-    await pressControl("radio", "MDF 16 mm");
+    await pickOption(/^Material/, "MDF 16 mm");
     await pressControl("radio", "Lock grain");
     await pressButton(/^Top band/);
 
@@ -47,7 +47,7 @@ describe("Selection mode", () => {
   it("hides Calculate", async () => {
     await selectSideAndDoor();
 
-    expect(screen.queryByRole("button", { name: "Calculate" })).toBeNull();
+    expect(queryButton("Calculate")).toBeNull();
   });
 
   it("ends when another tab opens", async () => {
@@ -55,7 +55,7 @@ describe("Selection mode", () => {
 
     await pressControl("tab", "Sheets");
 
-    expect(screen.getByRole("button", { name: "Calculate" })).toBeOnTheScreen();
+    expect(getButton("Calculate")).toBeOnTheScreen();
   });
 
   it("multiplies quantities", async () => {
@@ -109,8 +109,7 @@ describe("Selection mode", () => {
 
     await pressButton("Undo");
 
-    const names = screen.getAllByText(/^(Side|Shelf|Door)$/);
-    expect(names.map((text) => text.props.children)).toEqual([
+    expect(listMatchingTexts(/^(Side|Shelf|Door)$/)).toEqual([
       "Side",
       "Shelf",
       "Door",
@@ -118,11 +117,11 @@ describe("Selection mode", () => {
   });
 
   it("ends with Android's back button", async () => {
-    const { pressAndroidBack } = await renderPartsTab(insertProject);
+    const { pressAndroidBack } = await renderProject("parts", insertProject);
     await pressButton("Select parts");
 
     await pressAndroidBack();
 
-    expect(screen.getByRole("button", { name: "Add part" })).toBeOnTheScreen();
+    expect(getButton("Add part")).toBeOnTheScreen();
   });
 });

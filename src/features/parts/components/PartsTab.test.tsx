@@ -1,19 +1,20 @@
 import {
   insertCalculatedProject,
+  insertCutProject,
   insertProject,
   rejectWrites,
 } from "@test/database";
 import { fillField, pressButton, pressControl } from "@test/interactions";
-import { renderPartsTab } from "@test/renderPartsTab";
+import { getButton, listMatchingTexts, queryButton } from "@test/queries";
+import { renderProject } from "@test/renderProject";
 import { screen } from "@testing-library/react-native";
 import type { Groove } from "@/core/model/part";
 import type { Database } from "@/db/database";
-import { updateProjectRow } from "@/db/repositories/invalidation";
 
 const GROOVE: Groove = { side: "right", offsetMm: 20, widthMm: 4, depthMm: 8 };
 
 async function openShelf(insertData: (database: Database) => string) {
-  const app = await renderPartsTab(insertData);
+  const app = await renderProject("parts", insertData);
   await pressButton(/^Shelf/);
   return app;
 }
@@ -26,25 +27,21 @@ function insertGroovedShelf(database: Database): string {
 
 describe("Parts tab", () => {
   it("describes a part with its size, quantity and badges", async () => {
-    await renderPartsTab(insertGroovedShelf);
+    await renderProject("parts", insertGroovedShelf);
 
     expect(
-      screen.getByRole("button", {
-        name: "Shelf, Rectangle, 600 × 400, quantity 1, Grain, 1 edge, Groove",
-      }),
+      getButton(
+        "Shelf, Rectangle, 600 × 400, quantity 1, Grain, 1 edge, Groove",
+      ),
     ).toBeOnTheScreen();
   });
 
   it("groups the parts by material", async () => {
-    await renderPartsTab((database) =>
+    await renderProject("parts", (database) =>
       insertProject(database, [{}, { materialId: "mdf" }, {}]),
     );
 
-    const texts = screen
-      .getAllByText(/^Part \d| mm$/)
-      .map((text) => text.props.children);
-
-    expect(texts).toEqual([
+    expect(listMatchingTexts(/^Part \d| mm$/)).toEqual([
       "White laminated chipboard 18\u00a0mm",
       "Part 1",
       "Part 3",
@@ -54,7 +51,7 @@ describe("Parts tab", () => {
   });
 
   it("renders only the first rows of 2,000 parts", async () => {
-    await renderPartsTab((database) =>
+    await renderProject("parts", (database) =>
       insertProject(database, Array(2000).fill({})),
     );
 
@@ -62,21 +59,17 @@ describe("Parts tab", () => {
   });
 
   it("offers no editing for a cut project", async () => {
-    await renderPartsTab((database) => {
-      const projectId = insertCalculatedProject(database);
-      updateProjectRow(database, projectId, { cutAt: 1 });
-      return projectId;
-    });
+    await renderProject("parts", insertCutProject);
 
     expect(screen.getByText("Shelf")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: /^(Add|Shelf)/ })).toBeNull();
+    expect(queryButton(/^(Add|Shelf)/)).toBeNull();
   });
 });
 
 describe("Copy from a project", () => {
   it("copies the ticked parts with their bands and grooves", async () => {
     const shelf = { name: "Shelf", edgeTop: "abs-2", grooves: [GROOVE] };
-    const { readDetails } = await renderPartsTab((database) => {
+    const { readDetails } = await renderProject("parts", (database) => {
       insertProject(database, [{ name: "Side" }, shelf], { name: "Cabinet" });
       return insertProject(database, []);
     });
@@ -90,7 +83,7 @@ describe("Copy from a project", () => {
   });
 
   it("says so when no other project has parts", async () => {
-    await renderPartsTab(insertGroovedShelf);
+    await renderProject("parts", insertGroovedShelf);
     await pressButton("Add set");
 
     await pressButton("Copy from a project");
@@ -123,6 +116,20 @@ describe("Edit part", () => {
     });
   });
 
+  it("keeps a size that is shown in rounded inches when the quantity changes", async () => {
+    const { readParts } = await renderProject("parts", insertProject, {
+      settings: { unit: "in" },
+    });
+    await pressButton(/^Part 1/);
+    await fillField("Quantity", "2");
+
+    await pressButton("Save");
+
+    expect(readParts()).toMatchObject([
+      { widthMm: 600, heightMm: 400, quantity: 2 },
+    ]);
+  });
+
   it("lists the swapped size after the layouts are discarded", async () => {
     await openShelf(insertCalculatedProject);
     await pressButton("Swap width and height");
@@ -130,9 +137,7 @@ describe("Edit part", () => {
     await pressButton("Save");
     await pressButton("Discard layouts");
 
-    expect(
-      screen.getByRole("button", { name: /^Shelf.*400 × 600/ }),
-    ).toBeOnTheScreen();
+    expect(getButton(/^Shelf.*400 × 600/)).toBeOnTheScreen();
   });
 
   it("shows the empty state after the last part is deleted", async () => {

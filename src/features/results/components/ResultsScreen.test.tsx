@@ -1,20 +1,22 @@
 import { buildLayout, buildLayoutSheet, buildPlacement } from "@test/builders";
 import { insertProject, openTestDatabase } from "@test/database";
+import { emitGestureEvent, fireGesture } from "@test/gestures";
 import { flushUpdates, pressButton, pressControl } from "@test/interactions";
 import { listMapLabels } from "@test/mapLabels";
+import { getHeading, listMatchingTexts } from "@test/queries";
 import { renderApp } from "@test/renderApp";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { renderProject } from "@test/renderProject";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from "react-native-gesture-handler/jest-utils";
+import { State } from "react-native-gesture-handler";
 import type { UnplacedPart } from "@/core/model/layout";
 import type { PartInput } from "@/core/model/part";
 import type { Settings } from "@/core/model/settings";
 import { saveCalculatedLayouts } from "@/db/repositories/layoutWrites";
 import { listParts } from "@/db/repositories/projectDetails";
 import { materials } from "@/db/schema";
+
+const PIECE_POINT = { x: 20, y: 20 };
 
 interface ResultsFixture {
   part?: Partial<PartInput>;
@@ -64,14 +66,17 @@ async function renderResults({
   return app;
 }
 
-async function fireMapGesture(
-  name: "tap" | "pinch",
-  events: Record<string, number>[],
-) {
-  act(() =>
-    fireGestureHandler(getByGestureTestId(`sheet-map-0-${name}`), events),
-  );
-  await flushUpdates();
+/** Puts a finger on the piece at the sheet's origin, without lifting it. */
+function touchPiece(): Promise<void> {
+  return emitGestureEvent("sheet-map-0-tap", {
+    ...PIECE_POINT,
+    oldState: State.UNDETERMINED,
+    state: State.BEGAN,
+  });
+}
+
+function queryHighlight() {
+  return screen.queryByTestId("piece-highlight");
 }
 
 describe("Results options", () => {
@@ -81,12 +86,39 @@ describe("Results options", () => {
     await pressControl("radio", /Sheets 3/);
 
     expect(screen.getByRole("radio", { name: /Sheets 3/ })).toBeChecked();
-    expect(
-      screen.getByRole("heading", { name: "Sheet 1 of 3" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("Sheet 1 of 3")).toBeOnTheScreen();
   });
 
-  it("says so when there are fewer than three", async () => {
+  it("opens the editor on the option that was just selected", async () => {
+    await renderResults({ piecePositionsMm: [[0], [0, 10]] });
+    await pressControl("radio", /Sheets 2/);
+
+    await pressButton("Edit manually");
+
+    expect(screen.getByText("Kitchen · Option B")).toBeOnTheScreen();
+  });
+
+  it("shows efficiency, stock, waste and cut length on a card", async () => {
+    await renderResults();
+
+    expect(screen.getByRole("radio")).toHaveAccessibleName(
+      /4% efficiency, .*Sheets 1, Remnants 0, Waste 0\.01 m², Cuts 2, Length 2\.7 m$/,
+    );
+  });
+
+  it("shows areas that add up to the stock area", async () => {
+    await renderResults({ settings: { unit: "in" } });
+
+    expect(screen.getByText("62.39 ft² of stock")).toBeOnTheScreen();
+    // Rounded on its own, the waste would be 0.11 ft².
+    expect(listMatchingTexts(/^\d+\.\d\d ft²$/)).toEqual([
+      "2.58\u00a0ft²",
+      "59.69\u00a0ft²",
+      "0.12\u00a0ft²",
+    ]);
+  });
+
+  it("says so when there is only one", async () => {
     await renderResults();
 
     expect(screen.getByText(/^Only one layout/)).toBeOnTheScreen();
@@ -140,10 +172,36 @@ describe("Results maps", () => {
     expect(screen.getByRole("tab", { name: "Sheet 2" })).toBeSelected();
   });
 
+  it("highlights a piece while a finger is on it", async () => {
+    await renderResults();
+
+    await touchPiece();
+
+    expect(queryHighlight()).toBeOnTheScreen();
+  });
+
+  it("removes the highlight when the touch becomes a scroll", async () => {
+    await renderResults();
+    await touchPiece();
+
+    await emitGestureEvent("sheet-map-0-tap", {
+      oldState: State.BEGAN,
+      state: State.FAILED,
+    });
+
+    expect(queryHighlight()).not.toBeOnTheScreen();
+  });
+
+  it("shows no panel saw warning for guillotine sheets", async () => {
+    await renderResults();
+
+    expect(screen.queryByText(/^Not for a panel saw/)).not.toBeOnTheScreen();
+  });
+
   it("shows the cut size of a tapped piece", async () => {
     await renderResults({ part: { edgeLeft: "abs-2", edgeRight: "abs-2" } });
 
-    await fireMapGesture("tap", [{ x: 20, y: 20 }]);
+    await fireGesture("sheet-map-0-tap", [PIECE_POINT]);
 
     expect(screen.getByText("596 × 400 mm")).toBeOnTheScreen();
   });
@@ -157,13 +215,13 @@ describe("Results maps", () => {
     expect(screen.getByText("ABS 2 mm: right, left")).toBeOnTheScreen();
   });
 
-  it("restores a fuller label after a pinch", async () => {
+  it("shows a piece's full name after a pinch", async () => {
     const name = "Adjustable shelf of the tall unit";
     await renderResults({ part: { name } });
     expect(listMapLabels()).not.toContain(name);
 
-    await fireMapGesture(
-      "pinch",
+    await fireGesture(
+      "sheet-map-0-pinch",
       [1, 1, 3, 3].map((scale) => ({ scale, focalX: 0, focalY: 0 })),
     );
 
@@ -186,7 +244,7 @@ describe("Results maps", () => {
 
     await pressAndroidBack();
 
-    expect(screen.getByRole("heading", { name: "Results" })).toBeOnTheScreen();
+    expect(getHeading("Results")).toBeOnTheScreen();
   });
 });
 
@@ -195,6 +253,16 @@ describe("Results costs", () => {
     await renderResults({ sheetPrice: 80 });
 
     expect(screen.getByText("€82.67")).toBeOnTheScreen();
+  });
+
+  it("lists the sheets to buy", async () => {
+    await renderResults({ piecePositionsMm: [[0, 10]] });
+
+    expect(
+      screen.getByLabelText(
+        "White laminated chipboard 18 mm, 2800 × 2070 mm, Count 2",
+      ),
+    ).toBeOnTheScreen();
   });
 
   it("marks the total as incomplete when a price is missing", async () => {
@@ -230,6 +298,12 @@ describe("Results without a complete layout", () => {
   it.each<[UnplacedPart["reason"], RegExp, RegExp]>([
     ["larger-than-sheet", /Larger than every sheet/, /part-form$/],
     ["too-large-after-trim", /Too large after trim/, /settings$/],
+    [
+      "too-large-when-locked",
+      /Too large in the locked direction/,
+      /part-form$/,
+    ],
+    ["no-sheet", /No sheet of this material/, /sheets$/],
     ["not-enough-sheets", /Not enough sheets: Shelf/, /sheets$/],
   ])(
     "leads from the reason %s to its fix",
@@ -255,11 +329,7 @@ describe("Results without a complete layout", () => {
   });
 
   it("offers to calculate a draft", async () => {
-    const database = await openTestDatabase();
-    await renderApp({
-      database,
-      url: `/projects/${insertProject(database)}/results`,
-    });
+    await renderProject("results", insertProject);
 
     await pressButton("Calculate");
 

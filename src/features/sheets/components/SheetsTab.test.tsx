@@ -1,32 +1,28 @@
 import {
   insertCalculatedProject,
+  insertCutProject,
   insertProject,
-  openTestDatabase,
   rejectWrites,
 } from "@test/database";
-import { fillField, pressButton, pressControl } from "@test/interactions";
+import {
+  fillField,
+  pickOption,
+  pressButton,
+  pressControl,
+} from "@test/interactions";
 import { insertProjectOnStock, insertStockItem } from "@test/inventory/stock";
-import { renderApp } from "@test/renderApp";
+import { getButton, listMatchingTexts } from "@test/queries";
+import { renderProject } from "@test/renderProject";
 import { screen } from "@testing-library/react-native";
 import type { Database } from "@/db/database";
-import { updateProjectRow } from "@/db/repositories/invalidation";
-import { getProjectDetails } from "@/db/repositories/projectDetails";
 import { createProject } from "@/db/repositories/projects";
 import { deleteStockItems } from "@/db/repositories/stockItems";
 
 const insertPlywoodProject = (database: Database) =>
   insertProject(database, [{ materialId: "plywood", quantity: 10 }]);
 
-async function renderSheetsTab(
-  insertData: (database: Database) => string = insertPlywoodProject,
-) {
-  const database = await openTestDatabase();
-  const projectId = insertData(database);
-  await renderApp({ database, url: `/projects/${projectId}/sheets` });
-  return {
-    database,
-    readDetails: () => getProjectDetails(database, projectId),
-  };
+function renderSheetsTab(insertData = insertPlywoodProject) {
+  return renderProject("sheets", insertData);
 }
 
 async function fillNewSize(width: string, height: string) {
@@ -36,10 +32,15 @@ async function fillNewSize(width: string, height: string) {
 }
 
 describe("Sheets tab", () => {
-  it("shows a material's standard sheet and the area that its parts need", async () => {
+  it("shows the area that a material's parts need", async () => {
     await renderSheetsTab();
 
     expect(screen.getByText("Parts need 2.4 m²")).toBeOnTheScreen();
+  });
+
+  it("shows a material's standard sheet", async () => {
+    await renderSheetsTab();
+
     expect(
       screen.getByLabelText(
         "2440 × 1220, Grain along width, As many as needed",
@@ -80,14 +81,10 @@ describe("Sheets tab", () => {
   });
 
   it("is read-only in a cut project", async () => {
-    await renderSheetsTab((database) => {
-      const projectId = insertCalculatedProject(database);
-      updateProjectRow(database, projectId, { cutAt: 1 });
-      return projectId;
-    });
+    await renderSheetsTab(insertCutProject);
 
     expect(screen.getByRole("switch")).toBeDisabled();
-    expect(screen.getByRole("button", { name: /^2800 × 2070/ })).toBeDisabled();
+    expect(getButton(/^2800 × 2070/)).toBeDisabled();
     expect(screen.queryByText("New size")).not.toBeOnTheScreen();
   });
 });
@@ -144,11 +141,12 @@ describe("Inventory on the Sheets tab", () => {
       return insertProject(database);
     });
 
-    expect(
-      screen
-        .getAllByText(/× 500$|more remnant/)
-        .map((text) => text.props.children),
-    ).toEqual(["600 × 500", "700 × 500", "800 × 500", "Show 1 more remnant"]);
+    expect(listMatchingTexts(/× 500$|more remnant/)).toEqual([
+      "600 × 500",
+      "700 × 500",
+      "800 × 500",
+      "Show 1 more remnant",
+    ]);
   });
 });
 
@@ -157,8 +155,7 @@ describe("Sheet form", () => {
     const { readDetails } = await renderSheetsTab(createProject);
     await pressButton("Add sheet");
 
-    await pressButton(/^Material,/);
-    await pressControl("radio", "MDF 16 mm");
+    await pickOption(/^Material,/, "MDF 16 mm");
     await pressControl("radio", "4 × 8 ft");
     await pressButton("Save");
 
