@@ -1,6 +1,7 @@
 import { fireGesture } from "@test/gestures";
 import { getButton, queryButton } from "@test/queries";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { View } from "react-native";
 import { SwipeToDelete } from "./SwipeToDelete";
 import { Text } from "./Text";
 
@@ -82,6 +83,23 @@ describe("SwipeToDelete", () => {
     await finishAnimation();
 
     expect(queryDeleteButton()).not.toBeOnTheScreen();
+  });
+
+  it("closes when another row is swiped", async () => {
+    const doorRow = <NameRow key="door" name="Door" />;
+    render(<View>{doorRow}</View>);
+    await swipeRow(-60);
+    // The gesture's test id refers to the row that mounted last.
+    screen.rerender(
+      <View>
+        {doorRow}
+        <NameRow name="Shelf" />
+      </View>,
+    );
+
+    await swipeRow(-60);
+
+    expect(queryDeleteButton()).toHaveAccessibleName("Delete Shelf");
   });
 
   it("closes when its row is recycled for another item", async () => {

@@ -3,7 +3,7 @@ import { insertProject, openTestDatabase } from "@test/database";
 import { emitGestureEvent, fireGesture } from "@test/gestures";
 import { flushUpdates, pressButton, pressControl } from "@test/interactions";
 import { listMapLabels } from "@test/mapLabels";
-import { getHeading, listMatchingTexts } from "@test/queries";
+import { getButton, getHeading, listMatchingTexts } from "@test/queries";
 import { renderApp } from "@test/renderApp";
 import { renderProject } from "@test/renderProject";
 import { fireEvent, screen } from "@testing-library/react-native";
@@ -96,6 +96,21 @@ describe("Results options", () => {
     await pressButton("Edit manually");
 
     expect(screen.getByText("Kitchen · Option B")).toBeOnTheScreen();
+  });
+
+  it("does not save edits over an option that was selected as the editor opened", async () => {
+    await renderResults({ piecePositionsMm: [[0], [0, 10]] });
+    // The editor opens on option A before the selection of option B is written.
+    fireEvent.press(screen.getByRole("radio", { name: /Sheets 2/ }));
+    fireEvent.press(getButton("Edit manually"));
+    await flushUpdates();
+    await pressButton("1 part on this sheet");
+    await pressButton(/^Shelf,/);
+    await pressButton("Rotate");
+
+    await pressButton("Save");
+
+    expect(screen.getByRole("radio", { name: /Sheets 2/ })).toBeOnTheScreen();
   });
 
   it("shows efficiency, stock, waste and cut length on a card", async () => {
