@@ -62,6 +62,7 @@ interface GroupedListProps<Section extends ListSection> {
   renderItem(item: Section["items"][number]): ReactNode;
   header?: ReactElement | null;
   hasFloatingButton?: boolean;
+  searchText?: string;
 }
 
 /** A virtualized list that draws each section as a `RowGroup`. */
@@ -71,6 +72,7 @@ export function GroupedList<Section extends ListSection>({
   renderItem,
   header,
   hasFloatingButton = false,
+  searchText,
 }: GroupedListProps<Section>) {
   const insets = useScreenInsets();
   const entries = useMemo(() => flattenSections(sections), [sections]);
@@ -78,6 +80,7 @@ export function GroupedList<Section extends ListSection>({
   return (
     <VirtualList
       data={entries}
+      searchText={searchText}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       ListHeaderComponent={header}

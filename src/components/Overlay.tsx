@@ -8,6 +8,7 @@ import {
   useState,
 } from "react";
 import { StyleSheet, View } from "react-native";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 
 type SetOverlay = (overlayId: string, content: ReactNode | undefined) => void;
 
@@ -50,6 +51,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           {content}
         </View>
       ))}
+      <DoubleTapGuard contentKey={[...overlays.keys()].join()} />
     </OverlayContext>
   );
 }

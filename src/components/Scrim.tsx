@@ -8,23 +8,17 @@ export function Scrim({ onDismiss }: { onDismiss(): void }) {
   const { colors } = useTheme();
   useBackButton(onDismiss);
   return (
-    <>
-      {/* It takes no touches, so that a tap during its fade-out reaches the screen. */}
-      <Animated.View
-        aria-hidden
-        entering={FadeIn.duration(150)}
-        exiting={FadeOut.duration(200)}
-        style={[
-          StyleSheet.absoluteFill,
-          { backgroundColor: colors.scrim, pointerEvents: "none" },
-        ]}
-      />
+    <Animated.View
+      aria-hidden
+      entering={FadeIn.duration(150)}
+      exiting={FadeOut.duration(200)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+    >
       <Pressable
-        aria-hidden
         tabIndex={-1}
         onPress={onDismiss}
         style={StyleSheet.absoluteFill}
       />
-    </>
+    </Animated.View>
   );
 }

@@ -1,4 +1,3 @@
-import { useRecyclingState } from "@shopify/flash-list";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useLayoutEffect, useMemo } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
@@ -10,6 +9,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { create } from "zustand";
 import { useTheme } from "@/lib/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -20,24 +20,43 @@ const MIN_SWIPE_DISTANCE = 10;
 const FLING_DURATION_S = 0.05;
 const SLIDE_TIMING = { duration: 160 };
 
+/** Only one row is open at a time. */
+const useSwipeStore = create<{ itemId: string | null }>(() => ({
+  itemId: null,
+}));
+
+function markSwiped(itemId: string): void {
+  useSwipeStore.setState({ itemId });
+}
+
+function markClosed(itemId: string): void {
+  if (useSwipeStore.getState().itemId === itemId)
+    useSwipeStore.setState({ itemId: null });
+}
+
 /**
  * The gesture library's `Swipeable` has six animated views and two gestures a
  * row, which takes as long to mount as the rest of a list.
  */
 function useSwipe(itemId: string, disabled: boolean) {
-  const [isSwiped, setIsSwiped] = useRecyclingState(false, [itemId, disabled]);
+  const isSwiped =
+    useSwipeStore((state) => state.itemId === itemId) && !disabled;
   const offset = useSharedValue(0);
 
   useLayoutEffect(() => {
-    if (isSwiped) return () => offset.set(0);
-  }, [isSwiped, offset]);
+    if (!isSwiped) return;
+    return () => {
+      offset.set(0);
+      markClosed(itemId);
+    };
+  }, [isSwiped, itemId, offset]);
 
   const handlers = useMemo(() => {
     function closeRow(): void {
       "worklet";
       offset.set(
         withTiming(0, SLIDE_TIMING, (isFinished) => {
-          if (isFinished) scheduleOnRN(setIsSwiped, false);
+          if (isFinished) scheduleOnRN(markClosed, itemId);
         }),
       );
     }
@@ -46,7 +65,7 @@ function useSwipe(itemId: string, disabled: boolean) {
       .withTestId("swipe-to-delete")
       .enabled(!disabled)
       .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
-      .onStart(() => scheduleOnRN(setIsSwiped, true))
+      .onStart(() => scheduleOnRN(markSwiped, itemId))
       .onChange(({ changeX }) =>
         offset.set(clamp(offset.get() + changeX, -BUTTON_WIDTH, 0)),
       )
@@ -56,7 +75,7 @@ function useSwipe(itemId: string, disabled: boolean) {
         else offset.set(withTiming(-BUTTON_WIDTH, SLIDE_TIMING));
       });
     return { gesture, closeRow };
-  }, [disabled, offset, setIsSwiped]);
+  }, [disabled, itemId, offset]);
 
   const style = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],

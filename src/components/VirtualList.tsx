@@ -1,4 +1,8 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { type LayoutChangeEvent, View, type ViewProps } from "react-native";
 import { waitForPaint } from "@/lib/scheduling";
@@ -28,12 +32,25 @@ function Cell({ index: _index, onLayout, ...props }: CellProps) {
   );
 }
 
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  /** A new search starts at its first match. */
+  searchText?: string | null;
+}
+
 /**
  * A virtualized list that paints the visible rows before it mounts any others.
  * `data` must not change in a transition or come from `useDeferredValue`:
  * FlashList throws when a render with new data is interrupted.
  */
-export function VirtualList<Item>(props: FlashListProps<Item>) {
+export function VirtualList<Item>({
+  searchText,
+  ...props
+}: VirtualListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (searchText) listRef.current?.scrollToTop();
+  }, [searchText]);
+
   const { data } = props;
   const [paintedData, setPaintedData] = useState<typeof data>(null);
   useEffect(() => {
@@ -42,6 +59,7 @@ export function VirtualList<Item>(props: FlashListProps<Item>) {
 
   return (
     <FlashList
+      ref={listRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

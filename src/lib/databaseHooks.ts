@@ -1,4 +1,5 @@
 import {
+  type MutationKey,
   type QueryKey,
   type UseQueryOptions,
   useMutation,
@@ -87,6 +88,7 @@ export function useDatabaseQuery<Data>(
 }
 
 export interface MutationOptions {
+  mutationKey?: MutationKey;
   /** Paints the pending state before the write blocks the thread. */
   isSlow?: boolean;
   /** The caller's screen then refetches only when the user returns to it. */
@@ -96,11 +98,12 @@ export interface MutationOptions {
 /** Success invalidates every query; failure shows a message. */
 export function useDatabaseMutation<Input = void, Result = void>(
   write: (database: Database, input: Input) => Result | Promise<Result>,
-  { isSlow = false, leavesScreen = false }: MutationOptions = {},
+  { mutationKey, isSlow = false, leavesScreen = false }: MutationOptions = {},
 ) {
   const database = useDatabase();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey,
     async mutationFn(input: Input) {
       // The pending state is rendered in a task of its own.
       if (isSlow) await yieldThread().then(waitForPaint);

@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 import { getCenter, type Point } from "@/core/drawing/figures";
 import { createCanvasView } from "@/core/editor/canvasView";
-import { openPreview } from "./preview";
+import { openPreview, waitUntilTouchable } from "./preview";
 
 const SHEET_SIZE = { widthMm: 2800, heightMm: 2070 };
 
@@ -30,6 +30,7 @@ export async function locateSheetPoint(
   xMm: number,
   yMm: number,
 ): Promise<Point> {
+  await waitUntilTouchable(page);
   const box = await getBox(getCanvas(page));
   const { originX, originY, scale } = createCanvasView(SHEET_SIZE, box);
   return { x: box.x + originX + xMm * scale, y: box.y + originY + yMm * scale };

@@ -10,6 +10,11 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true });
 }
 
+/** The app ignores touches for a moment after a screen or an overlay changes. */
+export async function waitUntilTouchable(page: Page): Promise<void> {
+  await expect(page.getByTestId("touch-blocker")).toHaveCount(0);
+}
+
 export async function clickButton(
   page: Page,
   name: string | RegExp,
@@ -17,6 +22,7 @@ export async function clickButton(
   const button = getButton(page, name);
   // A bottom sheet keeps its buttons until it has slid out.
   await expect(button).toHaveCount(1);
+  await waitUntilTouchable(page);
   await button.click();
 }
 
@@ -35,6 +41,7 @@ export async function swipeRowLeft(
 ): Promise<void> {
   const box = await getButton(page, name).boundingBox();
   if (!box) throw new Error(`Button ${name} has no bounding box`);
+  await waitUntilTouchable(page);
   const y = box.y + box.height / 2;
   await page.mouse.move(box.x + box.width * 0.7, y);
   await page.mouse.down();

@@ -54,14 +54,21 @@ function describeOffcut(
   return { kind: "remnant", name, size: offcut };
 }
 
-function getWorkpieceNoun(
-  { kind, widthMm, heightMm }: Workpiece,
-  { sheet: { cutTree } }: StackGuide,
-): string {
+/** True for the outer side of a cut whose fence side is cut further too. */
+function isSecondOutput(workpiece: Workpiece, guide: StackGuide): boolean {
+  const producerNumber = guide.producerNumbers.get(workpiece);
+  if (producerNumber === undefined) return false;
+  const { fenceSide } = guide.steps[producerNumber - 1];
+  return fenceSide !== workpiece && guide.consumerNumbers.has(fenceSide);
+}
+
+function getWorkpieceNoun(workpiece: Workpiece, guide: StackGuide): string {
+  const { kind, widthMm, heightMm } = workpiece;
+  const { cutTree } = guide.sheet;
   const spansWidth = widthMm >= cutTree.widthMm;
   const spansHeight = heightMm >= cutTree.heightMm;
   if (spansWidth && spansHeight) return "Sheet";
-  if (kind === "remainder") return "Rest";
+  if (kind === "remainder" || isSecondOutput(workpiece, guide)) return "Rest";
   return spansWidth || spansHeight ? "Strip" : "Piece";
 }
 

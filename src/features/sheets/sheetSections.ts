@@ -1,4 +1,5 @@
 import {
+  capPickedCount,
   indexPickedItems,
   listMatchingRemnants,
 } from "@/core/calculation/stockSupply";
@@ -12,6 +13,8 @@ import type { AvailableStockItem } from "@/core/model/stock";
 
 /** More remnants would push a material's sheets off the screen. */
 const COLLAPSED_REMNANT_COUNT = 3;
+/** Keeps rounding errors from reporting an exact fit as a shortage. */
+const AREA_TOLERANCE_M2 = 1e-6;
 
 type RowContent =
   | { kind: "remnant"; item: AvailableStockItem }
@@ -23,6 +26,7 @@ type RowContent =
       item: AvailableStockItem | null;
     }
   | { kind: "no-sheet" }
+  | { kind: "shortage" }
   | { kind: "actions" };
 
 export type SheetListItem = RowContent & { id: string; material: Material };
@@ -45,6 +49,16 @@ function listRemnantRows(
   if (remnants.length <= COLLAPSED_REMNANT_COUNT) return rows;
   const hiddenCount = remnants.length - rows.length;
   return [...rows, { kind: "remnant-toggle", hiddenCount }];
+}
+
+/** Infinite for "As many as needed". */
+function computeSheetRowAreaM2(row: RowContent): number {
+  if (row.kind === "sheet")
+    return (
+      computeAreaM2(row.sheet) * (row.sheet.count ?? Number.POSITIVE_INFINITY)
+    );
+  if (row.kind !== "picked-sheet" || !row.item) return 0;
+  return computeAreaM2(row.item) * capPickedCount(row.sheet.count, row.item);
 }
 
 function getRowId(row: RowContent, material: Material): string {
@@ -83,22 +97,26 @@ export function listSheetSections(
   const materialIds = [...partsByMaterial.keys(), ...sheetsByMaterial.keys()];
   return [...new Set(materialIds)].map((materialId) => {
     const material = getRequired(materialsById, materialId);
+    const remnants = remnantsByMaterial.get(materialId) ?? [];
     const rows = [
-      ...listRemnantRows(
-        remnantsByMaterial.get(materialId) ?? [],
-        expandedMaterialIds.has(materialId),
-      ),
+      ...listRemnantRows(remnants, expandedMaterialIds.has(materialId)),
       ...(sheetsByMaterial.get(materialId) ?? []).map(createSheetRow),
     ];
+    const requiredAreaM2 = sumBy(
+      partsByMaterial.get(materialId) ?? [],
+      (part) => computeAreaM2(computeCutSize(part)) * part.quantity,
+    );
+    const stockAreaM2 =
+      sumBy(rows, computeSheetRowAreaM2) +
+      sumBy(remnants, (item) => computeAreaM2(item) * item.availableCount);
     if (rows.length === 0) rows.push({ kind: "no-sheet" });
+    else if (isEditable && requiredAreaM2 - stockAreaM2 > AREA_TOLERANCE_M2)
+      rows.push({ kind: "shortage" });
     if (isEditable) rows.push({ kind: "actions" });
     return {
       key: materialId,
       material,
-      requiredAreaM2: sumBy(
-        partsByMaterial.get(materialId) ?? [],
-        (part) => computeAreaM2(computeCutSize(part)) * part.quantity,
-      ),
+      requiredAreaM2,
       items: rows.map((row) => ({
         ...row,
         id: getRowId(row, material),

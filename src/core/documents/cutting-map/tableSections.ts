@@ -128,11 +128,15 @@ export function listTotals({
     partsById,
   );
   const digitCount = unit === "mm" ? 3 : 2;
-  const areaTexts = roundAreas(
+  const areasM2 = roundAreas(
     [metrics.partsAreaM2, ...remnants.map(computeAreaM2), metrics.wasteAreaM2],
     unit,
     digitCount,
-  ).map((areaM2) => formatArea(areaM2, unit, digitCount));
+  );
+  const areaTexts = areasM2.map((areaM2) =>
+    formatArea(areaM2, unit, digitCount),
+  );
+  const sheetAreaM2 = sumBy(areasM2, (areaM2) => areaM2);
   const totals: Total[] = [
     ["Parts", areaTexts[0]],
     ...remnants.map((remnant, index): Total => {
@@ -145,7 +149,7 @@ export function listTotals({
       ];
     }),
     ["Waste", areaTexts[1 + remnants.length]],
-    ["Whole sheet", formatArea(metrics.stockAreaM2, unit, digitCount)],
+    ["Whole sheet", formatArea(sheetAreaM2, unit, digitCount)],
     [
       `Cut length, ${formatCount(metrics.cutCount, "cut")}`,
       formatDistance(metrics.cutLengthM, unit),

@@ -8,6 +8,8 @@ import { findSize, findSpacedSize } from "./findSize";
 import { markLeadingCount } from "./markedQuantity";
 import { readQuantity } from "./readQuantity";
 
+const EXAMPLE_SIZES = { mm: "600×400", cm: "60×40", in: "24×16" };
+
 const DIAMETER_PATTERN = new RegExp(`(?<!${LETTER})[ø⌀∅] ?(${LENGTH})`, "i");
 /** A program that writes "1 200" uses a no-break or thin space, which nobody types. */
 const THOUSANDS_SPACE_PATTERN =
@@ -44,7 +46,8 @@ export function splitTypedLine(
   const size =
     findSize(markedText) ??
     (EMPTY_CELL_PATTERN.test(line) ? null : findSpacedSize(markedText));
-  if (!size) return createFailure("No size found. Write it as 600×400");
+  if (!size)
+    return createFailure(`No size found. Write it as ${EXAMPLE_SIZES[unit]}`);
   const ambiguity = findSizeAmbiguity(size, unit);
   if (ambiguity) return createFailure(ambiguity);
 

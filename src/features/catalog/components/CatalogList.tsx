@@ -39,6 +39,7 @@ export function CatalogList<Entry extends CatalogEntry>({
         <GroupedList
           hasFloatingButton
           sections={sections}
+          searchText={searchText}
           renderSectionHeader={({ key }) =>
             key === "archived" && <SectionCaption title="Archived" />
           }

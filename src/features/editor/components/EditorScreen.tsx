@@ -72,6 +72,7 @@ export function EditorScreen({
     }
     return (
       <EditorSessionRoot
+        key={option.index}
         details={details}
         option={option}
         initialSheetIndex={initialSheetIndex}

@@ -1,5 +1,8 @@
 import { createEditedLayout } from "@/core/editor/editedLayout";
-import { saveEditedLayout } from "@/db/repositories/layoutWrites";
+import {
+  saveEditedLayout,
+  selectLayoutOption,
+} from "@/db/repositories/layoutWrites";
 import { confirmLayoutChange } from "@/features/projects/confirmLayoutChange";
 import { useDatabaseMutation } from "@/lib/databaseHooks";
 import { useEditorSession } from "./useEditor";
@@ -15,7 +18,11 @@ export function useSaveEdits() {
     return confirmLayoutChange(database, {
       projectIds: [option.projectId],
       confirmation: null,
-      write: () => saveEditedLayout(database, option.projectId, layout),
+      write() {
+        // The edits must never replace another option than the one they began with.
+        selectLayoutOption(database, option.projectId, option.index);
+        saveEditedLayout(database, option.projectId, layout);
+      },
     });
   });
 }

@@ -16,17 +16,25 @@ import { MinimumSizeSheet } from "./MinimumSizeSheet";
 
 interface FilterPillProps {
   name: string;
+  /** Shown in place of a `name` that would push other filters out of view. */
+  shortName?: string;
   /** Null while the filter is off. */
   valueText: string | null;
   onOpen(): void;
   onClear(): void;
 }
 
-function FilterPill({ name, valueText, onOpen, onClear }: FilterPillProps) {
+function FilterPill({
+  name,
+  shortName = name,
+  valueText,
+  onOpen,
+  onClear,
+}: FilterPillProps) {
   const isActive = valueText !== null;
   return (
     <Pill
-      label={valueText ?? name}
+      label={valueText ?? shortName}
       aria-label={isActive ? `Clear filter ${valueText}` : name}
       isActive={isActive}
       trailingIcon={isActive ? XIcon : CaretDownIcon}
@@ -108,6 +116,7 @@ export function FilterBar({ items, filter, onChange }: FilterBarProps) {
         />
         <FilterPill
           name="Minimum size"
+          shortName="Size"
           valueText={minimumSize && `Min. ${formatSize(minimumSize, unit)}`}
           onOpen={() => setIsSizeSheetOpen(true)}
           onClear={() => onChange({ minimumSize: null })}

@@ -14,6 +14,7 @@ import { GroupHeader } from "./GroupHeader";
 import { InventoryItemRow, type ItemRowOptions } from "./InventoryItemRow";
 
 interface InventoryListProps extends Inventory, ItemRowOptions {
+  searchText: string | null;
   selection: Selection;
   collapsedKeys: ReadonlySet<string>;
   onToggleGroup(key: string): void;
@@ -22,6 +23,7 @@ interface InventoryListProps extends Inventory, ItemRowOptions {
 export const InventoryList = memo(function InventoryList({
   items,
   locations,
+  searchText,
   selection,
   collapsedKeys,
   onToggleGroup,
@@ -39,6 +41,7 @@ export const InventoryList = memo(function InventoryList({
   return (
     <VirtualList
       data={rows}
+      searchText={searchText}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       contentContainerStyle={{

@@ -122,6 +122,7 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
           items={items}
           locations={locations}
           isUsed={filter.isUsed}
+          searchText={searchText}
           selection={selection}
           collapsedKeys={collapsedKeys}
           onToggleGroup={toggleGroup}

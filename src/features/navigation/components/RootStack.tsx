@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { useReducedMotion } from "react-native-reanimated";
+import { DoubleTapGuard } from "@/components/DoubleTapGuard";
 
 /** Routes that have a close button instead of a back button. */
 const MODAL_ROUTE_PATTERN = /(-form|add-set|editor|guide)$/;
@@ -13,6 +14,12 @@ export function RootStack() {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack
+      layout={({ state, children }) => (
+        <>
+          {children}
+          <DoubleTapGuard contentKey={state.routes[state.index].key} />
+        </>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         animation: getAnimation(route.name, isMotionReduced),

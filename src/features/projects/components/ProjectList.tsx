@@ -81,6 +81,7 @@ export const ProjectList = memo(function ProjectList({
         <GroupedList
           hasFloatingButton
           sections={sections}
+          searchText={searchText}
           renderSectionHeader={(section) => (
             <SectionCaption title={section.key} />
           )}

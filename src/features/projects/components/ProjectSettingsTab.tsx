@@ -24,7 +24,7 @@ export function ProjectSettingsTab({ project }: { project: Project }) {
         <LengthRow
           hasStepper
           label="Kerf"
-          description="Width of the saw cut"
+          description="Width of the saw cut, or 0 for glass"
           valueMm={project.kerfMm}
           schema={cutSettingsSchema.shape.kerfMm}
           disabled={disabled}

@@ -1,5 +1,6 @@
 import type { Database } from "@/db/database";
 import { getEditableProject } from "@/db/repositories/projectDetails";
+import { countReservedStock } from "@/db/repositories/projectStock";
 import { type MutationOptions, useDatabaseMutation } from "@/lib/databaseHooks";
 import { confirmLayoutChange } from "../confirmLayoutChange";
 
@@ -17,11 +18,15 @@ export function useGeometryMutation<Input = void, Result = void>(
     if (status === "draft") return write(database, input);
 
     const manualEdits = status === "edited" ? " and your manual edits" : "";
+    const reservations =
+      countReservedStock(database, projectId) > 0
+        ? " Your reserved stock is released."
+        : "";
     return confirmLayoutChange(database, {
       projectIds: [projectId],
       confirmation: {
         title: "Discard the layouts?",
-        message: `This change discards the calculated layouts${manualEdits}. You can calculate again afterwards.`,
+        message: `This change discards the calculated layouts${manualEdits}.${reservations} You can calculate again afterwards.`,
         confirmLabel: "Discard layouts",
       },
       write: () => write(database, input),

@@ -119,7 +119,8 @@ export function AreaCard({
             Area
           </Text>
           <Text tone="secondary">
-            {formatArea(metrics.stockAreaM2, unit)} of stock
+            {formatArea(computeAreaBreakdown(metrics, unit).stockAreaM2, unit)}{" "}
+            of stock
           </Text>
         </View>
         <AreaBreakdown metrics={metrics} />

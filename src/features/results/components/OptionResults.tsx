@@ -23,7 +23,7 @@ import { EfficiencySheet } from "./EfficiencySheet";
 import { GroovesCard } from "./GroovesCard";
 import { InventoryStockCard } from "./InventoryStockCard";
 import { NonGuillotineNotice } from "./NonGuillotineNotice";
-import { OptionSelector } from "./OptionSelector";
+import { OptionSelector, OptionSwitchGuard } from "./OptionSelector";
 import { PreviewFooter } from "./PreviewFooter";
 import { SheetMaps } from "./SheetMaps";
 import { SheetsToBuyCard } from "./SheetsToBuyCard";
@@ -138,6 +138,7 @@ export function OptionResults({
           <StartGuideButton option={option} />
         </Footer>
       )}
+      <OptionSwitchGuard />
       {isEfficiencyOpen && (
         <EfficiencySheet
           metrics={option}

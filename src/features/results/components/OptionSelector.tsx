@@ -1,10 +1,15 @@
+import { TouchBlocker } from "@/components/DoubleTapGuard";
 import type { ResultsWithStock } from "@/db/repositories/projectResults";
-import { useSelectOption } from "../hooks/useSelectOption";
+import {
+  useIsSelectingOption,
+  useSelectOption,
+} from "../hooks/useSelectOption";
 import { OptionCards } from "./OptionCards";
 
 interface OptionSelectorProps extends Omit<ResultsWithStock, "option"> {
   visibleIndex: number;
-  onPreview(optionIndex: number): void;
+  /** Null ends the preview. */
+  onPreview(optionIndex: number | null): void;
   onExplain(): void;
 }
 
@@ -23,6 +28,12 @@ export function OptionSelector({
   const isLinkedToStock =
     stock.reservedCount > 0 || stock.savedRemnants.length > 0;
 
+  function handleSelect(optionIndex: number) {
+    if (optionIndex === project.selectedOptionIndex) onPreview(null);
+    else if (isLinkedToStock) onPreview(optionIndex);
+    else selectOption.mutate(optionIndex, { onSuccess: () => onPreview(null) });
+  }
+
   return (
     <OptionCards
       summaries={summaries}
@@ -30,7 +41,12 @@ export function OptionSelector({
       visibleIndex={pendingIndex ?? visibleIndex}
       disabled={project.cutAt !== null}
       onExplain={onExplain}
-      onSelect={isLinkedToStock ? onPreview : selectOption.mutate}
+      onSelect={handleSelect}
     />
   );
+}
+
+/** Until the tapped option is shown, every action would use the previous one. */
+export function OptionSwitchGuard() {
+  return useIsSelectingOption() ? <TouchBlocker /> : null;
 }

@@ -1,6 +1,9 @@
+import { useIsMutating } from "@tanstack/react-query";
 import { selectLayoutOption } from "@/db/repositories/layoutWrites";
 import { confirmLayoutChange } from "@/features/projects/confirmLayoutChange";
 import { useDatabaseMutation } from "@/lib/databaseHooks";
+
+const mutationKey = ["selectOption"];
 
 export function useSelectOption(projectId: string) {
   return useDatabaseMutation<number>(
@@ -10,6 +13,10 @@ export function useSelectOption(projectId: string) {
         confirmation: null,
         write: () => selectLayoutOption(database, projectId, optionIndex),
       }),
-    { isSlow: true },
+    { mutationKey, isSlow: true },
   );
+}
+
+export function useIsSelectingOption(): boolean {
+  return useIsMutating({ mutationKey }) > 0;
 }

@@ -14,6 +14,17 @@ import { AvailableStockRow } from "./AvailableStockRow";
 import { PickedSheetRow } from "./PickedSheetRow";
 import { SheetRow } from "./SheetRow";
 
+const WARNINGS = {
+  "no-sheet": {
+    title: "No sheet of this material",
+    message: "Its parts need a sheet to be cut from.",
+  },
+  shortage: {
+    title: "Not enough sheets",
+    message: "The parts need more area than this stock has.",
+  },
+};
+
 interface SheetListRowProps {
   project: Project;
   row: SheetListItem;
@@ -103,13 +114,10 @@ export function SheetListRow(props: SheetListRowProps) {
         />
       );
     case "no-sheet":
+    case "shortage":
       return (
         <View className="p-2">
-          <Notice
-            tone="warning"
-            title="No sheet of this material"
-            message="Its parts need a sheet to be cut from."
-          />
+          <Notice tone="warning" {...WARNINGS[row.kind]} />
         </View>
       );
     case "actions":
