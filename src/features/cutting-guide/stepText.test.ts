@@ -36,6 +36,23 @@ describe("describeStep", () => {
     ]);
   });
 
+  it("gives the two strips of one cut different names", () => {
+    const sheet = buildEditedSheet(
+      [
+        [0, 0, 600, 400],
+        [0, 404, 600, 596],
+        [604, 0, 500, 700],
+      ],
+      { widthMm: 1104, heightMm: 1000 },
+    );
+
+    expect(describeSteps([sheet]).map((step) => step.workpieceName)).toEqual([
+      "Whole sheet",
+      "Strip from step 1",
+      "Rest from step 1",
+    ]);
+  });
+
   it("names the edge of each trim cut", () => {
     const sheet = buildEditedSheet([[10, 10, 600, 2050]], { trimMm: 10 });
 

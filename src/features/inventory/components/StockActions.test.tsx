@@ -8,7 +8,7 @@ import {
 } from "@test/inventory/stock";
 import { findHeading } from "@test/queries";
 import { renderApp } from "@test/renderApp";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { markAsCut } from "@/db/repositories/cutProjects";
 import { findInventoryItem } from "@/db/repositories/inventory";
 import { addLocation } from "@/db/repositories/locations";
@@ -148,6 +148,19 @@ describe("Switching an option that is linked to stock", () => {
 
     expect(screen.getByText("Sheets 1–2 of 2")).toBeOnTheScreen();
     expect(getProject(database, projectId).selectedOptionIndex).toBe(0);
+  });
+
+  it("switches again after a preview has ended and the stock is released", async () => {
+    reserveStock(database, projectId);
+    await renderResults();
+    await pressControl("radio", /Sheets 2/);
+    fireEvent.press(screen.getAllByRole("radio")[0]);
+    await pressButton("Release stock");
+    await pressButton("Release");
+
+    await pressControl("radio", /Sheets 2/);
+
+    expect(screen.getByText("Sheets 1–2 of 2")).toBeOnTheScreen();
   });
 
   it("releases the stock on Use this option", async () => {

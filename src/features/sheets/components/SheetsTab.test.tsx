@@ -60,6 +60,24 @@ describe("Sheets tab", () => {
     });
   });
 
+  it.each([
+    ["warns of", "9", 1],
+    ["accepts", "10", 0],
+  ])(
+    "%s %s sheets for 10 parts of the same size",
+    async (_verb, count, warningCount) => {
+      await renderSheetsTab();
+      await fillNewSize("600", "400");
+      await fillField("Count", count);
+
+      await pressButton("Save");
+
+      expect(screen.queryAllByText("Not enough sheets")).toHaveLength(
+        warningCount,
+      );
+    },
+  );
+
   it("steps the count of a limited sheet", async () => {
     const { readDetails } = await renderSheetsTab();
     await pressButton(/^2440 × 1220/);
