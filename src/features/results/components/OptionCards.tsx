@@ -1,5 +1,10 @@
 import clsx from "clsx";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import {
+  ActivityIndicator,
+  Pressable,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { CheckMark } from "@/components/CheckMark";
 import { Text } from "@/components/Text";
 import { computeAreaBreakdown } from "@/core/calculation/areaBreakdown";
@@ -16,6 +21,7 @@ import {
 } from "@/core/units/formatNumber";
 import type { Unit } from "@/core/units/unit";
 import { useUnit } from "@/lib/settingsStore";
+import { useTheme } from "@/lib/theme";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 
 const OPTION_COUNT = 3;
@@ -114,12 +120,23 @@ function OptionCard({
   );
 }
 
+function SwitchingMark() {
+  const { onAccent } = useTheme().colors;
+  return (
+    <View className="h-6 w-6 items-center justify-center rounded-full bg-accent-9">
+      <ActivityIndicator aria-hidden color={onAccent} />
+    </View>
+  );
+}
+
 interface OptionCardsProps {
   summaries: LayoutOptionSummary[];
   /** Carries the check mark. */
   selectedIndex: number | null;
   /** Is outlined; it differs from `selectedIndex` during a preview. */
   visibleIndex: number;
+  /** Shows a spinner in place of the check mark. */
+  isSwitching: boolean;
   disabled: boolean;
   onSelect(optionIndex: number): void;
   /** Called by a tap on the card that is already shown. */
@@ -130,6 +147,7 @@ export function OptionCards({
   summaries,
   selectedIndex,
   visibleIndex,
+  isSwitching,
   disabled,
   onSelect,
   onExplain,
@@ -161,7 +179,7 @@ export function OptionCards({
               className="absolute -top-2 -right-1.5"
               style={{ pointerEvents: "none", transform: [{ scale: 0.85 }] }}
             >
-              <CheckMark isChecked />
+              {isSwitching ? <SwitchingMark /> : <CheckMark isChecked />}
             </View>
           )}
         </View>

@@ -39,6 +39,7 @@ export function OptionSelector({
       summaries={summaries}
       selectedIndex={pendingIndex ?? project.selectedOptionIndex}
       visibleIndex={pendingIndex ?? visibleIndex}
+      isSwitching={selectOption.isPending}
       disabled={project.cutAt !== null}
       onExplain={onExplain}
       onSelect={handleSelect}
