@@ -1,29 +1,21 @@
-import { insertProject, openTestDatabase } from "@test/database";
-import { fillField, flushUpdates, pressButton } from "@test/interactions";
-import { renderApp } from "@test/renderApp";
-import { screen } from "@testing-library/react-native";
+import { calculateProject } from "@test/acceptance/steps";
+import { insertProject } from "@test/database";
+import { fillField, pressButton } from "@test/interactions";
+import { renderProject } from "@test/renderProject";
 import { findLayoutOption } from "@/db/repositories/layoutReads";
-
-async function calculateLayouts(): Promise<void> {
-  await pressButton("Calculate");
-  await screen.findByRole("button", { name: "Start cutting guide" });
-  await flushUpdates();
-}
 
 describe("useDatabaseQuery", () => {
   it("gives a new screen current data while a covered screen holds outdated data", async () => {
-    const database = await openTestDatabase();
-    const projectId = insertProject(database, [
-      { edgeLeft: "abs-2", grainLocked: true },
-    ]);
-    await renderApp({ database, url: `/projects/${projectId}/parts` });
-    await calculateLayouts();
+    const { database, projectId } = await renderProject("parts", (database) =>
+      insertProject(database, [{ edgeLeft: "abs-2", grainLocked: true }]),
+    );
+    await calculateProject();
     await pressButton(/^Set price of ABS/);
     await fillField("Thickness", "3");
     await pressButton("Save");
     await pressButton("Discard layouts");
 
-    await calculateLayouts();
+    await calculateProject();
 
     expect(
       findLayoutOption(database, projectId, 0)?.sheets[0].placements,
