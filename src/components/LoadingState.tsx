@@ -7,7 +7,7 @@ import { Card } from "./Card";
 const ROW_HEIGHT = 68;
 const TITLE_WIDTHS = [154, 104, 134, 88];
 
-/** One path, because every screen mounts it before its content. */
+/** The round stroke turns each square into a glyph and each line into a bar. */
 const SKELETON_PATH_DATA = TITLE_WIDTHS.map((titleWidth, rowIndex) => {
   const top = rowIndex * ROW_HEIGHT;
   const glyph = `M23 ${top + 19}h30v30h-30z`;

@@ -1,4 +1,4 @@
-/** Resolves after pending renders and input have had their turn. */
+/** Resolves after pending renders and input events have run. */
 export function yieldThread(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve));
 }

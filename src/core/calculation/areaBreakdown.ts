@@ -14,7 +14,7 @@ interface AreaShare {
   percent: number;
 }
 
-interface AreaBreakdown {
+export interface AreaBreakdown {
   stockAreaM2: number;
   parts: AreaShare;
   remnants: AreaShare;

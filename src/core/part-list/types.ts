@@ -49,7 +49,7 @@ export interface LineMessage {
   message: string;
 }
 
-/** The message names the columns that are not used. */
+/** A line that sets how the lines below it are read. */
 interface HeaderLine extends LineMessage {
   /**
    * "units" is a row such as ";cm;cm;pcs", which extends the titles above it.

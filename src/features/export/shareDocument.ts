@@ -18,7 +18,11 @@ import type { ProgressHandler } from "@/core/progress";
 import type { Exporter } from "@/platform/services";
 
 /** The PDFs that grow with the number of sheets. */
-export type SheetDocumentKind = "maps" | "labels";
+const SHEET_DOCUMENTS = {
+  maps: { name: "Cutting maps", render: renderCuttingMaps },
+  labels: { name: "Labels", render: renderLabels },
+};
+export type SheetDocumentKind = keyof typeof SHEET_DOCUMENTS;
 
 export type ExportRequest = { source: DocumentSource } & (
   | { kind: SheetDocumentKind; range?: SheetRange }
@@ -44,22 +48,14 @@ export async function shareDocument(
   const { source } = request;
   const projectName = source.details.project.name;
   switch (request.kind) {
-    case "maps": {
-      const { range } = request;
-      const sheets = selectRange(listSheetSources(source), range);
-      const name = appendRange("Cutting maps", range);
-      return exporter.sharePdf({
-        fileName: formatFileName(projectName, name, "pdf"),
-        ...(await renderCuttingMaps(sheets, onProgress)),
-      });
-    }
+    case "maps":
     case "labels": {
-      const { range } = request;
+      const { kind, range } = request;
+      const { name, render } = SHEET_DOCUMENTS[kind];
       const sheets = selectRange(listSheetSources(source), range);
-      const name = appendRange("Labels", range);
       return exporter.sharePdf({
-        fileName: formatFileName(projectName, name, "pdf"),
-        ...(await renderLabels(sheets, onProgress, range?.itemRange)),
+        fileName: formatFileName(projectName, appendRange(name, range), "pdf"),
+        ...(await render(sheets, onProgress, range?.itemRange)),
       });
     }
     case "quote":

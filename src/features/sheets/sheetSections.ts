@@ -1,7 +1,8 @@
+import type { StockSupply } from "@/core/calculation/stockSupply";
 import {
-  capPickedCount,
   indexPickedItems,
   listMatchingRemnants,
+  listStockSupplies,
 } from "@/core/calculation/stockSupply";
 import { getRequired, groupBy, indexById, sumBy } from "@/core/collections";
 import { computeAreaM2 } from "@/core/layout/rect";
@@ -52,13 +53,8 @@ function listRemnantRows(
 }
 
 /** Infinite for "As many as needed". */
-function computeSheetRowAreaM2(row: RowContent): number {
-  if (row.kind === "sheet")
-    return (
-      computeAreaM2(row.sheet) * (row.sheet.count ?? Number.POSITIVE_INFINITY)
-    );
-  if (row.kind !== "picked-sheet" || !row.item) return 0;
-  return computeAreaM2(row.item) * capPickedCount(row.sheet.count, row.item);
+function computeSupplyAreaM2(supply: StockSupply): number {
+  return computeAreaM2(supply) * (supply.count ?? Number.POSITIVE_INFINITY);
 }
 
 function getRowId(row: RowContent, material: Material): string {
@@ -81,6 +77,10 @@ export function listSheetSections(
   const pickedItems = indexPickedItems(sheets, availableStock);
   const partsByMaterial = groupBy(parts, (part) => part.materialId);
   const sheetsByMaterial = groupBy(sheets, (sheet) => sheet.materialId);
+  const suppliesByMaterial = groupBy(
+    listStockSupplies(details, availableStock),
+    (supply) => supply.materialId,
+  );
   const remnantsByMaterial = groupBy(
     isEditable && project.useRemnantsFirst
       ? listMatchingRemnants(details, availableStock)
@@ -97,18 +97,21 @@ export function listSheetSections(
   const materialIds = [...partsByMaterial.keys(), ...sheetsByMaterial.keys()];
   return [...new Set(materialIds)].map((materialId) => {
     const material = getRequired(materialsById, materialId);
-    const remnants = remnantsByMaterial.get(materialId) ?? [];
     const rows = [
-      ...listRemnantRows(remnants, expandedMaterialIds.has(materialId)),
+      ...listRemnantRows(
+        remnantsByMaterial.get(materialId) ?? [],
+        expandedMaterialIds.has(materialId),
+      ),
       ...(sheetsByMaterial.get(materialId) ?? []).map(createSheetRow),
     ];
     const requiredAreaM2 = sumBy(
       partsByMaterial.get(materialId) ?? [],
       (part) => computeAreaM2(computeCutSize(part)) * part.quantity,
     );
-    const stockAreaM2 =
-      sumBy(rows, computeSheetRowAreaM2) +
-      sumBy(remnants, (item) => computeAreaM2(item) * item.availableCount);
+    const stockAreaM2 = sumBy(
+      suppliesByMaterial.get(materialId) ?? [],
+      computeSupplyAreaM2,
+    );
     if (rows.length === 0) rows.push({ kind: "no-sheet" });
     else if (isEditable && requiredAreaM2 - stockAreaM2 > AREA_TOLERANCE_M2)
       rows.push({ kind: "shortage" });

@@ -27,8 +27,8 @@ function ProgressPanel({ title, fraction, cancel }: RunningTask) {
         role="dialog"
         aria-modal
         aria-label={title}
-        className="w-full max-w-[400px] gap-5 self-center rounded-sheet border border-gray-6 p-5"
-        style={[FLOATING_SHADOW, { backgroundColor: colors.overlay }]}
+        className="w-full max-w-[400px] gap-5 self-center rounded-sheet border border-gray-6 bg-overlay p-5"
+        style={FLOATING_SHADOW}
       >
         <View className="flex-row items-center gap-2.5">
           {/* A native spinner keeps turning while JSON.parse holds the thread. */}

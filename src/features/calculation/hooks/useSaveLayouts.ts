@@ -8,6 +8,7 @@ export function useSaveLayouts(projectId: string) {
   return useDatabaseMutation(
     async (database, layouts: Layout[]) => {
       // Large layouts block the thread, so "Finishing" must be rendered first.
+      // `isSlow` would delay the save for as long as the app is in the background.
       await yieldThread();
       return confirmLayoutChange(database, {
         projectIds: [projectId],

@@ -20,7 +20,7 @@ interface Quantity {
 }
 
 interface StockRowProps
-  extends Pick<PressableProps, "onPress" | "onLongPress" | "disabled"> {
+  extends Pick<PressableProps, "onPress" | "onLongPress"> {
   stock: Size & { grainAlongWidth: boolean };
   material: Material;
   description: string;

@@ -4,8 +4,7 @@ import type { ResolvedPart } from "@/core/model/resolvedPart";
 import { useUnit } from "@/lib/settingsStore";
 import { describePart, PartSummary } from "./PartSummary";
 
-interface PartRowProps
-  extends Pick<PressableProps, "onPress" | "onLongPress" | "disabled"> {
+interface PartRowProps extends Pick<PressableProps, "onPress" | "onLongPress"> {
   part: ResolvedPart;
   caption?: string;
   /** Makes the row a checkbox. */

@@ -5,7 +5,10 @@ import { Card, Divider } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { StatRow } from "@/components/StatRow";
 import { Text } from "@/components/Text";
-import { computeAreaBreakdown } from "@/core/calculation/areaBreakdown";
+import {
+  type AreaBreakdown,
+  computeAreaBreakdown,
+} from "@/core/calculation/areaBreakdown";
 import { listHatchLines } from "@/core/drawing/figures";
 import { formatPathData } from "@/core/drawing/pathData";
 import type { LayoutMetrics } from "@/core/model/layoutOption";
@@ -46,10 +49,9 @@ function Hatching({ width, height }: { width: number; height: number }) {
   );
 }
 
-function AreaBreakdown({ metrics }: { metrics: LayoutMetrics }) {
+function AreaChart({ breakdown }: { breakdown: AreaBreakdown }) {
   const unit = useUnit();
   const { contentWidth } = useScreenInsets();
-  const breakdown = computeAreaBreakdown(metrics, unit);
   const areas = AREA_KINDS.map((kind) => ({
     ...kind,
     isHatched: kind.field === "waste",
@@ -110,6 +112,7 @@ export function AreaCard({
   onExplainEfficiency(): void;
 }) {
   const unit = useUnit();
+  const breakdown = computeAreaBreakdown(metrics, unit);
   const efficiencyText = `Efficiency ${formatPercent(metrics.efficiencyPct)} · Net efficiency ${formatPercent(metrics.netEfficiencyPct)}`;
   return (
     <Card>
@@ -119,11 +122,10 @@ export function AreaCard({
             Area
           </Text>
           <Text tone="secondary">
-            {formatArea(computeAreaBreakdown(metrics, unit).stockAreaM2, unit)}{" "}
-            of stock
+            {formatArea(breakdown.stockAreaM2, unit)} of stock
           </Text>
         </View>
-        <AreaBreakdown metrics={metrics} />
+        <AreaChart breakdown={breakdown} />
       </View>
       <Divider />
       <StatRow
