@@ -2,6 +2,7 @@ import type { DatabaseFile } from "@/platform/services";
 import { openSqlJsConnection } from "./sqlJsConnection";
 
 const FILE_NAME = "sawmap.db";
+const MAX_SAVE_DELAY_MS = 1000;
 
 async function getFileHandle(): Promise<FileSystemFileHandle> {
   const directory = await navigator.storage.getDirectory();
@@ -14,11 +15,15 @@ async function readBytes(): Promise<Uint8Array> {
 }
 
 export async function writeDatabaseBytes(bytes: Uint8Array): Promise<void> {
-  await navigator.locks.request(FILE_NAME, async () => {
-    const stream = await (await getFileHandle()).createWritable();
-    await stream.write(bytes.slice());
-    await stream.close();
-  });
+  const stream = await (await getFileHandle()).createWritable();
+  await stream.write(bytes.slice());
+  await stream.close();
+}
+
+function waitForIdle(): Promise<unknown> {
+  return new Promise((resolve) =>
+    requestIdleCallback(resolve, { timeout: MAX_SAVE_DELAY_MS }),
+  );
 }
 
 /** Keeps the database in the browser's origin-private file system. */
@@ -26,21 +31,23 @@ export const browserDatabaseFile: DatabaseFile = {
   readBytes,
   async openConnection() {
     const connection = await openSqlJsConnection(await readBytes());
-    let saveTimer: ReturnType<typeof setTimeout> | undefined;
+    let isSaveScheduled = false;
     let isInTransaction = false;
 
-    function saveDatabase() {
+    async function saveDatabase() {
+      await waitForIdle();
+      isSaveScheduled = false;
       // Exporting would roll back an open transaction.
-      if (!isInTransaction) writeDatabaseBytes(connection.exportBytes());
+      if (!isInTransaction) await writeDatabaseBytes(connection.exportBytes());
     }
 
     return {
       executeStatement(source, parameters) {
         if (["begin", "commit", "rollback"].includes(source))
           isInTransaction = source === "begin";
-        if (!source.startsWith("select")) {
-          clearTimeout(saveTimer);
-          saveTimer = setTimeout(saveDatabase);
+        if (!source.startsWith("select") && !isSaveScheduled) {
+          isSaveScheduled = true;
+          navigator.locks.request(FILE_NAME, saveDatabase);
         }
         return connection.executeStatement(source, parameters);
       },

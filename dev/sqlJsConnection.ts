@@ -5,12 +5,17 @@ export interface SqlJsConnection extends SqliteConnection {
   exportBytes(): Uint8Array;
 }
 
+/** sql.js emulates a file system, where locks and a journal file only cost time. */
+const MEMORY_PRAGMAS =
+  "PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY";
+
 /** Opens an in-memory SQLite database, empty or from the file `bytes`. */
 export async function openSqlJsConnection(
   bytes?: Uint8Array,
 ): Promise<SqlJsConnection> {
   const { Database } = await initSqlJs();
   const sqlite = new Database(bytes);
+  sqlite.run(MEMORY_PRAGMAS);
   return {
     executeStatement(source, parameters) {
       const statement = sqlite.prepare(source, parameters);
@@ -25,7 +30,7 @@ export async function openSqlJsConnection(
     exportBytes() {
       const exportedBytes = sqlite.export();
       // export() reopens the database, which resets every pragma.
-      sqlite.run("PRAGMA foreign_keys = ON");
+      sqlite.run(`${MEMORY_PRAGMAS}; PRAGMA foreign_keys = ON`);
       return exportedBytes;
     },
   };

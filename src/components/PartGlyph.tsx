@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { View } from "react-native";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
 import type { Extent } from "@/core/drawing/figures";
 import {
@@ -12,6 +13,7 @@ import { getPartColors } from "@/core/drawing/partPalette";
 import type { PartInput } from "@/core/model/part";
 import { FONT_FAMILIES } from "@/lib/fonts";
 import { useTheme } from "@/lib/theme";
+import { useIsFirstFrame } from "./FirstFrame";
 
 const MARGIN = 2;
 const BAND_WIDTH = 2;
@@ -65,6 +67,8 @@ export const PartGlyph = memo(function PartGlyph({
   isNumberVisible = true,
 }: PartGlyphProps) {
   const { scheme, colors } = useTheme();
+  if (useIsFirstFrame()) return <View style={{ width: size, height: size }} />;
+
   const numberSize = {
     width: String(part.number).length * DIGIT_WIDTH + 7,
     height: NUMBER_FONT_SIZE + 4,

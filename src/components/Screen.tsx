@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { goBack } from "@/lib/navigation";
 import { useTheme } from "@/lib/theme";
 import { useScreenInsets } from "@/lib/useScreenInsets";
+import { FirstFrameProvider } from "./FirstFrame";
 import { IconButton } from "./IconButton";
 import { OverlayHost } from "./Overlay";
 import { MAX_CONTROL_FONT_SCALE, Text } from "./Text";
@@ -100,7 +101,7 @@ export function Screen({
     <View className="flex-1 bg-gray-1">
       <OverlayHost>
         <ScreenHeader {...headerProps} />
-        {children}
+        <FirstFrameProvider>{children}</FirstFrameProvider>
       </OverlayHost>
     </View>
   );

@@ -1,7 +1,9 @@
 import { memo } from "react";
+import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import type { Size } from "@/core/model/layout";
 import { useTheme } from "@/lib/theme";
+import { useIsFirstFrame } from "./FirstFrame";
 import { type MaterialAppearance, MaterialSurface } from "./MaterialSurface";
 
 const WIDTH = 56;
@@ -23,6 +25,9 @@ export const StockGlyph = memo(function StockGlyph({
   material,
 }: StockGlyphProps) {
   const { gray } = useTheme().colors;
+  if (useIsFirstFrame())
+    return <View style={{ width: WIDTH, height: HEIGHT }} />;
+
   const mmPerPixel = Math.max(
     MM_PER_PIXEL,
     stock.widthMm / WIDTH,

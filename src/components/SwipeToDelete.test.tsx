@@ -1,30 +1,37 @@
 import { fireGesture } from "@test/gestures";
 import { getButton, queryButton } from "@test/queries";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { View } from "react-native";
+import { SwipeArea } from "./SwipeArea";
 import { SwipeToDelete } from "./SwipeToDelete";
 import { Text } from "./Text";
 
 const ANIMATION_TIMEOUT_MS = 500;
 
-function NameRow({
-  name,
+function NameList({
+  names,
   disabled,
   onDelete = jest.fn(),
 }: {
-  name: string;
+  names: string[];
   disabled?: boolean;
   onDelete?(): void;
 }) {
   return (
-    <SwipeToDelete
-      itemId={name}
-      itemName={name}
-      disabled={disabled}
-      onDelete={onDelete}
-    >
-      <Text>{name}</Text>
-    </SwipeToDelete>
+    <SwipeArea>
+      <Text>Heading</Text>
+      {names.map((name, index) => (
+        <SwipeToDelete
+          // biome-ignore lint/suspicious/noArrayIndexKey: a virtualized list reuses its rows
+          key={index}
+          itemId={name}
+          itemName={name}
+          disabled={disabled}
+          onDelete={onDelete}
+        >
+          <Text>{name}</Text>
+        </SwipeToDelete>
+      ))}
+    </SwipeArea>
   );
 }
 
@@ -32,7 +39,21 @@ function finishAnimation(): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(ANIMATION_TIMEOUT_MS));
 }
 
-async function swipeRow(translationX: number, velocityX = 0): Promise<void> {
+/** Runs the capture phase of a touch on `text`, from the outside in. */
+function touchText(text: string): void {
+  for (const element of [
+    screen.getByTestId("swipe-area"),
+    screen.getByText(text),
+  ])
+    fireEvent(element, "startShouldSetResponderCapture");
+}
+
+async function swipeText(
+  text: string,
+  translationX: number,
+  velocityX = 0,
+): Promise<void> {
+  touchText(text);
   await fireGesture("swipe-to-delete", [
     { translationX: 0 },
     { translationX, velocityX },
@@ -49,8 +70,8 @@ describe("SwipeToDelete", () => {
 
   it("deletes from the button that a swipe uncovers", async () => {
     const onDelete = jest.fn();
-    render(<NameRow name="Door" onDelete={onDelete} />);
-    await swipeRow(-60);
+    render(<NameList names={["Door"]} onDelete={onDelete} />);
+    await swipeText("Door", -60);
 
     fireEvent.press(getButton("Delete Door"));
 
@@ -58,24 +79,24 @@ describe("SwipeToDelete", () => {
   });
 
   it("closes again after a short, slow swipe", async () => {
-    render(<NameRow name="Door" />);
+    render(<NameList names={["Door"]} />);
 
-    await swipeRow(-20);
+    await swipeText("Door", -20);
 
     expect(queryDeleteButton()).not.toBeOnTheScreen();
   });
 
   it("opens after a short, fast swipe", async () => {
-    render(<NameRow name="Door" />);
+    render(<NameList names={["Door"]} />);
 
-    await swipeRow(-20, -800);
+    await swipeText("Door", -20, -800);
 
     expect(queryDeleteButton()).toBeOnTheScreen();
   });
 
   it("closes when the open row is tapped", async () => {
-    render(<NameRow name="Door" />);
-    await swipeRow(-60);
+    render(<NameList names={["Door"]} />);
+    await swipeText("Door", -60);
 
     fireEvent.press(
       screen.getByTestId("swiped-row", { includeHiddenElements: true }),
@@ -86,36 +107,46 @@ describe("SwipeToDelete", () => {
   });
 
   it("closes when another row is swiped", async () => {
-    const doorRow = <NameRow key="door" name="Door" />;
-    render(<View>{doorRow}</View>);
-    await swipeRow(-60);
-    // The gesture's test id refers to the row that mounted last.
-    screen.rerender(
-      <View>
-        {doorRow}
-        <NameRow name="Shelf" />
-      </View>,
-    );
+    render(<NameList names={["Door", "Shelf"]} />);
+    await swipeText("Door", -60);
 
-    await swipeRow(-60);
+    await swipeText("Shelf", -60);
 
     expect(queryDeleteButton()).toHaveAccessibleName("Delete Shelf");
   });
 
-  it("closes when its row is recycled for another item", async () => {
-    render(<NameRow name="Door" />);
-    await swipeRow(-60);
+  it("moves no row when the swipe starts outside of the rows", async () => {
+    render(<NameList names={["Door"]} />);
+    touchText("Door");
 
-    screen.rerender(<NameRow name="Shelf" />);
+    await swipeText("Heading", -60);
+
+    expect(queryDeleteButton()).not.toBeOnTheScreen();
+  });
+
+  it("does not open a row that was swiped while disabled", async () => {
+    render(<NameList names={["Door"]} disabled />);
+    await swipeText("Door", -60);
+
+    screen.rerender(<NameList names={["Door"]} />);
+
+    expect(queryDeleteButton()).not.toBeOnTheScreen();
+  });
+
+  it("closes when its row is recycled for another item", async () => {
+    render(<NameList names={["Door"]} />);
+    await swipeText("Door", -60);
+
+    screen.rerender(<NameList names={["Shelf"]} />);
 
     expect(queryDeleteButton()).not.toBeOnTheScreen();
   });
 
   it("closes when it is disabled", async () => {
-    render(<NameRow name="Door" />);
-    await swipeRow(-60);
+    render(<NameList names={["Door"]} />);
+    await swipeText("Door", -60);
 
-    screen.rerender(<NameRow name="Door" disabled />);
+    screen.rerender(<NameList names={["Door"]} disabled />);
 
     expect(queryDeleteButton()).not.toBeOnTheScreen();
   });

@@ -3,9 +3,10 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
   StyleSheet,
+  type TextStyle,
 } from "react-native";
 import { FONT_FAMILIES } from "@/lib/fonts";
-import { type Tone, useTheme } from "@/lib/theme";
+import { THEMES, type Tone, useTheme } from "@/lib/theme";
 
 const { regular, medium, semibold, bold } = FONT_FAMILIES;
 
@@ -19,6 +20,22 @@ const VARIANTS = StyleSheet.create({
   body: { fontSize: 15, lineHeight: 20, fontFamily: regular },
   caption: { fontSize: 13, lineHeight: 18, fontFamily: regular },
 });
+
+function createStyles(
+  property: "color" | "fontFamily",
+  valuesByName: Record<string, string>,
+) {
+  const entries = Object.entries(valuesByName).map(
+    ([name, value]): [string, TextStyle] => [name, { [property]: value }],
+  );
+  return StyleSheet.create(Object.fromEntries(entries));
+}
+
+const WEIGHTS = createStyles("fontFamily", FONT_FAMILIES);
+const TONES = {
+  light: createStyles("color", THEMES.light.tones),
+  dark: createStyles("color", THEMES.dark.tones),
+};
 
 export const MAX_FONT_SCALE = 2;
 /** Headers and buttons do not scroll, so they must leave room for the content. */
@@ -49,7 +66,7 @@ export const Text = memo(function Text({
   children,
   ...props
 }: TextProps) {
-  const { tones } = useTheme();
+  const { scheme } = useTheme();
   return (
     <NativeText
       // NativeWind wraps even a component that has no class.
@@ -57,8 +74,8 @@ export const Text = memo(function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         VARIANTS[variant],
-        weight && { fontFamily: FONT_FAMILIES[weight] },
-        { color: tones[tone] },
+        weight && WEIGHTS[weight],
+        TONES[scheme][tone],
         style,
       ]}
       {...props}

@@ -3,9 +3,10 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from "@shopify/flash-list";
-import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import { useEffect, useImperativeHandle, useRef } from "react";
 import { type LayoutChangeEvent, View, type ViewProps } from "react-native";
-import { waitForPaint } from "@/lib/scheduling";
+import { usePaintedValue } from "@/lib/usePaintedValue";
+import { FirstFrameProvider } from "./FirstFrame";
 
 const DRAW_DISTANCE = 250;
 /** Each batch costs a layout pass, and the default is two rows. */
@@ -34,7 +35,7 @@ function Cell({ index: _index, onLayout, ...props }: CellProps) {
 
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   /** A new search starts at its first match. */
-  searchText?: string | null;
+  searchText?: string;
 }
 
 /**
@@ -51,22 +52,20 @@ export function VirtualList<Item>({
     if (searchText) listRef.current?.scrollToTop();
   }, [searchText]);
 
-  const { data } = props;
-  const [paintedData, setPaintedData] = useState<typeof data>(null);
-  useEffect(() => {
-    waitForPaint().then(() => setPaintedData(data));
-  }, [data]);
+  const isPainted = usePaintedValue(props.data) === props.data;
 
   return (
-    <FlashList
-      ref={listRef}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      CellRendererComponent={Cell}
-      overrideProps={{ initialDrawBatchSize: INITIAL_BATCH_SIZE }}
-      drawDistance={data === paintedData ? DRAW_DISTANCE : 0}
-      {...props}
-    />
+    <FirstFrameProvider>
+      <FlashList
+        ref={listRef}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        CellRendererComponent={Cell}
+        overrideProps={{ initialDrawBatchSize: INITIAL_BATCH_SIZE }}
+        drawDistance={isPainted ? DRAW_DISTANCE : 0}
+        {...props}
+      />
+    </FirstFrameProvider>
   );
 }

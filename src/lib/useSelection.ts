@@ -1,12 +1,14 @@
 import { useCallback, useMemo, useState } from "react";
 
+/** The identities of `start`, `toggle` and `exit` are stable. */
 export interface Selection {
   /** True in selection mode, even while no row is selected. */
   isActive: boolean;
   selectedIds: ReadonlySet<string>;
+  start(): void;
   /** Enters selection mode with exactly `ids` selected. */
   select(ids: Iterable<string>): void;
-  /** Enters selection mode if necessary. Its identity is stable. */
+  /** Enters selection mode if necessary. */
   toggle(id: string): void;
   exit(): void;
 }
@@ -27,14 +29,17 @@ export function useSelection(): Selection {
     (id: string) => setIds((current) => toggleId(current ?? NO_IDS, id)),
     [],
   );
+  const start = useCallback(() => setIds(NO_IDS), []);
+  const exit = useCallback(() => setIds(null), []);
   return useMemo(
     () => ({
       isActive: ids !== null,
       selectedIds: ids ?? NO_IDS,
       select: (nextIds) => setIds(new Set(nextIds)),
+      start,
       toggle,
-      exit: () => setIds(null),
+      exit,
     }),
-    [ids, toggle],
+    [ids, start, toggle, exit],
   );
 }

@@ -9,11 +9,13 @@ import {
 } from "@/core/drawing/sheetStacks";
 import type { PartsById } from "@/core/model/resolvedPart";
 import { DeferredContent } from "../DeferredContent";
+import { useIsFirstFrame } from "../FirstFrame";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { SheetThumbnail } from "./SheetThumbnail";
 
 const TAB_WIDTH = 66;
+const TAB_HEIGHT = 68;
 const TAB_GAP = 7;
 const TAB_PITCH = TAB_WIDTH + TAB_GAP;
 const THUMBNAIL_HEIGHT = 36;
@@ -22,25 +24,32 @@ const MAX_TAB_FONT_SCALE = 1.2;
 interface SheetTabProps {
   stack: SheetStack;
   partsById: PartsById;
+  stackIndex: number;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(stackIndex: number): void;
 }
 
-function SheetTab({ stack, partsById, isSelected, onPress }: SheetTabProps) {
+const SheetTab = memo(function SheetTab({
+  stack,
+  partsById,
+  stackIndex,
+  isSelected,
+  onSelect,
+}: SheetTabProps) {
   const isRemnant = stack.sheet.kind === "remnant";
   return (
     <Pressable
       role="tab"
       aria-label={`${formatStackName(stack)}${isRemnant ? ", remnant" : ""}`}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(stackIndex)}
       className={clsx(
-        "h-[68px] items-center justify-center gap-0.5 rounded-field pt-1 active:opacity-70",
+        "items-center justify-center gap-0.5 rounded-field pt-1 active:opacity-70",
         isSelected
           ? "border-2 border-accent-8 bg-accent-2"
           : "border border-gray-4 bg-card",
       )}
-      style={{ width: TAB_WIDTH, marginRight: TAB_GAP }}
+      style={{ width: TAB_WIDTH, height: TAB_HEIGHT, marginRight: TAB_GAP }}
     >
       <View style={{ height: THUMBNAIL_HEIGHT }}>
         <DeferredContent>
@@ -80,7 +89,7 @@ function SheetTab({ stack, partsById, isSelected, onPress }: SheetTabProps) {
       )}
     </Pressable>
   );
-}
+});
 
 interface SheetPagerProps {
   stacks: SheetStack[];
@@ -105,6 +114,7 @@ export const SheetPager = memo(function SheetPager({
     });
   }, [stackIndex]);
 
+  if (useIsFirstFrame()) return <View style={{ height: TAB_HEIGHT }} />;
   return (
     <FlatList
       ref={listRef}
@@ -130,8 +140,9 @@ export const SheetPager = memo(function SheetPager({
         <SheetTab
           stack={item}
           partsById={partsById}
+          stackIndex={index}
           isSelected={index === stackIndex}
-          onPress={() => onSelect(index)}
+          onSelect={onSelect}
         />
       )}
     />

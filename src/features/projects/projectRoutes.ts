@@ -1,7 +1,14 @@
 import { router, useLocalSearchParams } from "expo-router";
 
+export const PROJECT_TABS = ["parts", "sheets", "settings"] as const;
+export type ProjectTab = (typeof PROJECT_TABS)[number];
+
+export function isProjectTab(name: string): name is ProjectTab {
+  return PROJECT_TABS.some((tab) => tab === name);
+}
+
 export function openProject(projectId: string): void {
-  // An open editor would treat the link as a tab change and keep its project.
+  // Back leads to the project list, also from a copy of the open project.
   if (router.canDismiss()) router.dismissAll();
   router.push(`/projects/${projectId}/parts`);
 }

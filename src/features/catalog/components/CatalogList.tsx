@@ -4,6 +4,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/fields/SearchField";
 import { GroupedList } from "@/components/GroupedList";
 import { SectionCaption } from "@/components/SectionHeader";
+import { SwipeArea } from "@/components/SwipeArea";
 import { formatCatalogName } from "@/core/model/displayNames";
 import { createFuzzyFilter } from "@/core/search";
 import { useUnit } from "@/lib/settingsStore";
@@ -36,15 +37,17 @@ export function CatalogList<Entry extends CatalogEntry>({
         onChangeText={setSearchText}
       />
       {sections.length > 0 ? (
-        <GroupedList
-          hasFloatingButton
-          sections={sections}
-          searchText={searchText}
-          renderSectionHeader={({ key }) =>
-            key === "archived" && <SectionCaption title="Archived" />
-          }
-          renderItem={renderEntry}
-        />
+        <SwipeArea>
+          <GroupedList
+            hasFloatingButton
+            sections={sections}
+            searchText={searchText}
+            renderSectionHeader={({ key }) =>
+              key === "archived" && <SectionCaption title="Archived" />
+            }
+            renderItem={renderEntry}
+          />
+        </SwipeArea>
       ) : (
         <EmptyState
           icon={MagnifyingGlassIcon}

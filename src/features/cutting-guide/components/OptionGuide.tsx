@@ -15,12 +15,11 @@ import { createCuttingGuide } from "../cuttingGuide";
 import { useGuideDimensions } from "../hooks/useGuideDimensions";
 import { useGuideNavigation } from "../hooks/useGuideNavigation";
 import { GuideFooter } from "./GuideFooter";
-import { OverviewMap } from "./OverviewMap";
+import { GuideMap } from "./GuideMap";
 import { ProgressStrip } from "./ProgressStrip";
 import { SheetOverview } from "./SheetOverview";
 import { StepCard } from "./StepCard";
 import { StepListSheet } from "./StepListSheet";
-import { StepMap } from "./StepMap";
 
 interface OptionGuideProps {
   details: ProjectDetails;
@@ -82,11 +81,7 @@ export function OptionGuide({
       >
         <ProgressStrip stepNumber={stepNumber} stepCount={guide.steps.length} />
         <Card className="mt-1">
-          {isOverview ? (
-            <OverviewMap guide={guide} {...mapViewport} />
-          ) : (
-            <StepMap guide={guide} stepNumber={stepNumber} {...mapViewport} />
-          )}
+          <GuideMap guide={guide} stepNumber={stepNumber} {...mapViewport} />
         </Card>
         {isOverview ? (
           <SheetOverview

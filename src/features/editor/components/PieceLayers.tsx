@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { Path } from "react-native-svg";
 import { LabelLayer } from "@/components/sheet-map/LabelLayer";
 import { MarkLayer, PieceLayer } from "@/components/sheet-map/MapLayers";
@@ -13,12 +12,6 @@ import { useUnit } from "@/lib/settingsStore";
 import { useTheme } from "@/lib/theme";
 import { useEditorSession } from "../hooks/useEditor";
 
-/** Its key is its label's content, so an edit renders only the labels that changed. */
-const KeyedLabel = memo(
-  LabelLayer,
-  (previous, next) => previous.color === next.color,
-);
-
 export function PieceLayers({
   placements,
   view,
@@ -29,9 +22,7 @@ export function PieceLayers({
   const { colors } = useTheme();
   const pieces = drawPieces(placements, useEditorSession().partsById, view);
   const labels = listPieceLabels(pieces, view, useUnit(), SCREEN_LABEL_METRICS);
-  const labelsByKey = new Map(
-    labels.map((label) => [JSON.stringify(label), label]),
-  );
+
   // A triangle or a circle occupies its whole bounding rectangle.
   const hatchLines = pieces
     .filter(({ outline }) => outline.kind !== "rect")
@@ -43,9 +34,7 @@ export function PieceLayers({
       <Path d={formatPathData(hatchLines)} stroke={colors.gray[7]} />
       <PieceLayer pieces={pieces} />
       <MarkLayer pieces={pieces} view={view} />
-      {[...labelsByKey].map(([key, label]) => (
-        <KeyedLabel key={key} labels={[label]} color={colors.partText} />
-      ))}
+      <LabelLayer labels={labels} color={colors.partText} />
     </>
   );
 }

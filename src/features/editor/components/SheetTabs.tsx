@@ -72,6 +72,7 @@ export const SheetTabs = memo(function SheetTabs({
           length: pitch,
           offset: left + index * pitch,
         })}
+        initialNumToRender={Math.ceil(right / pitch)}
         windowSize={5}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{

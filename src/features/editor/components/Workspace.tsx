@@ -2,6 +2,7 @@ import clsx from "clsx";
 import { type ReactNode, useState } from "react";
 import { type LayoutRectangle, View } from "react-native";
 import { DotGrid } from "@/components/DotGrid";
+import { FirstFrameProvider } from "@/components/FirstFrame";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 import { useDragScene } from "../hooks/useDragScene";
 import { useEditorState } from "../hooks/useEditor";
@@ -55,7 +56,9 @@ export function Workspace({ notice }: { notice: ReactNode }) {
         onLayout={(event) => setCanvasLayout(event.nativeEvent.layout)}
       >
         {canvasLayout !== UNMEASURED_CANVAS && (
-          <Canvas key={sheetIndex} view={scene.view} drag={drag} />
+          <FirstFrameProvider>
+            <Canvas key={sheetIndex} view={scene.view} drag={drag} />
+          </FirstFrameProvider>
         )}
       </View>
       <View

@@ -14,6 +14,7 @@ import { StockRow } from "./StockRow";
 export interface ItemRowOptions {
   /** Used stock is a record: it can be opened, but not selected or deleted. */
   isUsed: boolean;
+  onToggle(itemId: string): void;
   onOpen(item: InventoryItem): void;
   onDelete(item: InventoryItem): void;
 }
@@ -22,7 +23,6 @@ interface InventoryItemRowProps extends ItemRowOptions {
   row: ItemRow;
   /** Undefined outside selection mode. */
   isChecked: boolean | undefined;
-  onToggle(itemId: string): void;
 }
 
 export const InventoryItemRow = memo(function InventoryItemRow({

@@ -1,6 +1,8 @@
 import { memo, useMemo } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
+import { RowSelection } from "@/components/RowSelection";
+import { SwipeArea } from "@/components/SwipeArea";
 import { Text } from "@/components/Text";
 import { VirtualList } from "@/components/VirtualList";
 import { listInventoryRows } from "@/core/inventory/inventoryRows";
@@ -9,13 +11,13 @@ import { formatStockTotals } from "@/core/inventory/stockText";
 import type { InventoryItem } from "@/core/model/stock";
 import type { Inventory } from "@/db/repositories/inventory";
 import { useScreenInsets } from "@/lib/useScreenInsets";
-import type { Selection } from "@/lib/useSelection";
 import { GroupHeader } from "./GroupHeader";
 import { InventoryItemRow, type ItemRowOptions } from "./InventoryItemRow";
 
 interface InventoryListProps extends Inventory, ItemRowOptions {
-  searchText: string | null;
-  selection: Selection;
+  searchText: string;
+  /** Null while the list cannot enter selection mode. */
+  onStartSelection: (() => void) | null;
   collapsedKeys: ReadonlySet<string>;
   onToggleGroup(key: string): void;
 }
@@ -24,7 +26,7 @@ export const InventoryList = memo(function InventoryList({
   items,
   locations,
   searchText,
-  selection,
+  onStartSelection,
   collapsedKeys,
   onToggleGroup,
   ...rowOptions
@@ -39,50 +41,51 @@ export const InventoryList = memo(function InventoryList({
     formatStockTotals(groupItems, (item) => getListedCount(item, isUsed));
 
   return (
-    <VirtualList
-      data={rows}
-      searchText={searchText}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      contentContainerStyle={{
-        paddingHorizontal: insets.horizontal,
-        paddingBottom: insets.bottomWithFloatingButton,
-      }}
-      ListHeaderComponent={
-        <View className="min-h-11 flex-row items-center pl-1">
-          <Text variant="caption" tone="secondary" className="flex-1">
-            {`${isUsed ? "Used" : "In stock"}: ${formatTotals(items)}`}
-          </Text>
-          {!isUsed && !selection.isActive && (
-            <Button
-              label="Select"
-              variant="plain"
-              size="small"
-              onPress={() => selection.select([])}
+    <SwipeArea>
+      <VirtualList
+        data={rows}
+        searchText={searchText}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        contentContainerStyle={{
+          paddingHorizontal: insets.horizontal,
+          paddingBottom: insets.bottomWithFloatingButton,
+        }}
+        ListHeaderComponent={
+          <View className="min-h-11 flex-row items-center pl-1">
+            <Text variant="caption" tone="secondary" className="flex-1">
+              {`${isUsed ? "Used" : "In stock"}: ${formatTotals(items)}`}
+            </Text>
+            {onStartSelection && (
+              <Button
+                label="Select"
+                variant="plain"
+                size="small"
+                onPress={onStartSelection}
+              />
+            )}
+          </View>
+        }
+        renderItem={({ item: row }) =>
+          row.type === "item" ? (
+            <RowSelection id={row.item.id}>
+              {(isChecked) => (
+                <InventoryItemRow
+                  row={row}
+                  isChecked={isChecked}
+                  {...rowOptions}
+                />
+              )}
+            </RowSelection>
+          ) : (
+            <GroupHeader
+              group={row}
+              detail={formatTotals(row.items)}
+              onToggle={() => onToggleGroup(row.key)}
             />
-          )}
-        </View>
-      }
-      renderItem={({ item: row }) =>
-        row.type === "item" ? (
-          <InventoryItemRow
-            row={row}
-            isChecked={
-              selection.isActive
-                ? selection.selectedIds.has(row.item.id)
-                : undefined
-            }
-            onToggle={selection.toggle}
-            {...rowOptions}
-          />
-        ) : (
-          <GroupHeader
-            group={row}
-            detail={formatTotals(row.items)}
-            onToggle={() => onToggleGroup(row.key)}
-          />
-        )
-      }
-    />
+          )
+        }
+      />
+    </SwipeArea>
   );
 });

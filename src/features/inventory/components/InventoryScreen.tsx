@@ -8,6 +8,7 @@ import { FloatingButton } from "@/components/FloatingButton";
 import { SearchField } from "@/components/fields/SearchField";
 import { IconButton } from "@/components/IconButton";
 import { QueryBoundary } from "@/components/QueryBoundary";
+import { RowSelectionProvider } from "@/components/RowSelection";
 import { Screen } from "@/components/Screen";
 import { getSelectionHeader } from "@/components/SelectionBar";
 import {
@@ -118,17 +119,22 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
           onClearFilters={() => changeCriteria(EMPTY_STOCK_FILTER, null)}
         />
       ) : (
-        <InventoryList
-          items={items}
-          locations={locations}
-          isUsed={filter.isUsed}
-          searchText={searchText}
-          selection={selection}
-          collapsedKeys={collapsedKeys}
-          onToggleGroup={toggleGroup}
-          onOpen={showItem}
-          onDelete={deleteItem}
-        />
+        <RowSelectionProvider selection={selection}>
+          <InventoryList
+            items={items}
+            locations={locations}
+            isUsed={filter.isUsed}
+            searchText={searchText ?? ""}
+            collapsedKeys={collapsedKeys}
+            onStartSelection={
+              filter.isUsed || selection.isActive ? null : selection.start
+            }
+            onToggle={selection.toggle}
+            onToggleGroup={toggleGroup}
+            onOpen={showItem}
+            onDelete={deleteItem}
+          />
+        </RowSelectionProvider>
       )}
       {selection.isActive ? (
         <StockSelectionBar

@@ -64,8 +64,8 @@ export function AddSetForm({ details, initialMaterial }: AddSetFormProps) {
     if (!canAddPartSet(currentSet)) return;
     addPartSet.mutate(currentSet, {
       onSuccess: () => {
-        replaceText(extractInvalidLines(text, currentSet));
         if (currentSet.errors.length === 0) return closeScreen();
+        replaceText(extractInvalidLines(text, currentSet));
         showToast({ message: `Added ${formatPieceCount(currentSet.parts)}` });
       },
     });

@@ -6,7 +6,11 @@ import { Text } from "@/components/Text";
 import type { PartSet } from "@/core/part-list/set/createPartSet";
 import { listPreviewLines } from "@/core/part-list/set/previewLines";
 import { formatCount, formatNumber } from "@/core/units/formatNumber";
+import { usePaintedValue } from "@/lib/usePaintedValue";
 import { PreviewRow } from "./PreviewRow";
+
+/** Fills the space below the form. The other lines of a paste follow after a frame. */
+const MAX_IMMEDIATE_LINE_COUNT = 4;
 
 function FormatHelp({ children }: { children: ReactNode }) {
   return (
@@ -39,11 +43,16 @@ export function SetPreview({
   emptyAction,
 }: SetPreviewProps) {
   const { parts, errors } = partSet;
-  const sections = useMemo(
-    () => [
-      { key: "preview", items: listPreviewLines(partSet, firstPartNumber) },
-    ],
+  const lines = useMemo(
+    () => listPreviewLines(partSet, firstPartNumber),
     [partSet, firstPartNumber],
+  );
+  const maxLineCount =
+    (usePaintedValue(lines.length) ?? 0) + MAX_IMMEDIATE_LINE_COUNT;
+  const lineCount = Math.min(lines.length, maxLineCount);
+  const sections = useMemo(
+    () => [{ key: "preview", items: lines.slice(0, lineCount) }],
+    [lines, lineCount],
   );
   return (
     <GroupedList

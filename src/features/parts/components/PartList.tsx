@@ -1,14 +1,15 @@
 import { memo, useMemo } from "react";
 import { GroupedList } from "@/components/GroupedList";
 import { MaterialIcon } from "@/components/MaterialIcon";
+import { RowSelection } from "@/components/RowSelection";
 import { SectionHeader } from "@/components/SectionHeader";
+import { SwipeArea } from "@/components/SwipeArea";
 import { SwipeToDelete } from "@/components/SwipeToDelete";
 import { getRequired, groupBy, indexById } from "@/core/collections";
 import { formatCatalogName, formatPartName } from "@/core/model/displayNames";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import type { ResolvedPart } from "@/core/model/resolvedPart";
 import { useUnit } from "@/lib/settingsStore";
-import type { Selection } from "@/lib/useSelection";
 import { formatPieceCount } from "../formatPieceCount";
 import { useDeleteParts } from "../hooks/usePartMutations";
 import { openPartForm } from "../partRoutes";
@@ -60,38 +61,46 @@ const EditablePartRow = memo(function EditablePartRow({
 
 interface PartListProps {
   details: ProjectDetails;
-  selection: Selection;
+  onToggle(partId: string): void;
 }
 
-export function PartList({ details, selection }: PartListProps) {
+export const PartList = memo(function PartList({
+  details,
+  onToggle,
+}: PartListProps) {
   const unit = useUnit();
   const sections = useMemo(() => groupByMaterial(details), [details]);
   const deleteParts = useDeleteParts(details.project.id);
 
   function renderPart(part: ResolvedPart) {
     if (details.project.cutAt !== null) return <PartRow part={part} />;
-    const { isActive, selectedIds } = selection;
     return (
-      <EditablePartRow
-        part={part}
-        isChecked={isActive ? selectedIds.has(part.id) : undefined}
-        onToggle={selection.toggle}
-        onDelete={deleteParts}
-      />
+      <RowSelection id={part.id}>
+        {(isChecked) => (
+          <EditablePartRow
+            part={part}
+            isChecked={isChecked}
+            onToggle={onToggle}
+            onDelete={deleteParts}
+          />
+        )}
+      </RowSelection>
     );
   }
 
   return (
-    <GroupedList
-      sections={sections}
-      renderSectionHeader={({ material, items }) => (
-        <SectionHeader
-          title={formatCatalogName(material, unit)}
-          leading={<MaterialIcon color={material.color} />}
-          detail={formatPieceCount(items)}
-        />
-      )}
-      renderItem={renderPart}
-    />
+    <SwipeArea>
+      <GroupedList
+        sections={sections}
+        renderSectionHeader={({ material, items }) => (
+          <SectionHeader
+            title={formatCatalogName(material, unit)}
+            leading={<MaterialIcon color={material.color} />}
+            detail={formatPieceCount(items)}
+          />
+        )}
+        renderItem={renderPart}
+      />
+    </SwipeArea>
   );
-}
+});

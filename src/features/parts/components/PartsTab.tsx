@@ -5,9 +5,10 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
+import { RowSelectionProvider } from "@/components/RowSelection";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import { usePartSelection } from "@/features/projects/hooks/usePartSelection";
 import { useScreenInsets } from "@/lib/useScreenInsets";
+import type { Selection } from "@/lib/useSelection";
 import { openAddSet, openPartForm } from "../partRoutes";
 import { CopyPartsButton } from "./CopyPartsButton";
 import { PartList } from "./PartList";
@@ -43,8 +44,13 @@ function AddButtons({
   );
 }
 
-export function PartsTab({ details }: { details: ProjectDetails }) {
-  const selection = usePartSelection();
+interface PartsTabProps {
+  details: ProjectDetails;
+  /** The project editor owns it, since its header and footer follow it. */
+  selection: Selection;
+}
+
+export function PartsTab({ details, selection }: PartsTabProps) {
   const { horizontal } = useScreenInsets();
   const { project, parts } = details;
   const isEditable = project.cutAt === null;
@@ -63,7 +69,9 @@ export function PartsTab({ details }: { details: ProjectDetails }) {
   }
   return (
     <View className="flex-1">
-      <PartList details={details} selection={selection} />
+      <RowSelectionProvider selection={selection}>
+        <PartList details={details} onToggle={selection.toggle} />
+      </RowSelectionProvider>
       {isEditable && selection.isActive && (
         <PartSelectionBar details={details} selection={selection} />
       )}
@@ -78,7 +86,7 @@ export function PartsTab({ details }: { details: ProjectDetails }) {
           <IconButton
             icon={ListChecksIcon}
             label="Select parts"
-            onPress={() => selection.select([])}
+            onPress={selection.start}
           />
         </View>
       )}

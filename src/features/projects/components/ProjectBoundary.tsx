@@ -10,7 +10,7 @@ import { useProjectId } from "../projectRoutes";
 interface ProjectQueryBoundaryProps<Data> {
   /** Its data is null for a project that does not exist. */
   query: UseQueryResult<Data | null>;
-  header?: ScreenHeaderProps;
+  header: ScreenHeaderProps;
   children(data: Data): ReactNode;
 }
 
@@ -32,8 +32,8 @@ export function ProjectQueryBoundary<Data>({
 }
 
 interface ProjectBoundaryProps {
-  /** Heads the loading and error states. A tab, which has no header, omits it. */
-  title?: string;
+  /** Heads the loading and error states. */
+  title: string;
   children(details: ProjectDetails): ReactNode;
 }
 
@@ -41,10 +41,7 @@ interface ProjectBoundaryProps {
 export function ProjectBoundary({ title, children }: ProjectBoundaryProps) {
   const query = useProjectDetails(useProjectId());
   return (
-    <ProjectQueryBoundary
-      query={query}
-      header={title === undefined ? undefined : { title }}
-    >
+    <ProjectQueryBoundary query={query} header={{ title }}>
       {children}
     </ProjectQueryBoundary>
   );

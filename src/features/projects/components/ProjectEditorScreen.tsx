@@ -1,29 +1,56 @@
-import { Slot } from "expo-router";
-import { useTabsWithTriggers } from "expo-router/ui";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
-import { memo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { getSelectionHeader } from "@/components/SelectionBar";
 import { sumBy } from "@/core/collections";
+import type { Project } from "@/core/model/project";
 import type { ProjectDetails } from "@/core/model/projectDetails";
 import { formatDate } from "@/core/units/formatDate";
 import { formatCount } from "@/core/units/formatNumber";
+import { PartsTab } from "@/features/parts/components/PartsTab";
+import { SheetsTab } from "@/features/sheets/components/SheetsTab";
 import { goBack } from "@/lib/navigation";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 import { useSelection } from "@/lib/useSelection";
-import { PartSelectionContext } from "../hooks/usePartSelection";
-import { openProject, useProjectId } from "../projectRoutes";
+import { openProject, type ProjectTab } from "../projectRoutes";
 import { getStatusBadge } from "../projectStatus";
 import { ProjectBoundary } from "./ProjectBoundary";
 import { ProjectFooter } from "./ProjectFooter";
 import { ProjectMenu } from "./ProjectMenu";
-import { PROJECT_TABS, ProjectTabBar } from "./ProjectTabBar";
+import { ProjectSettingsTab } from "./ProjectSettingsTab";
+import { ProjectTabBar } from "./ProjectTabBar";
 
-function ProjectEditor({ project, parts }: ProjectDetails) {
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+function ProjectMenuButton({ project }: { project: Project }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={DotsThreeIcon}
+        label="Project menu"
+        onPress={() => setIsOpen(true)}
+      />
+      <ProjectMenu
+        project={isOpen ? project : null}
+        onClose={() => setIsOpen(false)}
+        onDuplicated={openProject}
+        onDeleted={goBack}
+      />
+    </>
+  );
+}
+
+function ProjectEditor({
+  details,
+  tab,
+}: {
+  details: ProjectDetails;
+  tab: ProjectTab;
+}) {
+  const { project, parts } = details;
+
   const { horizontal } = useScreenInsets();
   const pieceCount = sumBy(parts, (part) => part.quantity);
   const selection = useSelection();
@@ -35,18 +62,12 @@ function ProjectEditor({ project, parts }: ProjectDetails) {
     : {
         title: project.name,
         subtitle: `${getStatusBadge(project).label} · ${formatCount(pieceCount, "part")}`,
-        trailing: (
-          <IconButton
-            icon={DotsThreeIcon}
-            label="Project menu"
-            onPress={() => setIsMenuOpen(true)}
-          />
-        ),
+        trailing: <ProjectMenuButton project={project} />,
       };
 
   return (
     <Screen {...header}>
-      <ProjectTabBar onSwitch={selection.exit} />
+      <ProjectTabBar selectedTab={tab} onSwitch={selection.exit} />
       {project.cutAt !== null && (
         <View className="pt-2" style={{ paddingHorizontal: horizontal }}>
           <Notice
@@ -55,47 +76,25 @@ function ProjectEditor({ project, parts }: ProjectDetails) {
           />
         </View>
       )}
-      <PartSelectionContext value={selection}>
-        {/* Only the selected tab is mounted: a hidden list cannot measure its rows. */}
-        <View className="flex-1">
-          <Slot />
-        </View>
-      </PartSelectionContext>
+      {/* Only the selected tab is mounted: a hidden list cannot measure its rows. */}
+      <View className="flex-1">
+        {tab === "parts" && (
+          <PartsTab details={details} selection={selection} />
+        )}
+        {tab === "sheets" && <SheetsTab details={details} />}
+        {tab === "settings" && <ProjectSettingsTab project={project} />}
+      </View>
       {!selection.isActive && (
         <ProjectFooter project={project} hasParts={parts.length > 0} />
       )}
-      <ProjectMenu
-        project={isMenuOpen ? project : null}
-        onClose={() => setIsMenuOpen(false)}
-        onDuplicated={openProject}
-        onDeleted={goBack}
-      />
     </Screen>
   );
 }
 
-/** Memoized, because the tab navigator renders on every navigation in the app. */
-const LoadedProjectEditor = memo(function LoadedProjectEditor() {
+export function ProjectEditorScreen({ tab }: { tab: ProjectTab }) {
   return (
     <ProjectBoundary title="Project">
-      {(details) => <ProjectEditor {...details} />}
+      {(details) => <ProjectEditor details={details} tab={tab} />}
     </ProjectBoundary>
-  );
-});
-
-export function ProjectEditorScreen() {
-  const projectId = useProjectId();
-  const { NavigationContent } = useTabsWithTriggers({
-    backBehavior: "none",
-    triggers: PROJECT_TABS.map(({ name }) => ({
-      type: "internal",
-      name,
-      href: `/projects/${projectId}/${name}`,
-    })),
-  });
-  return (
-    <NavigationContent>
-      <LoadedProjectEditor />
-    </NavigationContent>
   );
 }

@@ -4,6 +4,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/fields/SearchField";
 import { GroupedList } from "@/components/GroupedList";
 import { SectionCaption } from "@/components/SectionHeader";
+import { SwipeArea } from "@/components/SwipeArea";
 import { SwipeToDelete } from "@/components/SwipeToDelete";
 import { groupBy } from "@/core/collections";
 import { createFuzzyFilter } from "@/core/search";
@@ -78,21 +79,23 @@ export const ProjectList = memo(function ProjectList({
           message="Try another project name or a material."
         />
       ) : (
-        <GroupedList
-          hasFloatingButton
-          sections={sections}
-          searchText={searchText}
-          renderSectionHeader={(section) => (
-            <SectionCaption title={section.key} />
-          )}
-          renderItem={(project) => (
-            <DeletableProjectRow
-              project={project}
-              onOpenMenu={setMenuProject}
-              onDelete={deleteProject.mutate}
-            />
-          )}
-        />
+        <SwipeArea>
+          <GroupedList
+            hasFloatingButton
+            sections={sections}
+            searchText={searchText}
+            renderSectionHeader={(section) => (
+              <SectionCaption title={section.key} />
+            )}
+            renderItem={(project) => (
+              <DeletableProjectRow
+                project={project}
+                onOpenMenu={setMenuProject}
+                onDelete={deleteProject.mutate}
+              />
+            )}
+          />
+        </SwipeArea>
       )}
       <ProjectMenu
         project={menuProject}

@@ -1,37 +1,18 @@
-import { useTabTrigger } from "expo-router/ui";
+import { router } from "expo-router";
+import { memo } from "react";
 import { Segment, SegmentTrack } from "@/components/SegmentedControl";
 import { useScreenInsets } from "@/lib/useScreenInsets";
+import { PROJECT_TABS, type ProjectTab } from "../projectRoutes";
 
-export const PROJECT_TABS = [
-  { name: "parts", label: "Parts" },
-  { name: "sheets", label: "Sheets" },
-  { name: "settings", label: "Settings" },
-];
+const TAB_LABELS = { parts: "Parts", sheets: "Sheets", settings: "Settings" };
 
-interface ProjectTabProps {
-  name: string;
-  label: string;
+export const ProjectTabBar = memo(function ProjectTabBar({
+  selectedTab,
+  onSwitch,
+}: {
+  selectedTab: ProjectTab;
   onSwitch(): void;
-}
-
-function ProjectTab({ name, label, onSwitch }: ProjectTabProps) {
-  const { trigger, switchTab } = useTabTrigger({ name });
-  const isSelected = trigger?.isFocused ?? false;
-  return (
-    <Segment
-      role="tab"
-      aria-selected={isSelected}
-      label={label}
-      isSelected={isSelected}
-      onPress={() => {
-        onSwitch();
-        switchTab(name, {});
-      }}
-    />
-  );
-}
-
-export function ProjectTabBar({ onSwitch }: Pick<ProjectTabProps, "onSwitch">) {
+}) {
   const { horizontal } = useScreenInsets();
   return (
     <SegmentTrack
@@ -40,8 +21,18 @@ export function ProjectTabBar({ onSwitch }: Pick<ProjectTabProps, "onSwitch">) {
       style={{ marginHorizontal: horizontal }}
     >
       {PROJECT_TABS.map((tab) => (
-        <ProjectTab key={tab.name} {...tab} onSwitch={onSwitch} />
+        <Segment
+          key={tab}
+          role="tab"
+          aria-selected={tab === selectedTab}
+          label={TAB_LABELS[tab]}
+          isSelected={tab === selectedTab}
+          onPress={() => {
+            onSwitch();
+            router.setParams({ tab });
+          }}
+        />
       ))}
     </SegmentTrack>
   );
-}
+});

@@ -1,4 +1,5 @@
 import clsx from "clsx";
+import { memo } from "react";
 import {
   ActivityIndicator,
   Pressable,
@@ -44,43 +45,21 @@ function listFigures(option: LayoutMetrics, unit: Unit) {
   ];
 }
 
-interface OptionCardProps {
+interface OptionFiguresProps {
   title: string;
   option: LayoutMetrics;
-  isSelected: boolean;
-  disabled: boolean;
-  onPress(): void;
 }
 
-function OptionCard({
+const OptionFigures = memo(function OptionFigures({
   title,
   option,
-  isSelected,
-  disabled,
-  onPress,
-}: OptionCardProps) {
+}: OptionFiguresProps) {
   const figures = listFigures(option, useUnit());
-  const efficiency = formatPercent(option.efficiencyPct, 0);
   const typeStyle =
     useScreenInsets().contentWidth < MIN_REGULAR_TYPE_WIDTH && SMALL_TYPE;
   return (
-    <Pressable
-      role="radio"
-      aria-label={[
-        title,
-        `${efficiency} efficiency`,
-        ...figures.map((figure) => figure.join(" ")),
-      ].join(", ")}
-      aria-checked={isSelected}
-      disabled={disabled}
-      onPress={onPress}
-      className={clsx(
-        "grow rounded-card active:opacity-70",
-        isSelected
-          ? "border-2 border-accent-8 bg-accent-2 px-[7px] py-[9px]"
-          : "border border-gray-4 bg-card px-2 py-2.5",
-      )}
-    >
+    <>
+      {" "}
       <Text
         variant="caption"
         weight="semibold"
@@ -91,7 +70,7 @@ function OptionCard({
       </Text>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-0.5 pb-0.5">
         <Text variant="input" weight="bold" style={{ letterSpacing: -0.6 }}>
-          {efficiency}
+          {formatPercent(option.efficiencyPct, 0)}
         </Text>
         <Text
           variant="caption"
@@ -116,6 +95,44 @@ function OptionCard({
           </Text>
         </View>
       ))}
+    </>
+  );
+});
+
+interface OptionCardProps extends OptionFiguresProps {
+  isSelected: boolean;
+  disabled: boolean;
+  onPress(): void;
+}
+
+function OptionCard({
+  title,
+  option,
+  isSelected,
+  disabled,
+  onPress,
+}: OptionCardProps) {
+  const figures = listFigures(option, useUnit());
+  const efficiency = formatPercent(option.efficiencyPct, 0);
+  return (
+    <Pressable
+      role="radio"
+      aria-label={[
+        title,
+        `${efficiency} efficiency`,
+        ...figures.map((figure) => figure.join(" ")),
+      ].join(", ")}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={onPress}
+      className={clsx(
+        "grow rounded-card active:opacity-70",
+        isSelected
+          ? "border-2 border-accent-8 bg-accent-2 px-[7px] py-[9px]"
+          : "border border-gray-4 bg-card px-2 py-2.5",
+      )}
+    >
+      <OptionFigures title={title} option={option} />{" "}
     </Pressable>
   );
 }

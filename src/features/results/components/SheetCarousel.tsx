@@ -1,7 +1,19 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useDeferredValue, useEffect, useRef } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 import type { SheetStack } from "@/core/drawing/sheetStacks";
 import { useScreenInsets } from "@/lib/useScreenInsets";
+
+/** A page out of view is updated after the current one. */
+function PageContent({
+  isCurrent,
+  children,
+}: {
+  isCurrent: boolean;
+  children: ReactNode;
+}) {
+  const deferredChildren = useDeferredValue(children);
+  return isCurrent ? children : deferredChildren;
+}
 
 interface SheetCarouselProps {
   stacks: SheetStack[];
@@ -65,7 +77,9 @@ export function SheetCarousel({
           className="grow"
           style={{ width, paddingHorizontal: horizontal }}
         >
-          {renderPage(item)}
+          <PageContent isCurrent={index === stackIndex}>
+            {renderPage(item)}
+          </PageContent>
         </View>
       )}
     />

@@ -1,4 +1,5 @@
 import { RowGroup } from "@/components/Card";
+import { DeferredContent } from "@/components/DeferredContent";
 import { CutModeField } from "@/components/fields/CutModeField";
 import { LengthRow } from "@/components/fields/LengthRow";
 import { Row } from "@/components/Row";
@@ -78,8 +79,10 @@ export function SettingsScreen() {
             <BandAllowanceRow allowancePct={settings.bandAllowancePct} />
           </RowGroup>
         </Section>
-        <BackupSection />
-        <VersionFooter />
+        <DeferredContent>
+          <BackupSection />
+          <VersionFooter />
+        </DeferredContent>
       </ScrollContent>
     </Screen>
   );

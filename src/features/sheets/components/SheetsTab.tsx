@@ -9,6 +9,7 @@ import { GroupedList } from "@/components/GroupedList";
 import { MaterialIcon } from "@/components/MaterialIcon";
 import { QueryBoundary } from "@/components/QueryBoundary";
 import { SectionHeader } from "@/components/SectionHeader";
+import { SwipeArea } from "@/components/SwipeArea";
 import { listMatchingRemnants } from "@/core/calculation/stockSupply";
 import { sumBy } from "@/core/collections";
 import type { Material } from "@/core/model/catalog";
@@ -86,32 +87,34 @@ function SheetList(props: SheetListProps) {
   const remnants =
     project.cutAt === null ? listMatchingRemnants(details, availableStock) : [];
   return (
-    <GroupedList
-      sections={sections}
-      header={
-        <RemnantsFirstSwitch
-          project={project}
-          remnantCount={sumBy(remnants, (item) => item.availableCount)}
-        />
-      }
-      renderSectionHeader={({ material, requiredAreaM2 }) => (
-        <SectionHeader
-          title={formatCatalogName(material, unit)}
-          leading={<MaterialIcon color={material.color} />}
-          detail={formatRequiredArea(requiredAreaM2, unit)}
-        />
-      )}
-      renderItem={(row) => (
-        <SheetListRow
-          project={project}
-          row={row}
-          onToggleRemnants={() =>
-            setExpandedIds(toggleId(expandedIds, row.material.id))
-          }
-          onPickStock={() => onPickStock(row.material)}
-        />
-      )}
-    />
+    <SwipeArea>
+      <GroupedList
+        sections={sections}
+        header={
+          <RemnantsFirstSwitch
+            project={project}
+            remnantCount={sumBy(remnants, (item) => item.availableCount)}
+          />
+        }
+        renderSectionHeader={({ material, requiredAreaM2 }) => (
+          <SectionHeader
+            title={formatCatalogName(material, unit)}
+            leading={<MaterialIcon color={material.color} />}
+            detail={formatRequiredArea(requiredAreaM2, unit)}
+          />
+        )}
+        renderItem={(row) => (
+          <SheetListRow
+            project={project}
+            row={row}
+            onToggleRemnants={() =>
+              setExpandedIds(toggleId(expandedIds, row.material.id))
+            }
+            onPickStock={() => onPickStock(row.material)}
+          />
+        )}
+      />
+    </SwipeArea>
   );
 }
 

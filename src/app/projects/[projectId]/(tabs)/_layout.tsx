@@ -1,1 +1,0 @@
-export { ProjectEditorScreen as default } from "@/features/projects/components/ProjectEditorScreen";

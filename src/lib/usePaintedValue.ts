@@ -1,0 +1,14 @@
+import { useEffect, useState } from "react";
+import { waitForPaint } from "./scheduling";
+
+/**
+ * Returns `value` once it has been painted, and until then the previous one.
+ * Unlike `useDeferredValue`, it causes a render that cannot be interrupted.
+ */
+export function usePaintedValue<Value>(value: Value): Value | undefined {
+  const [paintedValue, setPaintedValue] = useState<Value>();
+  useEffect(() => {
+    waitForPaint().then(() => setPaintedValue(value));
+  }, [value]);
+  return paintedValue;
+}
