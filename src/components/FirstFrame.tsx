@@ -12,7 +12,7 @@ export function FirstFrameProvider({ children }: { children: ReactNode }) {
 }
 
 /**
- * True in the first frame of the enclosing `Screen` or `VirtualList`. What mounts
+ * True in the first frame of the enclosing screen, overlay or list. What mounts
  * later, such as a row that scrolls into view, is complete at once.
  */
 export function useIsFirstFrame(): boolean {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Pressable } from "react-native";
 import { RAISED_SHADOW } from "@/lib/theme";
 import { Icon, type IconComponent } from "./Icon";
@@ -8,7 +9,11 @@ interface IconButtonProps {
   onPress(): void;
 }
 
-export function IconButton({ icon, label, onPress }: IconButtonProps) {
+export const IconButton = memo(function IconButton({
+  icon,
+  label,
+  onPress,
+}: IconButtonProps) {
   return (
     <Pressable
       role="button"
@@ -20,4 +25,4 @@ export function IconButton({ icon, label, onPress }: IconButtonProps) {
       <Icon icon={icon} weight="bold" />
     </Pressable>
   );
-}
+});

@@ -9,6 +9,7 @@ import {
 } from "react";
 import { StyleSheet, View } from "react-native";
 import { DoubleTapGuard } from "./DoubleTapGuard";
+import { FirstFrameProvider } from "./FirstFrame";
 
 type SetOverlay = (overlayId: string, content: ReactNode | undefined) => void;
 
@@ -48,7 +49,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           collapsable={false}
           aria-hidden={index < overlays.size - 1}
         >
-          {content}
+          <FirstFrameProvider>{content}</FirstFrameProvider>
         </View>
       ))}
       <DoubleTapGuard contentKey={[...overlays.keys()].join()} />

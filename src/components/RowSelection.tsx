@@ -23,6 +23,10 @@ export function RowSelectionProvider({
   );
 }
 
+export function useIsSelectingRows(): boolean {
+  return use(SelectedIdsContext) !== null;
+}
+
 interface RowSelectionProps {
   id: string;
   /** `isChecked` is undefined outside selection mode. */

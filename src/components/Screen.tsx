@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { goBack } from "@/lib/navigation";
 import { useTheme } from "@/lib/theme";
@@ -25,6 +25,23 @@ export function CloseButton({ onPress = goBack }: { onPress?(): void }) {
   return <IconButton icon={XIcon} label="Close" onPress={onPress} />;
 }
 
+const HeaderFade = memo(function HeaderFade() {
+  const backgroundColor = useTheme().colors.gray[1];
+  return (
+    <LinearGradient
+      colors={[backgroundColor, `${backgroundColor}00`]}
+      style={{
+        position: "absolute",
+        left: 0,
+        right: 0,
+        bottom: -12,
+        height: 12,
+        pointerEvents: "none",
+      }}
+    />
+  );
+});
+
 function ScreenHeader({
   title,
   subtitle,
@@ -34,7 +51,6 @@ function ScreenHeader({
   const { top, horizontal } = useScreenInsets();
   // Both sides are equally wide, which centres the title, until `trailing` needs more.
   const [trailingWidth, setTrailingWidth] = useState(ICON_BUTTON_WIDTH);
-  const backgroundColor = useTheme().colors.gray[1];
   return (
     <View className="z-10" style={{ paddingTop: top }}>
       <View
@@ -77,17 +93,7 @@ function ScreenHeader({
           </View>
         </View>
       </View>
-      <LinearGradient
-        colors={[backgroundColor, `${backgroundColor}00`]}
-        style={{
-          position: "absolute",
-          left: 0,
-          right: 0,
-          bottom: -12,
-          height: 12,
-          pointerEvents: "none",
-        }}
-      />
+      <HeaderFade />
     </View>
   );
 }

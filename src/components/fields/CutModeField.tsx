@@ -1,4 +1,5 @@
 import clsx from "clsx";
+import { memo } from "react";
 import { Pressable, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
 import { Text } from "@/components/Text";
@@ -22,6 +23,33 @@ const CUT_PATHS: Record<CutMode, { firstStage: string; laterStages: string }> =
     },
   };
 
+const CutModeGlyph = memo(function CutModeGlyph({
+  cutMode,
+}: {
+  cutMode: CutMode;
+}) {
+  const { colors } = useTheme();
+  return (
+    <Svg width={56} height={40}>
+      <Rect
+        x={1}
+        y={1}
+        width={54}
+        height={38}
+        rx={4}
+        fill={colors.card}
+        stroke={colors.gray[8]}
+      />
+      <Path d={CUT_PATHS[cutMode].laterStages} stroke={colors.gray[8]} />
+      <Path
+        d={CUT_PATHS[cutMode].firstStage}
+        stroke={colors.gray[12]}
+        strokeWidth={2}
+      />
+    </Svg>
+  );
+});
+
 interface CutModeFieldProps {
   label: string;
   value: CutMode;
@@ -35,7 +63,6 @@ export function CutModeField({
   disabled,
   onChange,
 }: CutModeFieldProps) {
-  const { colors } = useTheme();
   return (
     <View className="gap-2.5 px-4 pt-3.5 pb-4">
       <Text variant="label">{label}</Text>
@@ -55,26 +82,7 @@ export function CutModeField({
                 : "border border-gray-5 py-3",
             )}
           >
-            <Svg width={56} height={40}>
-              <Rect
-                x={1}
-                y={1}
-                width={54}
-                height={38}
-                rx={4}
-                fill={colors.card}
-                stroke={colors.gray[8]}
-              />
-              <Path
-                d={CUT_PATHS[cutMode].laterStages}
-                stroke={colors.gray[8]}
-              />
-              <Path
-                d={CUT_PATHS[cutMode].firstStage}
-                stroke={colors.gray[12]}
-                strokeWidth={2}
-              />
-            </Svg>
+            <CutModeGlyph cutMode={cutMode} />
             <Text
               weight={cutMode === value ? "semibold" : "medium"}
               numberOfLines={1}

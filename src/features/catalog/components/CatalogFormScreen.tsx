@@ -56,10 +56,10 @@ export function CatalogFormScreen<Input extends FieldValues>({
   children,
 }: CatalogFormScreenProps<Input>) {
   const { isDirty } = useFormState({ control: form.control });
-  const closeForm = useUnsavedChangesGuard(isDirty);
+  const { guard, closeScreen } = useUnsavedChangesGuard(isDirty);
   const handleSave = form.handleSubmit((input) => {
-    if (entry && !isDirty) closeForm();
-    else saveMutation.mutate(input, { onSuccess: closeForm });
+    if (entry && !isDirty) closeScreen();
+    else saveMutation.mutate(input, { onSuccess: closeScreen });
   });
 
   return (
@@ -69,7 +69,7 @@ export function CatalogFormScreen<Input extends FieldValues>({
       leading={<CloseButton />}
       trailing={
         entry && (
-          <RemoveButton kind={kind} entry={entry} onRemoved={closeForm} />
+          <RemoveButton kind={kind} entry={entry} onRemoved={closeScreen} />
         )
       }
     >
@@ -81,6 +81,7 @@ export function CatalogFormScreen<Input extends FieldValues>({
           onPress={() => handleSave()}
         />
       </Footer>
+      {guard}
     </Screen>
   );
 }

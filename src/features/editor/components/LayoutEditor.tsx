@@ -19,12 +19,12 @@ export function LayoutEditor(headerProps: ScreenHeaderProps) {
     sheetIndex,
     getValidation,
   );
-  const closeEditor = useUnsavedChangesGuard(status.isChanged);
+  const { guard, closeScreen } = useUnsavedChangesGuard(status.isChanged);
   const saveEdits = useSaveEdits();
 
   function handleSaved() {
     showToast({ message: "Layout saved" });
-    closeEditor();
+    closeScreen();
   }
 
   return (
@@ -44,6 +44,7 @@ export function LayoutEditor(headerProps: ScreenHeaderProps) {
       }
     >
       <Workspace notice={<StatusNotice status={status} />} />
+      {guard}
     </Screen>
   );
 }

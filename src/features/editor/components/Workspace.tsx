@@ -1,5 +1,5 @@
 import clsx from "clsx";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { type LayoutRectangle, View } from "react-native";
 import { DotGrid } from "@/components/DotGrid";
 import { FirstFrameProvider } from "@/components/FirstFrame";
@@ -35,6 +35,9 @@ export function Workspace({ notice }: { notice: ReactNode }) {
   const [canvasLayout, setCanvasLayout] =
     useState<LayoutRectangle>(UNMEASURED_CANVAS);
   const [trayY, setTrayY] = useState(0);
+  const isCanvasMeasured = canvasLayout !== UNMEASURED_CANVAS;
+  // The map is what the user waits for, so the tabs mount after it.
+  const areTabsMounted = useDeferredValue(isCanvasMeasured);
   const tabStrip = useTabStrip();
   const scene = useDragScene(canvasLayout, tabStrip, trayY - canvasLayout.y);
   const drag = usePieceDrag(scene);
@@ -49,13 +52,15 @@ export function Workspace({ notice }: { notice: ReactNode }) {
       >
         {notice}
       </View>
-      <SheetTabs tabStrip={tabStrip} drag={drag} />
+      <View className="min-h-12">
+        {areTabsMounted && <SheetTabs tabStrip={tabStrip} drag={drag} />}
+      </View>
       <View
         testID="editor-canvas"
         style={{ flex: 1, minHeight: MIN_CANVAS_SIDE }}
         onLayout={(event) => setCanvasLayout(event.nativeEvent.layout)}
       >
-        {canvasLayout !== UNMEASURED_CANVAS && (
+        {isCanvasMeasured && (
           <FirstFrameProvider>
             <Canvas key={sheetIndex} view={scene.view} drag={drag} />
           </FirstFrameProvider>

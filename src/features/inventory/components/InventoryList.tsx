@@ -1,7 +1,7 @@
 import { memo, useMemo } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
-import { RowSelection } from "@/components/RowSelection";
+import { RowSelection, useIsSelectingRows } from "@/components/RowSelection";
 import { SwipeArea } from "@/components/SwipeArea";
 import { Text } from "@/components/Text";
 import { VirtualList } from "@/components/VirtualList";
@@ -14,10 +14,16 @@ import { useScreenInsets } from "@/lib/useScreenInsets";
 import { GroupHeader } from "./GroupHeader";
 import { InventoryItemRow, type ItemRowOptions } from "./InventoryItemRow";
 
+function SelectButton({ onPress }: { onPress(): void }) {
+  if (useIsSelectingRows()) return null;
+  return (
+    <Button label="Select" variant="plain" size="small" onPress={onPress} />
+  );
+}
+
 interface InventoryListProps extends Inventory, ItemRowOptions {
   searchText: string;
-  /** Null while the list cannot enter selection mode. */
-  onStartSelection: (() => void) | null;
+  onStartSelection(): void;
   collapsedKeys: ReadonlySet<string>;
   onToggleGroup(key: string): void;
 }
@@ -56,14 +62,7 @@ export const InventoryList = memo(function InventoryList({
             <Text variant="caption" tone="secondary" className="flex-1">
               {`${isUsed ? "Used" : "In stock"}: ${formatTotals(items)}`}
             </Text>
-            {onStartSelection && (
-              <Button
-                label="Select"
-                variant="plain"
-                size="small"
-                onPress={onStartSelection}
-              />
-            )}
+            {!isUsed && <SelectButton onPress={onStartSelection} />}
           </View>
         }
         renderItem={({ item: row }) =>

@@ -126,9 +126,7 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
             isUsed={filter.isUsed}
             searchText={searchText ?? ""}
             collapsedKeys={collapsedKeys}
-            onStartSelection={
-              filter.isUsed || selection.isActive ? null : selection.start
-            }
+            onStartSelection={selection.start}
             onToggle={selection.toggle}
             onToggleGroup={toggleGroup}
             onOpen={showItem}

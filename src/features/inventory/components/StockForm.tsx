@@ -75,7 +75,7 @@ export function StockForm({
       ? createEditDraft(item)
       : createNewDraft(options.materials, initialMaterialId),
   });
-  const closeForm = useUnsavedChangesGuard(form.formState.isDirty);
+  const { guard, closeScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const saveItem = useSaveStockItem(item?.id);
   // A ref, because the second tap of a double tap can precede the next render.
   const isSaving = useRef(false);
@@ -123,10 +123,11 @@ export function StockForm({
           <Button
             label="Save"
             className="grow"
-            onPress={() => submit(closeForm)}
+            onPress={() => submit(closeScreen)}
           />
         </View>
       </Footer>
+      {guard}
     </Screen>
   );
 }

@@ -52,8 +52,8 @@ export function AddSetForm({ details, initialMaterial }: AddSetFormProps) {
     () => createPartSet(parsedList, options, details),
     [parsedList, options, details],
   );
-  const closeScreen = useUnsavedChangesGuard(text.trim() !== "");
-  const addPartSet = useAddPartSet(project.id);
+  const { guard, closeScreen } = useUnsavedChangesGuard(text.trim() !== "");
+  const addPartSet = useAddPartSet(project.id, partSet.parts.length);
 
   function changeOptions(changes: Partial<SetOptions>) {
     setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
@@ -142,6 +142,7 @@ export function AddSetForm({ details, initialMaterial }: AddSetFormProps) {
         onAnswer={(thirdNumberMeaning) => changeOptions({ thirdNumberMeaning })}
         onAdd={handleAdd}
       />
+      {guard}
     </>
   );
 }

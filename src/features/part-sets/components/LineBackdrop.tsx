@@ -5,8 +5,6 @@ import type { LineMessage } from "@/core/part-list/types";
 import { FONT_FAMILIES } from "@/lib/fonts";
 
 const LINE_HEIGHT = 28;
-/** Fills the field. The other lines of a paste mount in the background. */
-const MAX_IMMEDIATE_LINE_COUNT = 12;
 export const VERTICAL_PADDING = 10;
 
 /** The input and its backdrop share this style, so that they wrap alike. */
@@ -54,13 +52,16 @@ const BackdropLine = memo(function BackdropLine({
 export function LineBackdrop({
   lines,
   errors,
+  fieldHeight,
 }: {
+  fieldHeight: number;
   lines: string[];
   errors: LineMessage[];
 }) {
   const invalidLineNumbers = new Set(errors.map((error) => error.lineNumber));
+  // A paste fills the field at once, and its other lines mount in the background.
   const mountedCount =
-    useDeferredValue(lines.length) + MAX_IMMEDIATE_LINE_COUNT;
+    useDeferredValue(lines.length) + Math.ceil(fieldHeight / LINE_HEIGHT);
   const numberedLines = lines.slice(0, mountedCount).map((text, index) => ({
     text,
     lineNumber: index + 1,

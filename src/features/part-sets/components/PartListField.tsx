@@ -97,7 +97,9 @@ export function PartListField({
         style={{ height }}
         contentContainerStyle={{ minHeight: height }}
       >
-        {hasBackdrop && <LineBackdrop lines={lines} errors={errors} />}
+        {hasBackdrop && (
+          <LineBackdrop lines={lines} errors={errors} fieldHeight={height} />
+        )}
         <TextInput
           multiline
           aria-label="Part list"

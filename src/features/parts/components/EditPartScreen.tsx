@@ -31,7 +31,7 @@ function EditPartForm({
     details,
     convertPartToDraft(part),
   );
-  const closeScreen = useUnsavedChangesGuard(isDirty);
+  const { guard, closeScreen } = useUnsavedChangesGuard(isDirty);
   const updateParts = useUpdateParts(project.id);
   const renamePart = useRenamePart(project.id);
   const deleteParts = useDeleteParts(project.id);
@@ -65,6 +65,7 @@ function EditPartForm({
       <Footer>
         <Button label="Save" onPress={() => submit(savePart)} />
       </Footer>
+      {guard}
     </Screen>
   );
 }

@@ -43,7 +43,7 @@ function NewPartForm({
       ? createNextDraft(previousPart)
       : createEmptyDraft(findDefaultMaterial(details)),
   );
-  const closeScreen = useUnsavedChangesGuard(isDirty);
+  const { guard, closeScreen } = useUnsavedChangesGuard(isDirty);
   const addParts = useAddParts(details.project.id);
   const [partNumber] = useState(
     (previousPart?.number ?? details.parts.length) + 1,
@@ -95,6 +95,7 @@ function NewPartForm({
           />
         </View>
       </Footer>
+      {guard}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import type { ProjectDetails } from "@/core/model/projectDetails";
 import { formatDate } from "@/core/units/formatDate";
 import { formatCount } from "@/core/units/formatNumber";
 import { PartsTab } from "@/features/parts/components/PartsTab";
+import { ResultsPreloader } from "@/features/results/components/ResultsPreloader";
 import { SheetsTab } from "@/features/sheets/components/SheetsTab";
 import { goBack } from "@/lib/navigation";
 import { useScreenInsets } from "@/lib/useScreenInsets";
@@ -86,6 +87,9 @@ function ProjectEditor({
       </View>
       {!selection.isActive && (
         <ProjectFooter project={project} hasParts={parts.length > 0} />
+      )}
+      {project.status !== "draft" && (
+        <ResultsPreloader projectId={project.id} pieceCount={pieceCount} />
       )}
     </Screen>
   );

@@ -10,6 +10,7 @@ import { groupBy } from "@/core/collections";
 import { createFuzzyFilter } from "@/core/search";
 import { formatPeriod } from "@/core/units/formatDate";
 import type { ProjectSummary } from "@/db/repositories/projectSummaries";
+import { usePaintedValue } from "@/lib/usePaintedValue";
 import { useDeleteProject } from "../hooks/useProjectMutations";
 import { openProject } from "../projectRoutes";
 import { ProjectMenu } from "./ProjectMenu";
@@ -47,12 +48,13 @@ const DeletableProjectRow = memo(function DeletableProjectRow({
   );
 });
 
-export const ProjectList = memo(function ProjectList({
+const MatchingProjects = memo(function MatchingProjects({
   projects,
+  searchText,
 }: {
   projects: ProjectSummary[];
+  searchText: string;
 }) {
-  const [searchText, setSearchText] = useState("");
   const [menuProject, setMenuProject] = useState<ProjectSummary | null>(null);
   const deleteProject = useDeleteProject();
 
@@ -67,11 +69,6 @@ export const ProjectList = memo(function ProjectList({
 
   return (
     <>
-      <SearchField
-        label="Search projects"
-        value={searchText}
-        onChangeText={setSearchText}
-      />
       {sections.length === 0 ? (
         <EmptyState
           icon={MagnifyingGlassIcon}
@@ -105,3 +102,19 @@ export const ProjectList = memo(function ProjectList({
     </>
   );
 });
+
+export function ProjectList({ projects }: { projects: ProjectSummary[] }) {
+  const [searchText, setSearchText] = useState("");
+  // A keystroke can replace every row, so the field is painted first.
+  const paintedText = usePaintedValue(searchText) ?? "";
+  return (
+    <>
+      <SearchField
+        label="Search projects"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <MatchingProjects projects={projects} searchText={paintedText} />
+    </>
+  );
+}

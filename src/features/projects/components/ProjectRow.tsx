@@ -11,6 +11,14 @@ import { openProject } from "../projectRoutes";
 import { getStatusBadge } from "../projectStatus";
 import { ProjectThumbnail } from "./ProjectThumbnail";
 
+function MaterialSummary({ materials }: Pick<ProjectSummary, "materials">) {
+  return (
+    <Text tone="secondary" numberOfLines={1} ellipsizeMode="middle">
+      {formatMaterialSummary(materials, useUnit())}
+    </Text>
+  );
+}
+
 export function ProjectRow({
   project,
   onOpenMenu,
@@ -18,7 +26,6 @@ export function ProjectRow({
   project: ProjectSummary;
   onOpenMenu(): void;
 }) {
-  const unit = useUnit();
   return (
     <Pressable
       role="button"
@@ -45,9 +52,7 @@ export function ProjectRow({
             {project.name}
           </Text>
         </AdaptiveRow>
-        <Text tone="secondary" numberOfLines={1} ellipsizeMode="middle">
-          {formatMaterialSummary(project.materials, unit)}
-        </Text>
+        <MaterialSummary materials={project.materials} />
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-1.5">
           <Badge {...getStatusBadge(project)} />
           <Text variant="caption" tone="secondary">

@@ -1,5 +1,6 @@
 import { PencilRulerIcon } from "phosphor-react-native/src/icons/PencilRuler";
 import { View } from "react-native";
+import { useIsFirstFrame } from "@/components/FirstFrame";
 import { Icon } from "@/components/Icon";
 import { SheetThumbnail } from "@/components/sheet-map/SheetThumbnail";
 import type { Extent } from "@/core/drawing/figures";
@@ -21,6 +22,10 @@ function Placeholder({ extent }: { extent: Extent }) {
   );
 }
 
+function Skeleton({ extent }: { extent: Extent }) {
+  return <View className="rounded bg-gray-2" style={extent} />;
+}
+
 function FirstSheet({
   projectId,
   extent,
@@ -29,7 +34,7 @@ function FirstSheet({
   extent: Extent;
 }) {
   const { data: preview, isPending } = useSheetPreview(projectId);
-  if (isPending) return <View className="rounded bg-gray-2" style={extent} />;
+  if (isPending) return <Skeleton extent={extent} />;
   if (!preview) return <Placeholder extent={extent} />;
   return <SheetThumbnail {...preview} {...extent} />;
 }
@@ -43,9 +48,8 @@ export function ProjectThumbnail({
   width: number;
 }) {
   const extent = { width, height: width * 0.75 };
-  return project.status === "draft" ? (
-    <Placeholder extent={extent} />
-  ) : (
-    <FirstSheet projectId={project.id} extent={extent} />
-  );
+  const isFirstFrame = useIsFirstFrame();
+  if (project.status === "draft") return <Placeholder extent={extent} />;
+  if (isFirstFrame) return <Skeleton extent={extent} />;
+  return <FirstSheet projectId={project.id} extent={extent} />;
 }

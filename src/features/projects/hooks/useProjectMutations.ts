@@ -13,13 +13,10 @@ import { confirmLayoutChange } from "../confirmLayoutChange";
 import { useGeometryMutation } from "./useGeometryMutation";
 
 export function useCreateProject() {
-  const { defaultKerfMm, defaultCutMode } = useSettingsStore();
+  const kerfMm = useSettingsStore((settings) => settings.defaultKerfMm);
+  const cutMode = useSettingsStore((settings) => settings.defaultCutMode);
   return useDatabaseMutation(
-    (database) =>
-      createProject(database, {
-        kerfMm: defaultKerfMm,
-        cutMode: defaultCutMode,
-      }),
+    (database) => createProject(database, { kerfMm, cutMode }),
     { leavesScreen: true },
   );
 }

@@ -2,6 +2,7 @@ import { ListNumbersIcon } from "phosphor-react-native/src/icons/ListNumbers";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FirstFrameProvider } from "@/components/FirstFrame";
 import { IconButton } from "@/components/IconButton";
 import { Overlay } from "@/components/Overlay";
 import { CloseButton, Screen } from "@/components/Screen";
@@ -57,12 +58,15 @@ export function FullScreenMap({
           }}
         >
           <View
+            testID="full-screen-map"
             className="flex-1 overflow-hidden"
             onLayout={({ nativeEvent: { layout } }) =>
               setViewport({ width: layout.width, height: layout.height })
             }
           >
-            {viewport && renderMap(viewport)}
+            {viewport && (
+              <FirstFrameProvider>{renderMap(viewport)}</FirstFrameProvider>
+            )}
           </View>
         </View>
         <View className="gap-2.5 pt-2.5" style={{ paddingBottom: bottom }}>

@@ -3,7 +3,7 @@ import { findResultsWithStock } from "@/db/repositories/projectResults";
 import { useDatabaseQuery } from "@/lib/databaseHooks";
 
 /** A larger layout shows the loading state while it is read. */
-const MAX_IMMEDIATE_PIECE_COUNT = 3000;
+export const MAX_IMMEDIATE_PIECE_COUNT = 3000;
 
 /**
  * Reads the option at `previewIndex`, or the selected one when that is null.

@@ -1,7 +1,7 @@
 import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile";
 import { MoonIcon } from "phosphor-react-native/src/icons/Moon";
 import { SunIcon } from "phosphor-react-native/src/icons/Sun";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Row } from "@/components/Row";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -14,7 +14,9 @@ const APPEARANCE_OPTIONS = [
   { value: "dark", label: "Dark", icon: MoonIcon },
 ] as const;
 
-export function AppearanceRow({ appearance }: Pick<Settings, "appearance">) {
+export const AppearanceRow = memo(function AppearanceRow({
+  appearance,
+}: Pick<Settings, "appearance">) {
   const [isEditing, setIsEditing] = useState(false);
   const selectedOption = APPEARANCE_OPTIONS.find(
     ({ value }) => value === appearance,
@@ -42,4 +44,4 @@ export function AppearanceRow({ appearance }: Pick<Settings, "appearance">) {
       )}
     </>
   );
-}
+});

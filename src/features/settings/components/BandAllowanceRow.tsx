@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { NumberField } from "@/components/fields/NumberField";
 import { ValueSheet } from "@/components/fields/ValueSheet";
 import { Row } from "@/components/Row";
@@ -8,7 +8,11 @@ import { saveSettings } from "../saveSettings";
 
 const DESCRIPTION = "Added to the total length";
 
-export function BandAllowanceRow({ allowancePct }: { allowancePct: number }) {
+export const BandAllowanceRow = memo(function BandAllowanceRow({
+  allowancePct,
+}: {
+  allowancePct: number;
+}) {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
@@ -40,4 +44,4 @@ export function BandAllowanceRow({ allowancePct }: { allowancePct: number }) {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { TextField } from "@/components/fields/TextField";
 import { ValueSheet } from "@/components/fields/ValueSheet";
@@ -9,7 +9,11 @@ import { saveSettings } from "../saveSettings";
 
 const COMMON_SYMBOLS = ["€", "$", "£", "¥", "₹", "₽", "₴", "zł", "kr", "CHF"];
 
-export function CurrencyRow({ currencySymbol }: { currencySymbol: string }) {
+export const CurrencyRow = memo(function CurrencyRow({
+  currencySymbol,
+}: {
+  currencySymbol: string;
+}) {
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = () => setIsEditing(false);
   const saveSymbol = (symbol: string) =>
@@ -67,4 +71,4 @@ export function CurrencyRow({ currencySymbol }: { currencySymbol: string }) {
       )}
     </>
   );
-}
+});

@@ -53,7 +53,7 @@ export function SheetForm({
   const widthProps = useNumberFieldProps(control, "widthMm");
   const heightProps = useNumberFieldProps(control, "heightMm");
   const countProps = useNumberFieldProps(control, "count");
-  const closeForm = useUnsavedChangesGuard(formState.isDirty);
+  const { guard, closeScreen } = useUnsavedChangesGuard(formState.isDirty);
   const saveSheet = useSaveSheet(project.id, sheet?.id);
   const deleteSheet = useDeleteSheet(project.id);
 
@@ -66,9 +66,9 @@ export function SheetForm({
   );
 
   const handleSave = handleSubmit((values) => {
-    if (sheet && !formState.isDirty) return closeForm();
+    if (sheet && !formState.isDirty) return closeScreen();
     saveSheet.mutate(resolveGrainDirection(values, material), {
-      onSuccess: closeForm,
+      onSuccess: closeScreen,
     });
   });
 
@@ -85,7 +85,7 @@ export function SheetForm({
             icon={TrashIcon}
             label="Delete sheet"
             onPress={() =>
-              deleteSheet.mutate(sheet.id, { onSuccess: closeForm })
+              deleteSheet.mutate(sheet.id, { onSuccess: closeScreen })
             }
           />
         )
@@ -134,6 +134,7 @@ export function SheetForm({
           onPress={() => handleSave()}
         />
       </Footer>
+      {guard}
     </Screen>
   );
 }
