@@ -6,12 +6,12 @@ import {
   type Shape,
 } from "@/core/model/part";
 import { convertRangeInMessage } from "@/core/units/formatLength";
-import { parseLength } from "@/core/units/parseLength";
+import { type InputUnit, parseLength } from "@/core/units/parseLength";
 import { parseNumber } from "@/core/units/parseNumber";
 import { indexKeywords, normalizeKeyword } from "./keywords";
 import { createCellFailure, createFailure, createSuccess } from "./lineResult";
 import { ANY_PIECES_WORD, TIMES } from "./patterns";
-import type { LineResult, ListUnit, PartCells, PartValues } from "./types";
+import type { LineResult, PartCells, PartValues } from "./types";
 
 const partValuesSchema = partFieldsSchema
   .pick({ widthMm: true, heightMm: true, quantity: true, name: true })
@@ -30,7 +30,7 @@ const QUANTITY_MARK_PATTERN = new RegExp(
 
 export function parsePartCells(
   cells: PartCells,
-  unit: ListUnit,
+  unit: InputUnit,
 ): LineResult<PartValues> {
   const { shape: shapeText = "", thickness: thicknessText = "" } = cells;
   const shape = shapeText

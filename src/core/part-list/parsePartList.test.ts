@@ -203,6 +203,9 @@ describe("a note that names the unit", () => {
     ["Размеры в см:\n72×56", 720],
     ["Units: cm\n72×56", 720],
     ["Cut list (inches)\n10×12", 254],
+    ["All sizes in feet\n4×8×2 Banner", 1219.2],
+    ["Dimensions (m)\n1.2×0.6×2 Sign", 1200],
+    ["Units: dm\n12×14", 1200],
     ["Sizes in cm\nSizes in mm\n72×56", 72],
   ])("applies to the lines below it in %j", (text, widthMm) => {
     expect(readValues(text)).toMatchObject([{ widthMm }]);
@@ -215,12 +218,23 @@ describe("a note that names the unit", () => {
     expect(readValues(text)).toMatchObject([{ widthMm: 72 }]);
   });
 
-  it.each(["Doors in oak", "Built in", "Back panel: 3 mm", "Thickness in mm"])(
-    "is not found in %j",
-    (line) => {
-      expect(parsePartList(`${line}\n72×56`, "cm").headers).toEqual([]);
-    },
-  );
+  it.each([
+    "Doors in oak",
+    "Built in",
+    "Back panel: 3 mm",
+    "Thickness in mm",
+    "Bed (foot)",
+    "Material: DM",
+    "Rack: M",
+  ])("is not found in %j", (line) => {
+    expect(parsePartList(`${line}\n72×56`, "cm").headers).toEqual([]);
+  });
+});
+
+it("keeps the Spanish abbreviation of MDF in a name", () => {
+  expect(readValues("600×400 Puerta (DM)")).toMatchObject([
+    { widthMm: 600, name: "Puerta (DM)" },
+  ]);
 });
 
 it("reads a fraction in superscript and subscript digits", () => {

@@ -1,4 +1,5 @@
 import { formatNumber } from "@/core/units/formatNumber";
+import type { InputUnit } from "@/core/units/parseLength";
 import { isTotalLabel } from "./keywords";
 import { createFailure } from "./lineResult";
 import { parsePartCells } from "./parsePartCells";
@@ -17,7 +18,7 @@ import { findTextLimitMessage, MAX_LINE_LENGTH } from "./textLimits";
 import { findSize } from "./typed/findSize";
 import { removeLineDecorations } from "./typed/lineDecorations";
 import { splitTypedLine } from "./typed/splitTypedLine";
-import type { LineResult, ListUnit, ParsedPartList, PartValues } from "./types";
+import type { LineResult, ParsedPartList, PartValues } from "./types";
 
 type RowResult = LineResult<PartValues> | { skipReason: string };
 
@@ -25,7 +26,7 @@ type RowResult = LineResult<PartValues> | { skipReason: string };
 const FORMATTING_PATTERN =
   /^\s*(?:"?sep=.?"?[\s,;]*|```[a-z]*\s*|[-=_+|:,;][-=_+|:,;\s]*)$/i;
 
-function parseRowWithoutHeader(text: string, unit: ListUnit): RowResult {
+function parseRowWithoutHeader(text: string, unit: InputUnit): RowResult {
   const line = removeLineDecorations(text);
   if (line.trim() === "") return { skipReason: "No part on this line" };
   const plainCells = splitPlainRow(line);
@@ -38,7 +39,7 @@ function parseRowWithoutHeader(text: string, unit: ListUnit): RowResult {
 function parseRow(
   text: string,
   header: Header | null,
-  unit: ListUnit,
+  unit: InputUnit,
 ): RowResult {
   if (text.length > MAX_LINE_LENGTH) {
     return createFailure(
@@ -72,7 +73,7 @@ function describeHeader(header: Header): string {
  * Reads typed lines, chat messages, spreadsheet cells and CSV. A header applies
  * to the rows up to the next header. docs/part-lists.md has the rules.
  */
-export function parsePartList(text: string, unit: ListUnit): ParsedPartList {
+export function parsePartList(text: string, unit: InputUnit): ParsedPartList {
   const list: ParsedPartList = {
     parts: [],
     errors: [],

@@ -4,6 +4,7 @@ import { indexKeywords, normalizeKeyword } from "./keywords";
 const UNIT_BY_KEYWORD = indexKeywords<InputUnit>({
   mm: "mm, мм, millimeter, millimeters, millimetre, millimetres, milímetros",
   cm: "cm, cms, см, centimeter, centimeters, centimetre, centimetres, centímetros, zentimeter",
+  dm: "dm, дм, decimeter, decimeters, decimetre, decimetres",
   m: "m, м, meter, meters, metre, metres, metros",
   in: "in, ins, inch, inches, zoll, pouces, pulgadas, pollici, polegadas, дюйм, дюймы",
   ft: "ft, foot, feet",

@@ -8,13 +8,21 @@ import {
 import { roundToTick } from "./ticks";
 import { MM_PER_INCH } from "./unit";
 
-const MM_PER_UNIT = { mm: 1, cm: 10, m: 1000, in: MM_PER_INCH, ft: 304.8 };
+const MM_PER_UNIT = {
+  mm: 1,
+  cm: 10,
+  dm: 100,
+  m: 1000,
+  in: MM_PER_INCH,
+  ft: 304.8,
+};
 /** A unit that input can have; output has only the two of `Unit`. */
 export type InputUnit = keyof typeof MM_PER_UNIT;
 
 const UNIT_SUFFIXES: [InputUnit, RegExp][] = [
   ["mm", / ?(?:mm|мм)\.?$/],
   ["cm", / ?(?:cm|см)\.?$/],
+  ["dm", / ?dm\.?$/],
   ["m", / ?[mм]\.?$/],
   ["in", / ?(?:"|in\.?|inch|inches)$/],
 ];

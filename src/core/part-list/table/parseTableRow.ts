@@ -1,8 +1,9 @@
+import type { InputUnit } from "@/core/units/parseLength";
 import { hasValue, isNegative, isTotalLabel } from "../keywords";
 import { createFailure, createSuccess } from "../lineResult";
 import { parsePartCells } from "../parsePartCells";
 import { splitTypedLine } from "../typed/splitTypedLine";
-import type { LineResult, ListUnit, PartCells, PartValues } from "../types";
+import type { LineResult, PartCells, PartValues } from "../types";
 import { appendUnit, parseUnitName } from "../unitNames";
 import { listsHeightFirst } from "./columnTitles";
 import { type CellReader, parseAttributes } from "./parseAttributes";
@@ -31,7 +32,7 @@ export function findSkipReason(cells: string[], header: Header): string | null {
 function splitSizeCell(
   readCell: CellReader,
   title: string,
-  unit: ListUnit,
+  unit: InputUnit,
 ): LineResult<PartCells> {
   const quantity = readCell("quantity").replace(/\d$/, "$& pcs");
   const size = splitTypedLine(`${readCell("size")}, ${quantity}`, unit);
@@ -47,7 +48,7 @@ function splitSizeCell(
 export function parseTableRow(
   cells: string[],
   header: Header,
-  unit: ListUnit,
+  unit: InputUnit,
 ): LineResult<PartValues> {
   const { columns, delimiter, titles, hasLength } = header;
   // A delimiter inside a value shifts the columns. No value holds a tab.

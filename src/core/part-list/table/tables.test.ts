@@ -54,6 +54,7 @@ describe("headers", () => {
     ["Name,Length,Width,Unit,Qty", "Side,72,56,cm,2"],
     ["Name,Length,Width,Unit,Qty", "Side,72,56,Cm.,2"],
     ["Name;Length (cm, finished);Width ( cm ) *;Qty", "Side;72;56;2"],
+    ["Name;Length (dm);Width (dm);Qty", "Side;7,2;5,6;2"],
     ["Name;Length (centimetre);Width-cm;Qty", "Side;72;56;2"],
     ["Name;Length (in total);Width;Qty", "Side;720;560;2"],
     ["Name;Length cm (finished);Width cm (finished);Qty", "Side;72;56;2"],

@@ -1,10 +1,10 @@
+import type { InputUnit } from "@/core/units/parseLength";
 import { FRACTION, LETTER, TIMES } from "../patterns";
-import type { ListUnit } from "../types";
 import { hasUnit, isInFeet, parseUnitName } from "../unitNames";
 import { findSize, type SizeMatch } from "./findSize";
 
 /** Returns a message if the text around a size gives it a second reading. */
-type Check = (size: SizeMatch, unit: ListUnit) => string | false;
+type Check = (size: SizeMatch, unit: InputUnit) => string | false;
 
 const WORD_BEFORE_PATTERN = new RegExp(`${LETTER} \\(?$`, "i");
 const MISTYPED_NUMBER_PATTERN = new RegExp(
@@ -101,6 +101,8 @@ const checkLoneUnit: Check = ({ prefix, width, height, suffix }, unit) => {
   return (
     loneUnit !== undefined &&
     loneUnit !== unit &&
+    // Beside a name, "DM" is the Spanish for MDF.
+    loneUnit !== "dm" &&
     `If “${word}” is the unit, write ${width}×${height} ${loneUnit}`
   );
 };
@@ -143,7 +145,7 @@ const CHECKS = [
 
 export function findSizeAmbiguity(
   size: SizeMatch,
-  unit: ListUnit,
+  unit: InputUnit,
 ): string | null {
   for (const check of CHECKS) {
     const message = check(size, unit);

@@ -1,7 +1,7 @@
-import { parseLength } from "@/core/units/parseLength";
+import { type InputUnit, parseLength } from "@/core/units/parseLength";
 import { INTEGER_PATTERN } from "@/core/units/parseNumber";
 import { createFailure, createSuccess } from "../lineResult";
-import type { LineResult, ListUnit, PartCells } from "../types";
+import type { LineResult, PartCells } from "../types";
 import { appendUnit, getUnitSuffix, hasUnit, isInFeet } from "../unitNames";
 import { describeStrayCount } from "./ambiguities";
 
@@ -18,7 +18,7 @@ function findSharedUnit(length = ""): string | undefined {
  */
 export function assignLengths(
   cells: PartCells,
-  unit: ListUnit,
+  unit: InputUnit,
 ): LineResult<PartCells> {
   const sharedUnit =
     findSharedUnit(cells.height) ??

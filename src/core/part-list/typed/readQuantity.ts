@@ -1,3 +1,4 @@
+import type { InputUnit } from "@/core/units/parseLength";
 import { INTEGER_PATTERN } from "@/core/units/parseNumber";
 import { createFailure, createSuccess } from "../lineResult";
 import {
@@ -8,7 +9,7 @@ import {
   TIMES,
 } from "../patterns";
 import { collapseWhitespace } from "../rows";
-import type { LineResult, ListUnit, PartCells } from "../types";
+import type { LineResult, PartCells } from "../types";
 import {
   describeStrayCount,
   describeUnclearQuantity,
@@ -126,7 +127,7 @@ function readUnmarkedQuantity(size: SizeMatch) {
 /** Finds the quantity around `size`; the remaining text is the name. */
 export function readQuantity(
   size: SizeMatch,
-  unit: ListUnit,
+  unit: InputUnit,
 ): LineResult<PartCells> {
   const { thirdNumber = "" } = size;
   const { quantities, prefix, suffix } = extractMarkedQuantities(size);

@@ -1,14 +1,22 @@
+import type { InputUnit } from "@/core/units/parseLength";
 import { createFailure } from "../lineResult";
 import { LENGTH, LETTER, TIMES } from "../patterns";
 import { collapseWhitespace } from "../rows";
-import type { LineResult, ListUnit, PartCells } from "../types";
+import type { LineResult, PartCells } from "../types";
 import { describeUnclearQuantity, findSizeAmbiguity } from "./ambiguities";
 import { assignLengths } from "./assignLengths";
 import { findSize, findSpacedSize } from "./findSize";
 import { markLeadingCount } from "./markedQuantity";
 import { readQuantity } from "./readQuantity";
 
-const EXAMPLE_SIZES = { mm: "600×400", cm: "60×40", in: "24×16" };
+const EXAMPLE_SIZES = {
+  mm: "600×400",
+  cm: "60×40",
+  dm: "6×4",
+  m: "0.6×0.4",
+  in: "24×16",
+  ft: "4×2",
+};
 
 const DIAMETER_PATTERN = new RegExp(`(?<!${LETTER})[ø⌀∅] ?(${LENGTH})`, "i");
 /** A program that writes "1 200" uses a no-break or thin space, which nobody types. */
@@ -23,7 +31,7 @@ const SLASH_QUANTITY_PATTERN = new RegExp(
   "i",
 );
 
-function normalizeLine(line: string, unit: ListUnit): string {
+function normalizeLine(line: string, unit: InputUnit): string {
   const text = collapseWhitespace(line.replace(THOUSANDS_SPACE_PATTERN, "$1"));
   const unquotedText = text.replace(/^"([^"]+)"$/, "$1");
   return unit === "mm"
@@ -34,7 +42,7 @@ function normalizeLine(line: string, unit: ListUnit): string {
 /** Splits free text: a size, with a quantity and a name on either side of it. */
 export function splitTypedLine(
   line: string,
-  unit: ListUnit,
+  unit: InputUnit,
 ): LineResult<PartCells> {
   const text = normalizeLine(line, unit);
   const markedText = markLeadingCount(text.replace(DIAMETER_PATTERN, "$1×$1"));
