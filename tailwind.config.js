@@ -21,8 +21,6 @@ module.exports = {
   darkMode: "class",
   // Each weight is a font family of its own, so font-semibold selects a family.
   corePlugins: { fontWeight: false },
-  // Otherwise every element declares some 50 variables that no class reads.
-  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: "transparent",

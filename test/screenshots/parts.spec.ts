@@ -7,6 +7,8 @@ import {
 } from "../e2e/preview";
 import { captureScreen } from "./capture";
 
+test.use({ permissions: ["clipboard-read", "clipboard-write"] });
+
 async function openKitchen(page: Page): Promise<void> {
   await openPreview(page, "/?sample=kitchen");
   await clickButton(page, /^Oak kitchen/);
@@ -81,6 +83,12 @@ test("add set", async ({ page }) => {
     { length: 2000 },
     (_, index) => `${100 + index}x400x2 Panel ${index + 1}`,
   );
-  await fillField(page, "Part list", lines.join("\n"));
+  // `fill` would send two input events for each line.
+  await fillField(page, "Part list", "");
+  await page.evaluate(
+    (text) => navigator.clipboard.writeText(text),
+    lines.join("\n"),
+  );
+  await clickButton(page, /^Paste/);
   await captureScreen(page, "parts-set-long");
 });

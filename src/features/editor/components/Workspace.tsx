@@ -3,6 +3,7 @@ import { type ReactNode, useDeferredValue, useState } from "react";
 import { type LayoutRectangle, View } from "react-native";
 import { DotGrid } from "@/components/DotGrid";
 import { FirstFrameProvider } from "@/components/FirstFrame";
+import { usePaintedValue } from "@/lib/usePaintedValue";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 import { useDragScene } from "../hooks/useDragScene";
 import { useEditorState } from "../hooks/useEditor";
@@ -35,9 +36,9 @@ export function Workspace({ notice }: { notice: ReactNode }) {
   const [canvasLayout, setCanvasLayout] =
     useState<LayoutRectangle>(UNMEASURED_CANVAS);
   const [trayY, setTrayY] = useState(0);
-  const isCanvasMeasured = canvasLayout !== UNMEASURED_CANVAS;
-  // The map is what the user waits for, so the tabs mount after it.
-  const areTabsMounted = useDeferredValue(isCanvasMeasured);
+
+  // The map mounts once the first frame is measured, and the tabs yield to it.
+  const areTabsMounted = useDeferredValue(usePaintedValue(true));
   const tabStrip = useTabStrip();
   const scene = useDragScene(canvasLayout, tabStrip, trayY - canvasLayout.y);
   const drag = usePieceDrag(scene);
@@ -60,7 +61,7 @@ export function Workspace({ notice }: { notice: ReactNode }) {
         style={{ flex: 1, minHeight: MIN_CANVAS_SIDE }}
         onLayout={(event) => setCanvasLayout(event.nativeEvent.layout)}
       >
-        {isCanvasMeasured && (
+        {canvasLayout !== UNMEASURED_CANVAS && (
           <FirstFrameProvider>
             <Canvas key={sheetIndex} view={scene.view} drag={drag} />
           </FirstFrameProvider>

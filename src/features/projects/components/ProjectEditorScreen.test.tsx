@@ -98,6 +98,34 @@ describe("Project editor", () => {
     },
   );
 
+  it("goes back to the project list from any tab", async () => {
+    const { getPathname } = await renderApp();
+    await pressButton("Create project");
+    await pressControl("tab", "Sheets");
+    await pressControl("tab", "Settings");
+
+    await pressButton("Back");
+
+    expect(getPathname()).toBe("/");
+  });
+
+  it("reports a link to an unknown tab", async () => {
+    await renderProject("drawings", insertCalculatedProject);
+
+    expect(getHeading("Not found")).toBeOnTheScreen();
+  });
+
+  it("opens Results with a cutting cost that was changed after the preload", async () => {
+    await renderSettingsTab();
+    await pressButton(/^Cutting cost/);
+    await fillField("Cutting cost", "0,75");
+    await pressButton("Save");
+
+    await pressButton("View results");
+
+    expect(screen.getByText("€0.75 per m")).toBeOnTheScreen();
+  });
+
   it("switches to the copy after duplicating the project", async () => {
     await renderApp();
     await pressButton("Create project");

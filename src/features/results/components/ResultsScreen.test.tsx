@@ -99,6 +99,17 @@ describe("Results without a complete layout", () => {
     },
   );
 
+  it("opens a fix in the existing project editor", async () => {
+    const { getPathname } = await renderResults({
+      unplacedReason: "not-enough-sheets",
+    });
+    await pressButton(/Not enough sheets: Shelf/);
+
+    await pressButton("Back");
+
+    expect(getPathname()).toBe("/");
+  });
+
   it("shows the reasons instead of options when nothing is placed", async () => {
     await renderResults({
       piecePositionsMm: [[]],
