@@ -1,4 +1,5 @@
 import { createContext, type ReactNode, use, useDeferredValue } from "react";
+import { View } from "react-native";
 
 const FirstFrameContext = createContext(false);
 
@@ -17,4 +18,20 @@ export function FirstFrameProvider({ children }: { children: ReactNode }) {
  */
 export function useIsFirstFrame(): boolean {
   return use(FirstFrameContext);
+}
+
+interface DeferredDrawingProps {
+  /** Defaults to the parent's width. */
+  width?: number;
+  height: number;
+  children: ReactNode;
+}
+
+/** Reserves the space of `children` in the first frame, since an Svg is slow to mount. */
+export function DeferredDrawing({ children, ...size }: DeferredDrawingProps) {
+  return useIsFirstFrame() ? (
+    <View cssInterop={false} style={size} />
+  ) : (
+    children
+  );
 }

@@ -1,6 +1,7 @@
 import type { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ComponentProps, memo } from "react";
 import { type Tone, useTheme } from "@/lib/theme";
+import { DeferredDrawing } from "./FirstFrame";
 
 export type IconComponent = typeof PlusIcon;
 
@@ -18,11 +19,13 @@ export const Icon = memo(function Icon({
 }: IconProps) {
   const { tones } = useTheme();
   return (
-    <Glyph
-      color={tones[tone]}
-      size={size}
-      weight={weight}
-      style={{ flexShrink: 0 }}
-    />
+    <DeferredDrawing width={size} height={size}>
+      <Glyph
+        color={tones[tone]}
+        size={size}
+        weight={weight}
+        style={{ flexShrink: 0 }}
+      />
+    </DeferredDrawing>
   );
 });

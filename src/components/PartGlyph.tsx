@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { View } from "react-native";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
 import type { Extent } from "@/core/drawing/figures";
 import {
@@ -13,7 +12,7 @@ import { getPartColors } from "@/core/drawing/partPalette";
 import type { PartInput } from "@/core/model/part";
 import { FONT_FAMILIES } from "@/lib/fonts";
 import { useTheme } from "@/lib/theme";
-import { useIsFirstFrame } from "./FirstFrame";
+import { DeferredDrawing } from "./FirstFrame";
 
 const MARGIN = 2;
 const BAND_WIDTH = 2;
@@ -67,8 +66,6 @@ export const PartGlyph = memo(function PartGlyph({
   isNumberVisible = true,
 }: PartGlyphProps) {
   const { scheme, colors } = useTheme();
-  if (useIsFirstFrame()) return <View style={{ width: size, height: size }} />;
-
   const numberSize = {
     width: String(part.number).length * DIGIT_WIDTH + 7,
     height: NUMBER_FONT_SIZE + 4,
@@ -82,34 +79,36 @@ export const PartGlyph = memo(function PartGlyph({
   const bandPath = createBandPath(part, figure, BAND_WIDTH / 2);
 
   return (
-    <Svg
-      aria-hidden
-      width={size}
-      height={size}
-      viewBox={`${(figure.width - size) / 2} ${(figure.height - size) / 2} ${size} ${size}`}
-      style={{ flexShrink: 0 }}
-    >
-      <PartShape part={part} figure={figure} />
-      {bandPath !== "" && (
-        <Path
-          d={bandPath}
-          fill="none"
-          stroke={getPartColors(part.number, scheme).edge}
-          strokeWidth={BAND_WIDTH}
-        />
-      )}
-      {isNumberVisible && (
-        <SvgText
-          x={center.x}
-          y={center.y + 4}
-          textAnchor="middle"
-          fontFamily={FONT_FAMILIES.bold}
-          fontSize={NUMBER_FONT_SIZE}
-          fill={colors.partText}
-        >
-          {part.number}
-        </SvgText>
-      )}
-    </Svg>
+    <DeferredDrawing width={size} height={size}>
+      <Svg
+        aria-hidden
+        width={size}
+        height={size}
+        viewBox={`${(figure.width - size) / 2} ${(figure.height - size) / 2} ${size} ${size}`}
+        style={{ flexShrink: 0 }}
+      >
+        <PartShape part={part} figure={figure} />
+        {bandPath !== "" && (
+          <Path
+            d={bandPath}
+            fill="none"
+            stroke={getPartColors(part.number, scheme).edge}
+            strokeWidth={BAND_WIDTH}
+          />
+        )}
+        {isNumberVisible && (
+          <SvgText
+            x={center.x}
+            y={center.y + 4}
+            textAnchor="middle"
+            fontFamily={FONT_FAMILIES.bold}
+            fontSize={NUMBER_FONT_SIZE}
+            fill={colors.partText}
+          >
+            {part.number}
+          </SvgText>
+        )}
+      </Svg>
+    </DeferredDrawing>
   );
 });

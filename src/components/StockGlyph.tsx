@@ -1,9 +1,8 @@
 import { memo } from "react";
-import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import type { Size } from "@/core/model/layout";
 import { useTheme } from "@/lib/theme";
-import { useIsFirstFrame } from "./FirstFrame";
+import { DeferredDrawing } from "./FirstFrame";
 import { type MaterialAppearance, MaterialSurface } from "./MaterialSurface";
 
 const WIDTH = 56;
@@ -25,9 +24,6 @@ export const StockGlyph = memo(function StockGlyph({
   material,
 }: StockGlyphProps) {
   const { gray } = useTheme().colors;
-  if (useIsFirstFrame())
-    return <View style={{ width: WIDTH, height: HEIGHT }} />;
-
   const mmPerPixel = Math.max(
     MM_PER_PIXEL,
     stock.widthMm / WIDTH,
@@ -38,26 +34,28 @@ export const StockGlyph = memo(function StockGlyph({
   const fillsFrame = WIDTH - width < 1 && HEIGHT - height < 1;
 
   return (
-    <Svg aria-hidden width={WIDTH} height={HEIGHT} style={{ flexShrink: 0 }}>
-      {!fillsFrame && (
-        <Rect
-          x={0.5}
-          y={0.5}
-          width={WIDTH - 1}
-          height={HEIGHT - 1}
-          rx={2}
-          fill="none"
-          stroke={gray[6]}
-          strokeDasharray="2 2"
+    <DeferredDrawing width={WIDTH} height={HEIGHT}>
+      <Svg aria-hidden width={WIDTH} height={HEIGHT} style={{ flexShrink: 0 }}>
+        {!fillsFrame && (
+          <Rect
+            x={0.5}
+            y={0.5}
+            width={WIDTH - 1}
+            height={HEIGHT - 1}
+            rx={2}
+            fill="none"
+            stroke={gray[6]}
+            strokeDasharray="2 2"
+          />
+        )}
+        <MaterialSurface
+          material={material}
+          y={HEIGHT - height}
+          width={width}
+          height={height}
+          grainAlongWidth={stock.grainAlongWidth}
         />
-      )}
-      <MaterialSurface
-        material={material}
-        y={HEIGHT - height}
-        width={width}
-        height={height}
-        grainAlongWidth={stock.grainAlongWidth}
-      />
-    </Svg>
+      </Svg>
+    </DeferredDrawing>
   );
 });

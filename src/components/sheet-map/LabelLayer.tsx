@@ -54,15 +54,14 @@ export function LabelLayer({
   color: string;
 }) {
   if (useIsFirstFrame()) return null;
-  return labels.flatMap(({ center, isVertical, lines }) =>
-    lines.map((line) => (
-      <LabelLine
-        key={`${center.x} ${center.y} ${line.baselineOffset}`}
-        {...center}
-        {...line}
-        isVertical={isVertical}
-        color={color}
-      />
-    )),
+  const lines = labels.flatMap(({ center, isVertical, lines }) =>
+    lines.map((line) => ({ ...center, ...line, isVertical })),
   );
+  // In the editor, two pieces can lie exactly on top of each other.
+  const linesByKey = new Map(
+    lines.map((line) => [`${line.x} ${line.y} ${line.baselineOffset}`, line]),
+  );
+  return [...linesByKey].map(([key, line]) => (
+    <LabelLine key={key} {...line} color={color} />
+  ));
 }

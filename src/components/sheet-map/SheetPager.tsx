@@ -9,7 +9,7 @@ import {
 } from "@/core/drawing/sheetStacks";
 import type { PartsById } from "@/core/model/resolvedPart";
 import { DeferredContent } from "../DeferredContent";
-import { useIsFirstFrame } from "../FirstFrame";
+import { DeferredDrawing } from "../FirstFrame";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { SheetThumbnail } from "./SheetThumbnail";
@@ -99,8 +99,7 @@ interface SheetPagerProps {
   paddingHorizontal: number;
 }
 
-/** A row of sheet thumbnails that keeps the selected one in view. */
-export const SheetPager = memo(function SheetPager({
+const SheetTabList = memo(function SheetTabList({
   stacks,
   partsById,
   stackIndex,
@@ -114,7 +113,6 @@ export const SheetPager = memo(function SheetPager({
     });
   }, [stackIndex]);
 
-  if (useIsFirstFrame()) return <View style={{ height: TAB_HEIGHT }} />;
   return (
     <FlatList
       ref={listRef}
@@ -148,3 +146,12 @@ export const SheetPager = memo(function SheetPager({
     />
   );
 });
+
+/** A row of sheet thumbnails that keeps the selected one in view. */
+export function SheetPager(props: SheetPagerProps) {
+  return (
+    <DeferredDrawing height={TAB_HEIGHT}>
+      <SheetTabList {...props} />
+    </DeferredDrawing>
+  );
+}

@@ -22,7 +22,6 @@ export function PieceLayers({
   const { colors } = useTheme();
   const pieces = drawPieces(placements, useEditorSession().partsById, view);
   const labels = listPieceLabels(pieces, view, useUnit(), SCREEN_LABEL_METRICS);
-
   // A triangle or a circle occupies its whole bounding rectangle.
   const hatchLines = pieces
     .filter(({ outline }) => outline.kind !== "rect")

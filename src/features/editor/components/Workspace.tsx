@@ -36,7 +36,6 @@ export function Workspace({ notice }: { notice: ReactNode }) {
   const [canvasLayout, setCanvasLayout] =
     useState<LayoutRectangle>(UNMEASURED_CANVAS);
   const [trayY, setTrayY] = useState(0);
-
   // The map mounts once the first frame is measured, and the tabs yield to it.
   const areTabsMounted = useDeferredValue(usePaintedValue(true));
   const tabStrip = useTabStrip();

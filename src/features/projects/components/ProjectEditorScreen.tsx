@@ -51,7 +51,6 @@ function ProjectEditor({
   tab: ProjectTab;
 }) {
   const { project, parts } = details;
-
   const { horizontal } = useScreenInsets();
   const pieceCount = sumBy(parts, (part) => part.quantity);
   const selection = useSelection();
