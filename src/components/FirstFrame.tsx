@@ -1,15 +1,13 @@
-import { createContext, type ReactNode, use, useDeferredValue } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { View } from "react-native";
+import { usePaintedValue } from "@/lib/usePaintedValue";
 
 const FirstFrameContext = createContext(false);
 
 /** Lets `children` leave slow drawings out of the frame in which they appear. */
 export function FirstFrameProvider({ children }: { children: ReactNode }) {
-  return (
-    <FirstFrameContext value={useDeferredValue(false, true)}>
-      {children}
-    </FirstFrameContext>
-  );
+  const isPainted = usePaintedValue(true);
+  return <FirstFrameContext value={!isPainted}>{children}</FirstFrameContext>;
 }
 
 /**

@@ -1,4 +1,5 @@
-import { createContext, type ReactNode, use, useDeferredValue } from "react";
+import { createContext, type ReactNode, use } from "react";
+import { usePaintedValue } from "@/lib/usePaintedValue";
 import type { Selection } from "@/lib/useSelection";
 
 /** Null outside selection mode. */
@@ -15,7 +16,7 @@ export function RowSelectionProvider({
   selection: Selection;
   children: ReactNode;
 }) {
-  const isActive = useDeferredValue(selection.isActive);
+  const isActive = usePaintedValue(selection.isActive);
   return (
     <SelectedIdsContext value={isActive ? selection.selectedIds : null}>
       {children}

@@ -3,7 +3,8 @@ import { waitForPaint } from "./scheduling";
 
 /**
  * Returns `value` once it has been painted, and until then the previous one.
- * Unlike `useDeferredValue`, it causes a render that cannot be interrupted.
+ * The render follows at once, whereas other updates restart and delay that of
+ * `useDeferredValue`.
  */
 export function usePaintedValue<Value>(value: Value): Value | undefined {
   const [paintedValue, setPaintedValue] = useState<Value>();
