@@ -59,7 +59,6 @@ const OptionFigures = memo(function OptionFigures({
     useScreenInsets().contentWidth < MIN_REGULAR_TYPE_WIDTH && SMALL_TYPE;
   return (
     <>
-      {" "}
       <Text
         variant="caption"
         weight="semibold"
@@ -132,7 +131,7 @@ function OptionCard({
           : "border border-gray-4 bg-card px-2 py-2.5",
       )}
     >
-      <OptionFigures title={title} option={option} />{" "}
+      <OptionFigures title={title} option={option} />
     </Pressable>
   );
 }
