@@ -9,11 +9,3 @@
   content-visibility: hidden;
   opacity: 0;
 }
-
-/*
- * On a phone a tap selects no text. In a browser it places a caret, and Chromium
- * then searches the document for the caret's position in every frame.
- */
-#root {
-  user-select: none;
-}

@@ -206,6 +206,7 @@ describe("a note that names the unit", () => {
     ["All sizes in feet\n4×8×2 Banner", 1219.2],
     ["Dimensions (m)\n1.2×0.6×2 Sign", 1200],
     ["Units: dm\n12×14", 1200],
+    ["All sizes in yards\n2×1", 1828.8],
     ["Sizes in cm\nSizes in mm\n72×56", 72],
   ])("applies to the lines below it in %j", (text, widthMm) => {
     expect(readValues(text)).toMatchObject([{ widthMm }]);
@@ -231,11 +232,27 @@ describe("a note that names the unit", () => {
   });
 });
 
-it("keeps the Spanish abbreviation of MDF in a name", () => {
-  expect(readValues("600×400 Puerta (DM)")).toMatchObject([
-    { widthMm: 600, name: "Puerta (DM)" },
-  ]);
-});
+it.each([
+  ["600×400 Puerta (DM)", "mm", 600, "Puerta (DM)"],
+  ["300×200 Meter box", "mm", 300, "Meter box"],
+  ["Door FT 600×400", "mm", 600, "Door FT"],
+  ["8×10 Yard sign", "in", 203.2, "Yard sign"],
+  ["Foot 3×3", "in", 76.2, "Foot"],
+] as const)(
+  "keeps the unit word of %j in the name",
+  (text, unit, widthMm, name) => {
+    expect(parsePartList(text, unit).parts).toMatchObject([{ widthMm, name }]);
+  },
+);
+
+it.each(["2×1 yd", "Name;Length (yd);Width (yards)\nBanner;1;2"])(
+  "reads the yards of %j",
+  (text) => {
+    expect(readValues(text)).toMatchObject([
+      { widthMm: 1828.8, heightMm: 914.4 },
+    ]);
+  },
+);
 
 it("reads a fraction in superscript and subscript digits", () => {
   expect(parsePartList("20 x 1³⁄₁₆ Rail", "in").parts).toMatchObject([

@@ -11,7 +11,7 @@ export const INCH_MARK = `(?:["″“”]|['′‘’]{2})`;
 
 /** Ends a word. An "x" before a digit is a multiplication sign, not a letter. */
 export const WORD_END = String.raw`(?:(?!${LETTER})|(?=${TIMES} ?\d))`;
-const UNIT = String.raw`(?:${INCH_MARK}| ?(?:mm|cm|m|мм|см|м|inches|inch|in)${WORD_END}\.?)`;
+const UNIT = String.raw`(?:${INCH_MARK}| ?(?:mm|cm|m|мм|см|м|inches|inch|in|yds?)${WORD_END}\.?)`;
 const FEET = String.raw`(?:['′‘’]| ?(?:feet|foot|ft)\.?)`;
 /** The "1 " of "1 200", but not the "2 " of "Shelf x2 600×400". */
 const THOUSANDS = String.raw`(?=\d\d? \d)(?<!qty:? )(?<=^|[ (]|(?:\d |\S)${TIMES})(?:[1-9] (?=\d{3}(?!\d))|10 (?=000))`;

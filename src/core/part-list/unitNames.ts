@@ -5,9 +5,10 @@ const UNIT_BY_KEYWORD = indexKeywords<InputUnit>({
   mm: "mm, мм, millimeter, millimeters, millimetre, millimetres, milímetros",
   cm: "cm, cms, см, centimeter, centimeters, centimetre, centimetres, centímetros, zentimeter",
   dm: "dm, дм, decimeter, decimeters, decimetre, decimetres",
-  m: "m, м, meter, meters, metre, metres, metros",
-  in: "in, ins, inch, inches, zoll, pouces, pulgadas, pollici, polegadas, дюйм, дюймы",
+  m: "m, м, meter, meters, metre, metres, metros, метра, метров",
+  in: "in, ins, inch, inches, zoll, pouces, pulgadas, pollici, polegadas, дюйм, дюйма, дюймы, дюймов",
   ft: "ft, foot, feet",
+  yd: "yd, yds, yard, yards",
 });
 
 /** Reads a unit that stands alone, such as "(cm)", "In." or an inch mark. */

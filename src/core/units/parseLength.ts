@@ -15,6 +15,7 @@ const MM_PER_UNIT = {
   m: 1000,
   in: MM_PER_INCH,
   ft: 304.8,
+  yd: 914.4,
 };
 /** A unit that input can have; output has only the two of `Unit`. */
 export type InputUnit = keyof typeof MM_PER_UNIT;
@@ -25,6 +26,7 @@ const UNIT_SUFFIXES: [InputUnit, RegExp][] = [
   ["dm", / ?dm\.?$/],
   ["m", / ?[mм]\.?$/],
   ["in", / ?(?:"|in\.?|inch|inches)$/],
+  ["yd", / ?yds?\.?$/],
 ];
 const FEET_PATTERN = /^([^']+?) ?(?:'|ft\.?|feet|foot)[ -]*(.*)$/;
 /** The Swiss "1'200" is 1200, since no length has 200 inches after its feet. */

@@ -68,7 +68,7 @@ export function parseTableRow(
     columns.width?.unit ??
     columns.height?.unit;
   // A list in centimetres or metres still gives its thickness in millimetres.
-  const isImperial = ["in", "ft"].includes(sizeUnit ?? unit);
+  const isImperial = ["in", "ft", "yd"].includes(sizeUnit ?? unit);
   const thicknessUnit = columns.thickness?.unit ?? (isImperial ? "in" : "mm");
   const thickness = readCell("thickness");
   const values = parsePartCells(

@@ -1,7 +1,8 @@
 import type { InputUnit } from "@/core/units/parseLength";
 import { FRACTION, LETTER, TIMES } from "../patterns";
-import { hasUnit, isInFeet, parseUnitName } from "../unitNames";
+import { hasUnit, isInFeet } from "../unitNames";
 import { findSize, type SizeMatch } from "./findSize";
+import { checkLoneUnit } from "./loneUnit";
 
 /** Returns a message if the text around a size gives it a second reading. */
 type Check = (size: SizeMatch, unit: InputUnit) => string | false;
@@ -17,11 +18,6 @@ const TIMES_AFTER_PATTERN = new RegExp(
 );
 const FOURTH_NUMBER_PATTERN = new RegExp(`^ ?${TIMES} ?\\d`, "i");
 const LONE_FRACTION_PATTERN = new RegExp(`^(?:${FRACTION}|0?\\.\\d+)\\D*$`);
-/** Matches the unit in "(cm)", but not the one in "18 mm ply". */
-const LONE_UNIT_PATTERN = new RegExp(
-  String.raw`(?<!${LETTER}|[\d¼-¾⅐-⅞][ -]?)(?:[cm]ms?|[см]м|(?:centi|milli)met(?:er|re)s?|ins|inch(?:es)?)(?!${LETTER})`,
-  "i",
-);
 
 /** A longer side is no plausible length in inches or centimetres. */
 const MAX_SIDE_IN_OTHER_UNITS = 300;
@@ -92,20 +88,6 @@ const checkMixedUnits: Check = ({ width, height, thirdNumber = "" }, unit) =>
       !hasUnit(length) && Number.parseFloat(length) <= MAX_SIDE_IN_OTHER_UNITS,
   ) &&
   `Are ${width} and ${height} in ${unit} or mm? Write their unit`;
-
-/** Finds a unit that is not next to its lengths, as in "72×56 (cm)". */
-const checkLoneUnit: Check = ({ prefix, width, height, suffix }, unit) => {
-  if (hasUnit(width) || hasUnit(height)) return false;
-  const word = LONE_UNIT_PATTERN.exec(`${prefix},${suffix}`)?.[0];
-  const loneUnit = word ? parseUnitName(word) : undefined;
-  return (
-    loneUnit !== undefined &&
-    loneUnit !== unit &&
-    // Beside a name, "DM" is the Spanish for MDF.
-    loneUnit !== "dm" &&
-    `If “${word}” is the unit, write ${width}×${height} ${loneUnit}`
-  );
-};
 
 /** "24×8'" mixes inches and feet, but "4×8 ft" may not. */
 const checkSharedFeet: Check = ({ width, height }, unit) =>

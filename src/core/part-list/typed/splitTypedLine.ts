@@ -16,6 +16,7 @@ const EXAMPLE_SIZES = {
   m: "0.6×0.4",
   in: "24×16",
   ft: "4×2",
+  yd: "2×1",
 };
 
 const DIAMETER_PATTERN = new RegExp(`(?<!${LETTER})[ø⌀∅] ?(${LENGTH})`, "i");
