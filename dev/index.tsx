@@ -10,7 +10,9 @@ import { injectRequestedFault } from "./faults";
 import { createInlineWorkers } from "./inlineWorkers";
 import { nameModalsByHeading } from "./modalNames";
 import { loadRequestedSample } from "./samples/loadRequestedSample";
+import { limitSelectionToFields } from "./textSelection";
 
+limitSelectionToFields();
 nameModalsByHeading();
 suppressClicksAfterDrags();
 

@@ -1,4 +1,4 @@
-import { useId } from "react";
+import { memo, useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, {
   Circle,
@@ -9,13 +9,19 @@ import Svg, {
   Stop,
 } from "react-native-svg";
 import { useTheme } from "@/lib/theme";
+import { useIsFirstFrame } from "./FirstFrame";
 
 const DOT_PITCH = 12;
 
 /** Fills its parent. With `isFaded`, the dots fade into the screen background. */
-export function DotGrid({ isFaded = false }: { isFaded?: boolean }) {
+export const DotGrid = memo(function DotGrid({
+  isFaded = false,
+}: {
+  isFaded?: boolean;
+}) {
   const { gray } = useTheme().colors;
   const id = useId();
+  if (useIsFirstFrame()) return null;
   return (
     <View
       aria-hidden
@@ -48,4 +54,4 @@ export function DotGrid({ isFaded = false }: { isFaded?: boolean }) {
       </Svg>
     </View>
   );
-}
+});

@@ -4,9 +4,18 @@ import { usePaintedValue } from "@/lib/usePaintedValue";
 
 const FirstFrameContext = createContext(false);
 
+interface FirstFrameProviderProps {
+  /** For content that mounts once its space is measured: the first frame lasts until then. */
+  isMeasured?: boolean;
+  children: ReactNode;
+}
+
 /** Lets `children` leave slow drawings out of the frame in which they appear. */
-export function FirstFrameProvider({ children }: { children: ReactNode }) {
-  const isPainted = usePaintedValue(true);
+export function FirstFrameProvider({
+  isMeasured = true,
+  children,
+}: FirstFrameProviderProps) {
+  const isPainted = usePaintedValue(isMeasured);
   return <FirstFrameContext value={!isPainted}>{children}</FirstFrameContext>;
 }
 

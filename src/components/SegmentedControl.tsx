@@ -67,7 +67,7 @@ export function SegmentTrack({
   );
 }
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconComponent }[];
   value: Value | undefined;

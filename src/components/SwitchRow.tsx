@@ -1,11 +1,12 @@
 import clsx from "clsx";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { memo } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
 
-function SwitchIndicator({
+const SwitchIndicator = memo(function SwitchIndicator({
   isOn,
   disabled,
 }: {
@@ -39,7 +40,7 @@ function SwitchIndicator({
       </Animated.View>
     </View>
   );
-}
+});
 
 interface SwitchRowProps {
   label: string;

@@ -1,5 +1,10 @@
 import { expect, type Page, test } from "@playwright/test";
-import { clickButton, getButton, openPreview } from "../e2e/preview";
+import {
+  clickButton,
+  getButton,
+  openPreview,
+  waitUntilTouchable,
+} from "../e2e/preview";
 import { captureScreen } from "./capture";
 
 function getMap(page: Page) {
@@ -55,13 +60,40 @@ test("results", async ({ page }) => {
   await captureScreen(page, "results-shapes");
 });
 
+async function pinchMap(page: Page) {
+  await waitUntilTouchable(page);
+  // Otherwise the browser takes the pinch, to zoom the page.
+  await getMap(page).evaluate((map) =>
+    map.style.setProperty("touch-action", "none"),
+  );
+  await getMap(page).scrollIntoViewIfNeeded();
+  const box = await getMap(page).boundingBox();
+  if (!box) throw new Error("The map has no bounding box");
+  const x = box.x + box.width / 2;
+  const y = box.y + box.height / 2;
+  const session = await page.context().newCDPSession(page);
+  for (const [index, distance] of [20, 30, 45, 70, 110].entries()) {
+    await session.send("Input.dispatchTouchEvent", {
+      type: index === 0 ? "touchStart" : "touchMove",
+      touchPoints: [
+        { id: 0, x: x - distance, y },
+        { id: 1, x: x + distance, y },
+      ],
+    });
+  }
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+  });
+}
+
 test("map zoom", async ({ page }) => {
   await openPreview(page, "/?sample=calculatedKitchen");
   await openResults(page, /^Oak kitchen/);
   await page.getByRole("tab", { name: "Sheet 2" }).click();
   const afterResize = async () => {
     await getButton(page, "Show whole sheet").waitFor({ state: "hidden" });
-    await getMap(page).dblclick();
+    await pinchMap(page);
     await getButton(page, "Show whole sheet").waitFor();
   };
   await captureScreen(page, "results-zoomed", { afterResize });

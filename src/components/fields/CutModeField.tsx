@@ -2,10 +2,13 @@ import clsx from "clsx";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
+import { DeferredDrawing } from "@/components/FirstFrame";
 import { Text } from "@/components/Text";
 import { CUT_MODE_NAMES } from "@/core/model/displayNames";
 import { type CutMode, cutModeSchema } from "@/core/model/project";
 import { useTheme } from "@/lib/theme";
+
+const GLYPH_SIZE = { width: 56, height: 40 };
 
 const CUT_PATHS: Record<CutMode, { firstStage: string; laterStages: string }> =
   {
@@ -30,23 +33,25 @@ const CutModeGlyph = memo(function CutModeGlyph({
 }) {
   const { colors } = useTheme();
   return (
-    <Svg width={56} height={40}>
-      <Rect
-        x={1}
-        y={1}
-        width={54}
-        height={38}
-        rx={4}
-        fill={colors.card}
-        stroke={colors.gray[8]}
-      />
-      <Path d={CUT_PATHS[cutMode].laterStages} stroke={colors.gray[8]} />
-      <Path
-        d={CUT_PATHS[cutMode].firstStage}
-        stroke={colors.gray[12]}
-        strokeWidth={2}
-      />
-    </Svg>
+    <DeferredDrawing {...GLYPH_SIZE}>
+      <Svg {...GLYPH_SIZE}>
+        <Rect
+          x={1}
+          y={1}
+          width={54}
+          height={38}
+          rx={4}
+          fill={colors.card}
+          stroke={colors.gray[8]}
+        />
+        <Path d={CUT_PATHS[cutMode].laterStages} stroke={colors.gray[8]} />
+        <Path
+          d={CUT_PATHS[cutMode].firstStage}
+          stroke={colors.gray[12]}
+          strokeWidth={2}
+        />
+      </Svg>
+    </DeferredDrawing>
   );
 });
 

@@ -2,8 +2,18 @@ import {
   type Control,
   type FieldPath,
   type FieldValues,
+  type UseFormReturn,
   useController,
 } from "react-hook-form";
+
+/**
+ * The stable props of a form's memoized fields. `useForm` renders its caller a
+ * second time on mount, and again for each state of a submission.
+ */
+export type FieldGroupProps<Values extends FieldValues> = Pick<
+  UseFormReturn<Values>,
+  "control" | "setFocus"
+>;
 
 /** Connects a react-hook-form field to a `NumberField` or a `LengthField`. */
 export function useNumberFieldProps<Values extends FieldValues, Output>(

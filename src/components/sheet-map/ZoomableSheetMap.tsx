@@ -18,6 +18,8 @@ import { ResetZoomButton, ZoomLayers } from "./ZoomLayers";
 interface ZoomableSheetMapProps extends SheetMapProps {
   /** Prefixes the test ids of the gestures. */
   testID: string;
+  /** A double tap zooms, so a single tap waits until none can follow. */
+  hasDoubleTap?: boolean;
   selectedPlacements: Placement[];
   onPiecePress(placement: Placement): void;
 }
@@ -25,6 +27,7 @@ interface ZoomableSheetMapProps extends SheetMapProps {
 /** A map on a card that zooms and reports taps on pieces. */
 export function ZoomableSheetMap({
   testID,
+  hasDoubleTap = false,
   selectedPlacements,
   onPiecePress,
   ...mapProps
@@ -43,7 +46,7 @@ export function ZoomableSheetMap({
   }
 
   const { zoom, isZoomed, liveZoom, pressedPoint, gesture, resetZoom } =
-    useMapZoom(limits, testID, handleTap);
+    useMapZoom(limits, testID, hasDoubleTap, handleTap);
   const settledView = createMapView(sheet, limits.viewport, zoom);
   const pressedPlacement =
     pressedPoint && findPieceAt(sheet.placements, pressedPoint, settledView);

@@ -25,10 +25,11 @@ const ZOOM_TIMING = { duration: 220 };
 export function useMapZoom(
   limits: ZoomLimits,
   gestureId: string,
+  hasDoubleTap: boolean,
   onTap: (point: Point, zoom: Zoom) => void,
 ) {
   const [zoom, setZoom] = useState(NO_ZOOM);
-  // A tap is reported only after the double-tap timeout, but is shown at once.
+  // A tap may wait for the double-tap timeout, but is shown at once.
   const [pressedPoint, setPressedPoint] = useState<Point | null>(null);
   const liveZoom = useSharedValue(NO_ZOOM);
   const isZoomed = zoom.factor > 1;
@@ -61,6 +62,7 @@ export function useMapZoom(
     )
     .onEnd(() => scheduleOnRN(setZoom, liveZoom.get()));
   const doubleTap = Gesture.Tap()
+    .withTestId(`${gestureId}-double-tap`)
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_TIMEOUT_MS)
     .maxDistance(4 * MAX_TAP_DISTANCE)
@@ -79,7 +81,7 @@ export function useMapZoom(
     pressedPoint,
     gesture: Gesture.Race(
       Gesture.Simultaneous(pinch, pan),
-      Gesture.Exclusive(doubleTap, tap),
+      hasDoubleTap ? Gesture.Exclusive(doubleTap, tap) : tap,
     ),
     resetZoom: () => animateZoom(NO_ZOOM),
   };

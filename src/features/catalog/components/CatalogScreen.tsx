@@ -48,7 +48,7 @@ export function CatalogScreen<Kind extends CatalogKind>({
           ) : (
             <>
               <CatalogList<CatalogEntry<Kind>>
-                noun={noun}
+                kind={kind}
                 entries={catalog[kind]}
                 renderEntry={renderEntry}
               />

@@ -1,9 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { memo } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { LengthField } from "@/components/fields/LengthField";
 import { RunningPriceField } from "@/components/fields/RunningPriceField";
 import {
+  type FieldGroupProps,
   useNumberFieldProps,
   useTextFieldProps,
 } from "@/components/fields/useFieldProps";
@@ -30,15 +32,11 @@ const NEW_BAND_VALUES: Record<Unit, Partial<EdgeBandTypeInput>> = {
   in: { ...EMPTY_VALUES, widthMm: 22.225, rollLengthM: 76.2 },
 };
 
-/** Creates an edge band type when `band` is undefined. */
-export function EdgeBandForm({ band }: { band: EdgeBandType | undefined }) {
-  const unit = useUnit();
-  const saveBand = useSaveEdgeBandType(band?.id);
-  const form = useForm<EdgeBandTypeInput>({
-    resolver: zodResolver(edgeBandTypeInputSchema),
-    defaultValues: band ?? NEW_BAND_VALUES[unit],
-  });
-  const { control, setFocus } = form;
+const EdgeBandFields = memo(function EdgeBandFields({
+  control,
+  setFocus,
+  autoFocus,
+}: FieldGroupProps<EdgeBandTypeInput> & { autoFocus: boolean }) {
   const nameProps = useTextFieldProps(control, "name");
   const thicknessProps = useNumberFieldProps(control, "thicknessMm");
   const widthProps = useNumberFieldProps(control, "widthMm");
@@ -46,15 +44,10 @@ export function EdgeBandForm({ band }: { band: EdgeBandType | undefined }) {
   const priceProps = useNumberFieldProps(control, "pricePerM");
 
   return (
-    <CatalogFormScreen
-      kind="edgeBandTypes"
-      entry={band}
-      form={form}
-      saveMutation={saveBand}
-    >
+    <>
       <NameField
         {...nameProps}
-        autoFocus={!band}
+        autoFocus={autoFocus}
         onNext={() => setFocus("thicknessMm")}
       />
       <Section title="Size">
@@ -95,6 +88,31 @@ export function EdgeBandForm({ band }: { band: EdgeBandType | undefined }) {
           />
         </View>
       </Section>
+    </>
+  );
+});
+
+/** Creates an edge band type when `band` is undefined. */
+export function EdgeBandForm({ band }: { band: EdgeBandType | undefined }) {
+  const unit = useUnit();
+  const saveBand = useSaveEdgeBandType(band?.id);
+  const form = useForm<EdgeBandTypeInput>({
+    resolver: zodResolver(edgeBandTypeInputSchema),
+    defaultValues: band ?? NEW_BAND_VALUES[unit],
+  });
+
+  return (
+    <CatalogFormScreen
+      kind="edgeBandTypes"
+      entry={band}
+      form={form}
+      saveMutation={saveBand}
+    >
+      <EdgeBandFields
+        control={form.control}
+        setFocus={form.setFocus}
+        autoFocus={!band}
+      />
     </CatalogFormScreen>
   );
 }

@@ -29,7 +29,6 @@ export function EdgeBandsScreen() {
       onCreate={() => openEdgeBandForm()}
       renderEntry={(band) => (
         <CatalogRow
-          kind="edgeBandTypes"
           entry={band}
           glyph={<EdgeBandGlyph thicknessMm={band.thicknessMm} />}
           title={formatCatalogName(band, unit)}

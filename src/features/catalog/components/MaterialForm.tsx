@@ -1,9 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { memo } from "react";
 import { useController, useForm } from "react-hook-form";
 import { RowGroup } from "@/components/Card";
 import { LengthField } from "@/components/fields/LengthField";
 import { NumberField } from "@/components/fields/NumberField";
 import {
+  type FieldGroupProps,
   useNumberFieldProps,
   useTextFieldProps,
 } from "@/components/fields/useFieldProps";
@@ -20,7 +22,7 @@ import { MAX_THICKNESS_MM } from "@/core/model/limits";
 import type { Unit } from "@/core/units/unit";
 import { SheetSizeFields } from "@/features/sheets/components/SheetSizeFields";
 import { getMostCommonSize } from "@/features/sheets/sizePresets";
-import { useSettingsStore } from "@/lib/settingsStore";
+import { useSettingsStore, useUnit } from "@/lib/settingsStore";
 import { useSaveMaterial } from "../hooks/useCatalogMutations";
 import {
   getInitialPriceUnit,
@@ -49,15 +51,12 @@ function createInitialValues(
   };
 }
 
-/** Creates a material when `material` is undefined. */
-export function MaterialForm({ material }: { material: Material | undefined }) {
+const MaterialFields = memo(function MaterialFields({
+  control,
+  setFocus,
+  material,
+}: FieldGroupProps<MaterialInput> & { material: Material | undefined }) {
   const { unit, currencySymbol } = useSettingsStore();
-  const saveMaterial = useSaveMaterial(material?.id);
-  const form = useForm<MaterialInput>({
-    resolver: zodResolver(materialInputSchema),
-    defaultValues: createInitialValues(material, unit),
-  });
-  const { control, setFocus } = form;
   const nameProps = useTextFieldProps(control, "name");
   const thicknessProps = useNumberFieldProps(control, "thicknessMm");
   const widthProps = useNumberFieldProps(control, "sheetWidthMm");
@@ -68,12 +67,7 @@ export function MaterialForm({ material }: { material: Material | undefined }) {
   const priceUnitField = useController({ control, name: "priceUnit" }).field;
 
   return (
-    <CatalogFormScreen
-      kind="materials"
-      entry={material}
-      form={form}
-      saveMutation={saveMaterial}
-    >
+    <>
       <NameField
         {...nameProps}
         autoFocus={!material}
@@ -124,6 +118,31 @@ export function MaterialForm({ material }: { material: Material | undefined }) {
           onChange={priceUnitField.onChange}
         />
       </Section>
+    </>
+  );
+});
+
+/** Creates a material when `material` is undefined. */
+export function MaterialForm({ material }: { material: Material | undefined }) {
+  const unit = useUnit();
+  const saveMaterial = useSaveMaterial(material?.id);
+  const form = useForm<MaterialInput>({
+    resolver: zodResolver(materialInputSchema),
+    defaultValues: createInitialValues(material, unit),
+  });
+
+  return (
+    <CatalogFormScreen
+      kind="materials"
+      entry={material}
+      form={form}
+      saveMutation={saveMaterial}
+    >
+      <MaterialFields
+        control={form.control}
+        setFocus={form.setFocus}
+        material={material}
+      />
     </CatalogFormScreen>
   );
 }

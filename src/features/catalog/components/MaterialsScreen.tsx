@@ -21,7 +21,6 @@ export function MaterialsScreen() {
       onCreate={() => openMaterialForm()}
       renderEntry={(material) => (
         <CatalogRow
-          kind="materials"
           entry={material}
           glyph={<MaterialSwatch material={material} />}
           title={material.name}

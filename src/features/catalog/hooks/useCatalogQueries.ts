@@ -22,7 +22,9 @@ export function useCatalogEntry<Kind extends CatalogKind>(
 }
 
 export function useIsCatalogEntryInUse(kind: CatalogKind, entryId: string) {
-  return useDatabaseQuery(["isCatalogEntryInUse", kind, entryId], (database) =>
-    isCatalogEntryInUse(database, kind, entryId),
+  return useDatabaseQuery(
+    ["isCatalogEntryInUse", kind, entryId],
+    (database) => isCatalogEntryInUse(database, kind, entryId),
+    { isSecondary: true },
   );
 }

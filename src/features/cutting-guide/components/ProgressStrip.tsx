@@ -1,4 +1,5 @@
 import clsx from "clsx";
+import { memo } from "react";
 import { View } from "react-native";
 
 /** With more steps, the completed and the remaining ones each merge into one segment. */
@@ -12,6 +13,17 @@ function getSegmentClassName(segmentNumber: number, stepNumber: number) {
     segmentNumber < stepNumber ? "bg-gray-12" : "bg-gray-5",
   );
 }
+
+const Segment = memo(function Segment({
+  className,
+  ...style
+}: {
+  className: string;
+  flexGrow: number;
+  minWidth?: number;
+}) {
+  return <View className={className} style={style} />;
+});
 
 interface ProgressStripProps {
   /** 0 on a sheet's overview. */
@@ -51,10 +63,10 @@ export function ProgressStrip(props: ProgressStripProps) {
       className="h-2 flex-row gap-[3px]"
     >
       {listSegments(props).map(({ firstNumber, style }) => (
-        <View
+        <Segment
           key={firstNumber}
           className={getSegmentClassName(firstNumber, props.stepNumber)}
-          style={style}
+          {...style}
         />
       ))}
     </View>

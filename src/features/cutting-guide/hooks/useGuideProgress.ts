@@ -5,6 +5,7 @@ import {
   saveGuideProgress,
 } from "@/db/repositories/guideProgress";
 import { useDatabase } from "@/lib/databaseHooks";
+import { yieldThread } from "@/lib/scheduling";
 import { showToast } from "@/lib/toastStore";
 
 function getQueryKey(optionId: string) {
@@ -27,8 +28,11 @@ export function useSaveGuideProgress(optionId: string) {
   const database = useDatabase();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (position: GuidePosition) =>
-      saveGuideProgress(database, optionId, position),
+    async mutationFn(position: GuidePosition) {
+      // The step is rendered before the write blocks the thread.
+      await yieldThread();
+      saveGuideProgress(database, optionId, position);
+    },
     onSuccess: (_, position) => {
       queryClient.setQueryData(getQueryKey(optionId), position);
     },

@@ -36,6 +36,7 @@ export function Workspace({ notice }: { notice: ReactNode }) {
   const [canvasLayout, setCanvasLayout] =
     useState<LayoutRectangle>(UNMEASURED_CANVAS);
   const [trayY, setTrayY] = useState(0);
+  const isMeasured = canvasLayout !== UNMEASURED_CANVAS;
   // The map mounts once the first frame is measured, and the tabs yield to it.
   const areTabsMounted = useDeferredValue(usePaintedValue(true));
   const tabStrip = useTabStrip();
@@ -43,42 +44,42 @@ export function Workspace({ notice }: { notice: ReactNode }) {
   const drag = usePieceDrag(scene);
 
   return (
-    <View className="flex-1 select-none overflow-hidden">
-      <DotGrid />
-      <View
-        aria-live="polite"
-        className="pt-3 pb-2"
-        style={{ paddingHorizontal: horizontal }}
-      >
-        {notice}
-      </View>
-      <View className="min-h-12">
-        {areTabsMounted && <SheetTabs tabStrip={tabStrip} drag={drag} />}
-      </View>
-      <View
-        testID="editor-canvas"
-        style={{ flex: 1, minHeight: MIN_CANVAS_SIDE }}
-        onLayout={(event) => setCanvasLayout(event.nativeEvent.layout)}
-      >
-        {canvasLayout !== UNMEASURED_CANVAS && (
-          <FirstFrameProvider>
+    <FirstFrameProvider isMeasured={isMeasured}>
+      <View className="flex-1 overflow-hidden">
+        <DotGrid />
+        <View
+          aria-live="polite"
+          className="pt-3 pb-2"
+          style={{ paddingHorizontal: horizontal }}
+        >
+          {notice}
+        </View>
+        <View className="min-h-12">
+          {areTabsMounted && <SheetTabs tabStrip={tabStrip} drag={drag} />}
+        </View>
+        <View
+          testID="editor-canvas"
+          style={{ flex: 1, minHeight: MIN_CANVAS_SIDE }}
+          onLayout={(event) => setCanvasLayout(event.nativeEvent.layout)}
+        >
+          {isMeasured && (
             <Canvas key={sheetIndex} view={scene.view} drag={drag} />
-          </FirstFrameProvider>
-        )}
+          )}
+        </View>
+        <View
+          className={clsx("items-center", isCompact ? "pb-2" : "gap-2 pb-4")}
+          style={{ paddingHorizontal: horizontal }}
+        >
+          <SelectionChip />
+          <Toolbar />
+        </View>
+        <Tray drag={drag} top={scene.trayTop} onLayoutY={setTrayY} />
+        <DragLayer
+          view={scene.view}
+          canvasY={canvasLayout.y}
+          frame={drag.frame}
+        />
       </View>
-      <View
-        className={clsx("items-center", isCompact ? "pb-2" : "gap-2 pb-4")}
-        style={{ paddingHorizontal: horizontal }}
-      >
-        <SelectionChip />
-        <Toolbar />
-      </View>
-      <Tray drag={drag} top={scene.trayTop} onLayoutY={setTrayY} />
-      <DragLayer
-        view={scene.view}
-        canvasY={canvasLayout.y}
-        frame={drag.frame}
-      />
-    </View>
+    </FirstFrameProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { Picker } from "@/components/fields/Picker";
 import { MaterialSwatch } from "@/components/MaterialSwatch";
@@ -51,7 +51,11 @@ interface FilterBarProps {
   onChange(changes: Partial<StockFilter>): void;
 }
 
-export function FilterBar({ items, filter, onChange }: FilterBarProps) {
+export const FilterBar = memo(function FilterBar({
+  items,
+  filter,
+  onChange,
+}: FilterBarProps) {
   const unit = useUnit();
   const { horizontal } = useScreenInsets();
   const [isSizeSheetOpen, setIsSizeSheetOpen] = useState(false);
@@ -141,4 +145,4 @@ export function FilterBar({ items, filter, onChange }: FilterBarProps) {
       )}
     </View>
   );
-}
+});

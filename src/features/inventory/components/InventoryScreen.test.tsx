@@ -94,6 +94,15 @@ describe("Inventory list", () => {
     expect(listVisibleSizes()).toEqual(["2800 × 2070"]);
   });
 
+  it("keeps a zone collapsed while the search field is empty", async () => {
+    await renderInventory();
+    await pressButton("Shop, 10 sheets");
+
+    await pressButton("Search");
+
+    expect(listVisibleSizes()).toEqual(["800 × 600"]);
+  });
+
   it("finds an item in a collapsed zone", async () => {
     await renderInventory();
     await pressButton("Shop, 10 sheets");

@@ -54,15 +54,20 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
   const openItem = allItems.find(({ id }) => id === openItemId);
   const isSearching = searchText !== null;
 
+  // The list and the filter bar are memoized, so their callbacks must be stable.
+  const exitSelection = selection.exit;
   /** A match must not hide in a collapsed group, nor a selected item behind a filter. */
-  function changeCriteria(nextFilter: StockFilter, text: string | null) {
-    setFilter(nextFilter);
-    setSearchText(text);
+  const resetList = useCallback(() => {
     setCollapsedKeys(NO_KEYS);
-    selection.exit();
-  }
-
-  // The list is memoized, so its callbacks must be stable.
+    exitSelection();
+  }, [exitSelection]);
+  const changeFilter = useCallback(
+    (changes: Partial<StockFilter>) => {
+      setFilter((previousFilter) => ({ ...previousFilter, ...changes }));
+      resetList();
+    },
+    [resetList],
+  );
   const toggleGroup = useCallback(
     (key: string) => setCollapsedKeys((keys) => toggleId(keys, key)),
     [],
@@ -77,6 +82,16 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
     [deleteItems],
   );
 
+  function changeSearchText(text: string | null) {
+    setSearchText(text);
+    if (text) resetList();
+  }
+
+  function clearFilters() {
+    changeFilter(EMPTY_STOCK_FILTER);
+    setSearchText(null);
+  }
+
   const header = selection.isActive
     ? getSelectionHeader(
         selection,
@@ -89,7 +104,7 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
             <IconButton
               icon={isSearching ? XIcon : MagnifyingGlassIcon}
               label={isSearching ? "Close search" : "Search"}
-              onPress={() => changeCriteria(filter, isSearching ? null : "")}
+              onPress={() => changeSearchText(isSearching ? null : "")}
             />
             {HEADER.trailing}
           </>
@@ -103,20 +118,14 @@ function StockBrowser({ items: allItems, locations }: Inventory) {
           autoFocus
           label="Material, size, location or code"
           value={searchText}
-          onChangeText={(text) => changeCriteria(filter, text)}
+          onChangeText={changeSearchText}
         />
       )}
-      <FilterBar
-        items={allItems}
-        filter={filter}
-        onChange={(changes) =>
-          changeCriteria({ ...filter, ...changes }, searchText)
-        }
-      />
+      <FilterBar items={allItems} filter={filter} onChange={changeFilter} />
       {items.length === 0 ? (
         <NoMatchingStock
           isFiltered={[searchText, ...Object.values(filter)].some(Boolean)}
-          onClearFilters={() => changeCriteria(EMPTY_STOCK_FILTER, null)}
+          onClearFilters={clearFilters}
         />
       ) : (
         <RowSelectionProvider selection={selection}>

@@ -1,9 +1,13 @@
-import { type UseFormReturn, useController } from "react-hook-form";
+import { memo } from "react";
+import { useController, useWatch } from "react-hook-form";
 import { RowGroup } from "@/components/Card";
 import { GrainDirectionField } from "@/components/fields/GrainDirectionField";
 import { MaterialRow } from "@/components/fields/MaterialRow";
 import { NumberField } from "@/components/fields/NumberField";
-import { useNumberFieldProps } from "@/components/fields/useFieldProps";
+import {
+  type FieldGroupProps,
+  useNumberFieldProps,
+} from "@/components/fields/useFieldProps";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import {
   isGrainChoiceMissing,
@@ -21,14 +25,17 @@ const KIND_OPTIONS = [
   { value: "remnant", label: "Remnant" },
 ] as const;
 
-interface StockFieldsProps {
-  form: UseFormReturn<StockDraft>;
+interface StockFieldsProps extends FieldGroupProps<StockDraft> {
   materials: Material[];
   locations: Location[];
 }
 
-export function StockFields({ form, materials, locations }: StockFieldsProps) {
-  const { control, setFocus } = form;
+export const StockFields = memo(function StockFields({
+  control,
+  setFocus,
+  materials,
+  locations,
+}: StockFieldsProps) {
   const kindField = useController({ control, name: "kind" }).field;
   const materialField = useController({ control, name: "materialId" }).field;
   const locationField = useController({ control, name: "locationId" }).field;
@@ -37,7 +44,8 @@ export function StockFields({ form, materials, locations }: StockFieldsProps) {
   const heightProps = useNumberFieldProps(control, "heightMm");
   const countProps = useNumberFieldProps(control, "count");
 
-  const draft = form.watch();
+  // Every field has a default value, so the watched values are not partial.
+  const draft = useWatch({ control }) as StockDraft;
   const stock = resolveStockDraft(draft);
   const material = materials.find(({ id }) => id === draft.materialId);
   const isGrainUnknown = isGrainChoiceMissing(draft, materials);
@@ -93,4 +101,4 @@ export function StockFields({ form, materials, locations }: StockFieldsProps) {
       <NumberField {...countProps} label="Count" keyboardType="number-pad" />
     </>
   );
-}
+});

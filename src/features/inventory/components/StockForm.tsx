@@ -108,7 +108,11 @@ export function StockForm({
       leading={<CloseButton />}
     >
       <ScrollContent>
-        <StockFields form={form} {...options} />
+        <StockFields
+          control={form.control}
+          setFocus={form.setFocus}
+          {...options}
+        />
       </ScrollContent>
       <Footer>
         <View className="flex-row flex-wrap gap-2">

@@ -5,7 +5,7 @@ import { getRecordCounts } from "@/db/repositories/recordCounts";
 import { useDatabaseQuery } from "@/lib/databaseHooks";
 
 /** A larger inventory shows the loading state while it is read. */
-const MAX_IMMEDIATE_ITEM_COUNT = 1000;
+export const MAX_IMMEDIATE_ITEM_COUNT = 1000;
 
 export function useInventory() {
   return useDatabaseQuery(["inventory"], getInventory, {

@@ -1,8 +1,9 @@
-import { Drawer } from "expo-router/drawer";
+import { Drawer, getDrawerStatusFromState } from "expo-router/drawer";
 import { View } from "react-native";
 import { DeferredContent } from "@/components/DeferredContent";
 import { useTheme } from "@/lib/theme";
 import { DrawerContent } from "./DrawerContent";
+import { InventoryPreloader } from "./InventoryPreloader";
 
 const DRAWER_WIDTH = 292;
 
@@ -22,7 +23,7 @@ export function DrawerLayout() {
       }}
       drawerContent={({ state, navigation }) => (
         <View
-          aria-hidden={!state.history.some((entry) => entry.type === "drawer")}
+          aria-hidden={getDrawerStatusFromState(state) === "closed"}
           className="flex-1"
         >
           <DeferredContent>
@@ -30,6 +31,10 @@ export function DrawerLayout() {
               activeRouteName={state.routes[state.index].name}
               onNavigate={navigation.navigate}
               onClose={navigation.closeDrawer}
+            />
+            <InventoryPreloader
+              activeRouteName={state.routes[state.index].name}
+              onPreload={navigation.preload}
             />
           </DeferredContent>
         </View>

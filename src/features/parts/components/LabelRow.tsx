@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { TextInput } from "@/components/fields/TextInput";
@@ -5,7 +6,7 @@ import { Text } from "@/components/Text";
 import type { PartForm } from "../hooks/usePartForm";
 import { RowError } from "./RowError";
 
-export function LabelRow({ form }: { form: PartForm }) {
+export const LabelRow = memo(function LabelRow({ form }: { form: PartForm }) {
   const { field, fieldState } = useController({
     control: form.control,
     name: "name",
@@ -32,4 +33,4 @@ export function LabelRow({ form }: { form: PartForm }) {
       <RowError message={error} />
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { Pressable, View, type ViewStyle } from "react-native";
 import Svg, { G, Path, Text as SvgText } from "react-native-svg";
+import { DeferredDrawing } from "@/components/FirstFrame";
 import { type NumberedPart, PartShape } from "@/components/PartGlyph";
 import type { Extent } from "@/core/drawing/figures";
 import {
@@ -79,33 +80,35 @@ export function PartDrawing({ part, size, onPressEdge }: PartDrawingProps) {
   const height = figure.height + 2 * MARGIN;
 
   return (
-    // Without a size, Yoga resolves `TOUCH_AREAS` against the available space.
-    <View aria-hidden style={{ width, height }}>
-      <Svg width={width} height={height}>
-        <G transform={`translate(${MARGIN} ${MARGIN})`}>
-          <PartShape part={part} figure={figure} />
-          {bandPath !== "" && (
-            <Path
-              d={bandPath}
-              fill="none"
-              stroke={gray[11]}
-              strokeWidth={BAND_WIDTH}
-              strokeLinecap="round"
-            />
-          )}
-          {part.grainLocked && (
-            <GrainArrow shape={part.shape} figure={figure} />
-          )}
-        </G>
-      </Svg>
-      {listBandableEdges(part.shape).map((edge) => (
-        <Pressable
-          key={edge}
-          tabIndex={-1}
-          onPress={() => onPressEdge(edge)}
-          style={{ position: "absolute", ...TOUCH_AREAS[edge] }}
-        />
-      ))}
-    </View>
+    <DeferredDrawing width={width} height={height}>
+      {/* Without a size, Yoga resolves `TOUCH_AREAS` against the available space. */}
+      <View aria-hidden style={{ width, height }}>
+        <Svg width={width} height={height}>
+          <G transform={`translate(${MARGIN} ${MARGIN})`}>
+            <PartShape part={part} figure={figure} />
+            {bandPath !== "" && (
+              <Path
+                d={bandPath}
+                fill="none"
+                stroke={gray[11]}
+                strokeWidth={BAND_WIDTH}
+                strokeLinecap="round"
+              />
+            )}
+            {part.grainLocked && (
+              <GrainArrow shape={part.shape} figure={figure} />
+            )}
+          </G>
+        </Svg>
+        {listBandableEdges(part.shape).map((edge) => (
+          <Pressable
+            key={edge}
+            tabIndex={-1}
+            onPress={() => onPressEdge(edge)}
+            style={{ position: "absolute", ...TOUCH_AREAS[edge] }}
+          />
+        ))}
+      </View>
+    </DeferredDrawing>
   );
 }

@@ -1,48 +1,19 @@
-import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
-import { RectangleIcon } from "phosphor-react-native/src/icons/Rectangle";
-import { SquareIcon } from "phosphor-react-native/src/icons/Square";
 import { memo } from "react";
-import { View } from "react-native";
 import { RowGroup } from "@/components/Card";
-import { MaterialRow } from "@/components/fields/MaterialRow";
-import { SegmentedControl } from "@/components/SegmentedControl";
-import { SwitchRow } from "@/components/SwitchRow";
-import { canHaveGrooves, SHAPES } from "@/core/model/part";
+import { canHaveGrooves } from "@/core/model/part";
 import {
   convertDraftToPart,
-  createMaterialChanges,
   findLastGroove,
   swapDimensions,
 } from "@/core/model/partDraft";
 import type { ProjectDetails } from "@/core/model/projectDetails";
-import {
-  type PartForm,
-  usePartDraft,
-  usePartErrors,
-} from "../hooks/usePartForm";
-import { SHAPE_NAMES } from "../partText";
+import { type PartForm, usePartDraft } from "../hooks/usePartForm";
 import { BandCard } from "./BandCard";
 import { GrooveRows } from "./GrooveRows";
 import { LabelRow } from "./LabelRow";
-import { RightTriangleIcon } from "./RightTriangleIcon";
-import { RowError } from "./RowError";
+import { MaterialRows } from "./MaterialRows";
+import { ShapeField } from "./ShapeField";
 import { SizeFields } from "./SizeFields";
-
-const SHAPE_ICONS = {
-  rect: RectangleIcon,
-  square: SquareIcon,
-  triangle: RightTriangleIcon,
-  circle: CircleIcon,
-};
-const SHAPE_OPTIONS = SHAPES.map((shape) => ({
-  value: shape,
-  label: SHAPE_NAMES[shape],
-  icon: SHAPE_ICONS[shape],
-}));
-
-function MaterialError({ form }: { form: PartForm }) {
-  return <RowError message={usePartErrors(form).materialId?.message} />;
-}
 
 interface PartFieldsProps {
   form: PartForm;
@@ -66,12 +37,7 @@ export const PartFields = memo(function PartFields({
 
   return (
     <>
-      <SegmentedControl
-        label="Shape"
-        options={SHAPE_OPTIONS}
-        value={draft.shape}
-        onChange={(shape) => updateDraft({ shape })}
-      />
+      <ShapeField form={form} />
       <SizeFields form={form} shape={draft.shape} autoFocus={autoFocus} />
       <BandCard
         part={part}
@@ -81,32 +47,7 @@ export const PartFields = memo(function PartFields({
       />
       <RowGroup>
         <LabelRow form={form} />
-        <View>
-          <MaterialRow
-            materials={materials}
-            materialId={draft.materialId}
-            onChange={(nextMaterial) =>
-              updateDraft(
-                createMaterialChanges(
-                  draft.grainLocked,
-                  material,
-                  nextMaterial,
-                ),
-              )
-            }
-          />
-          <MaterialError form={form} />
-        </View>
-        <SwitchRow
-          label="Lock grain"
-          description={
-            draft.grainLocked
-              ? "The height runs along the grain"
-              : "The part may be rotated"
-          }
-          value={draft.grainLocked}
-          onChange={(grainLocked) => updateDraft({ grainLocked })}
-        />
+        <MaterialRows form={form} materials={materials} />
         {canHaveGrooves(draft.shape) && (
           <GrooveRows
             form={form}

@@ -1,12 +1,63 @@
+import { memo } from "react";
 import { RowGroup } from "@/components/Card";
 import { CutModeField } from "@/components/fields/CutModeField";
 import { LengthRow } from "@/components/fields/LengthRow";
 import { ScrollContent } from "@/components/ScrollContent";
 import { Section } from "@/components/SectionHeader";
 import { SwitchRow } from "@/components/SwitchRow";
-import { cutSettingsSchema, type Project } from "@/core/model/project";
+import {
+  type CutSettings,
+  cutSettingsSchema,
+  type Project,
+} from "@/core/model/project";
 import { useUpdateCutSettings } from "../hooks/useProjectMutations";
 import { CutCostRow } from "./CutCostRow";
+
+interface EdgeSettingsProps
+  extends Pick<Project, "trimMm" | "trimRemnants" | "deductBandThickness"> {
+  disabled: boolean;
+  onChange(
+    changes: Partial<CutSettings>,
+    options?: { onSuccess(): void },
+  ): void;
+}
+
+const EdgeSettings = memo(function EdgeSettings({
+  trimMm,
+  trimRemnants,
+  deductBandThickness,
+  disabled,
+  onChange,
+}: EdgeSettingsProps) {
+  return (
+    <Section title="Edges">
+      <RowGroup>
+        <LengthRow
+          label="Trim"
+          description="Taken off every sheet edge"
+          valueMm={trimMm}
+          schema={cutSettingsSchema.shape.trimMm}
+          disabled={disabled}
+          onSave={(valueMm, options) => onChange({ trimMm: valueMm }, options)}
+        />
+        <SwitchRow
+          label="Trim remnants"
+          description="Turn off if their edges are already clean"
+          value={trimRemnants}
+          disabled={disabled}
+          onChange={(isOn) => onChange({ trimRemnants: isOn })}
+        />
+        <SwitchRow
+          label="Deduct band thickness"
+          description="Turn off if your edge bander pre-mills"
+          value={deductBandThickness}
+          disabled={disabled}
+          onChange={(isOn) => onChange({ deductBandThickness: isOn })}
+        />
+      </RowGroup>
+    </Section>
+  );
+});
 
 export function ProjectSettingsTab({ project }: { project: Project }) {
   const { mutate: updateCutSettings } = useUpdateCutSettings(project.id);
@@ -32,34 +83,13 @@ export function ProjectSettingsTab({ project }: { project: Project }) {
         />
         <CutCostRow project={project} />
       </RowGroup>
-      <Section title="Edges">
-        <RowGroup>
-          <LengthRow
-            label="Trim"
-            description="Taken off every sheet edge"
-            valueMm={project.trimMm}
-            schema={cutSettingsSchema.shape.trimMm}
-            disabled={disabled}
-            onSave={(trimMm, options) => updateCutSettings({ trimMm }, options)}
-          />
-          <SwitchRow
-            label="Trim remnants"
-            description="Turn off if their edges are already clean"
-            value={project.trimRemnants}
-            disabled={disabled}
-            onChange={(trimRemnants) => updateCutSettings({ trimRemnants })}
-          />
-          <SwitchRow
-            label="Deduct band thickness"
-            description="Turn off if your edge bander pre-mills"
-            value={project.deductBandThickness}
-            disabled={disabled}
-            onChange={(deductBandThickness) =>
-              updateCutSettings({ deductBandThickness })
-            }
-          />
-        </RowGroup>
-      </Section>
+      <EdgeSettings
+        trimMm={project.trimMm}
+        trimRemnants={project.trimRemnants}
+        deductBandThickness={project.deductBandThickness}
+        disabled={disabled}
+        onChange={updateCutSettings}
+      />
     </ScrollContent>
   );
 }

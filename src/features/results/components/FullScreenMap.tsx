@@ -50,36 +50,36 @@ export function FullScreenMap({
           />
         }
       >
-        <View
-          className="mt-3 flex-1 border-gray-4 border-y bg-card"
-          style={{
-            paddingVertical: MAP_MARGIN,
-            paddingHorizontal: Math.max(left, right, MAP_MARGIN),
-          }}
-        >
+        <FirstFrameProvider isMeasured={viewport !== null}>
           <View
-            testID="full-screen-map"
-            className="flex-1 overflow-hidden"
-            onLayout={({ nativeEvent: { layout } }) =>
-              setViewport({ width: layout.width, height: layout.height })
-            }
+            className="mt-3 flex-1 border-gray-4 border-y bg-card"
+            style={{
+              paddingVertical: MAP_MARGIN,
+              paddingHorizontal: Math.max(left, right, MAP_MARGIN),
+            }}
           >
-            {viewport && (
-              <FirstFrameProvider>{renderMap(viewport)}</FirstFrameProvider>
-            )}
+            <View
+              testID="full-screen-map"
+              className="flex-1 overflow-hidden"
+              onLayout={({ nativeEvent: { layout } }) =>
+                setViewport({ width: layout.width, height: layout.height })
+              }
+            >
+              {viewport && renderMap(viewport)}
+            </View>
           </View>
-        </View>
-        <View className="gap-2.5 pt-2.5" style={{ paddingBottom: bottom }}>
-          <Text
-            variant="caption"
-            tone="secondary"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            className="px-4 text-center"
-          >
-            Pinch or double-tap to zoom. Tap a part for details.
-          </Text>
-          {pager}
-        </View>
+          <View className="gap-2.5 pt-2.5" style={{ paddingBottom: bottom }}>
+            <Text
+              variant="caption"
+              tone="secondary"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className="px-4 text-center"
+            >
+              Pinch or double-tap to zoom. Tap a part for details.
+            </Text>
+            {pager}
+          </View>
+        </FirstFrameProvider>
       </Screen>
     </Overlay>
   );

@@ -1,5 +1,5 @@
 import clsx from "clsx";
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import {
   ActivityIndicator,
   Pressable,
@@ -47,14 +47,16 @@ function listFigures(option: LayoutMetrics, unit: Unit) {
 
 interface OptionFiguresProps {
   title: string;
-  option: LayoutMetrics;
+  efficiency: string;
+  /** Pairs of a label and a value. */
+  figures: string[][];
 }
 
 const OptionFigures = memo(function OptionFigures({
   title,
-  option,
+  efficiency,
+  figures,
 }: OptionFiguresProps) {
-  const figures = listFigures(option, useUnit());
   const typeStyle =
     useScreenInsets().contentWidth < MIN_REGULAR_TYPE_WIDTH && SMALL_TYPE;
   return (
@@ -69,7 +71,7 @@ const OptionFigures = memo(function OptionFigures({
       </Text>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-0.5 pb-0.5">
         <Text variant="input" weight="bold" style={{ letterSpacing: -0.6 }}>
-          {formatPercent(option.efficiencyPct, 0)}
+          {efficiency}
         </Text>
         <Text
           variant="caption"
@@ -98,7 +100,9 @@ const OptionFigures = memo(function OptionFigures({
   );
 });
 
-interface OptionCardProps extends OptionFiguresProps {
+interface OptionCardProps {
+  title: string;
+  option: LayoutMetrics;
   isSelected: boolean;
   disabled: boolean;
   onPress(): void;
@@ -111,7 +115,8 @@ function OptionCard({
   disabled,
   onPress,
 }: OptionCardProps) {
-  const figures = listFigures(option, useUnit());
+  const unit = useUnit();
+  const figures = useMemo(() => listFigures(option, unit), [option, unit]);
   const efficiency = formatPercent(option.efficiencyPct, 0);
   return (
     <Pressable
@@ -131,7 +136,7 @@ function OptionCard({
           : "border border-gray-4 bg-card px-2 py-2.5",
       )}
     >
-      <OptionFigures title={title} option={option} />
+      <OptionFigures title={title} efficiency={efficiency} figures={figures} />
     </Pressable>
   );
 }

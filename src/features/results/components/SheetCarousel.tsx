@@ -3,7 +3,7 @@ import { FlatList, useWindowDimensions, View } from "react-native";
 import type { SheetStack } from "@/core/drawing/sheetStacks";
 import { useScreenInsets } from "@/lib/useScreenInsets";
 
-/** A page out of view is updated after the current one. */
+/** A page out of view is mounted and updated after the current one. */
 function PageContent({
   isCurrent,
   children,
@@ -11,7 +11,7 @@ function PageContent({
   isCurrent: boolean;
   children: ReactNode;
 }) {
-  const deferredChildren = useDeferredValue(children);
+  const deferredChildren = useDeferredValue(children, null);
   return isCurrent ? children : deferredChildren;
 }
 

@@ -1,7 +1,7 @@
 import { emitGestureEvent, fireGesture } from "@test/gestures";
 import { flushUpdates, pressButton, pressControl } from "@test/interactions";
 import { listMapLabels } from "@test/mapLabels";
-import { getHeading } from "@test/queries";
+import { getButton, getHeading } from "@test/queries";
 import { renderResults } from "@test/renderResults";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
@@ -113,6 +113,28 @@ describe("Results maps", () => {
     );
 
     expect(listMapLabels()).toContain(name);
+  });
+
+  it("keeps a tapped piece highlighted behind its details", async () => {
+    await renderResults();
+
+    await fireGesture("sheet-map-0-tap", [PIECE_POINT]);
+
+    expect(
+      screen.getAllByTestId("piece-highlight", { includeHiddenElements: true }),
+    ).toHaveLength(1);
+  });
+
+  it("zooms the full-screen map on a double tap", async () => {
+    await renderResults();
+    await pressButton("Full screen");
+    fireEvent(screen.getByTestId("full-screen-map"), "layout", {
+      nativeEvent: { layout: { width: 380, height: 600 } },
+    });
+
+    await fireGesture("sheet-map-0-double-tap", [PIECE_POINT]);
+
+    expect(getButton("Show whole sheet")).toBeOnTheScreen();
   });
 
   it("labels pieces in inches", async () => {

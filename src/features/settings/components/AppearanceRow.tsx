@@ -1,12 +1,12 @@
 import { DeviceMobileIcon } from "phosphor-react-native/src/icons/DeviceMobile";
 import { MoonIcon } from "phosphor-react-native/src/icons/Moon";
 import { SunIcon } from "phosphor-react-native/src/icons/Sun";
-import { memo, useState } from "react";
+import { useState } from "react";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Row } from "@/components/Row";
-import { SegmentedControl } from "@/components/SegmentedControl";
-import type { Settings } from "@/core/model/settings";
+import { useSettingsStore } from "@/lib/settingsStore";
 import { saveSettings } from "../saveSettings";
+import { SettingControl } from "./SettingControl";
 
 const APPEARANCE_OPTIONS = [
   { value: "system", label: "Match phone", icon: DeviceMobileIcon },
@@ -14,9 +14,8 @@ const APPEARANCE_OPTIONS = [
   { value: "dark", label: "Dark", icon: MoonIcon },
 ] as const;
 
-export const AppearanceRow = memo(function AppearanceRow({
-  appearance,
-}: Pick<Settings, "appearance">) {
+export function AppearanceRow() {
+  const appearance = useSettingsStore((settings) => settings.appearance);
   const [isEditing, setIsEditing] = useState(false);
   const selectedOption = APPEARANCE_OPTIONS.find(
     ({ value }) => value === appearance,
@@ -33,7 +32,7 @@ export const AppearanceRow = memo(function AppearanceRow({
           title="Choose an appearance"
           onClose={() => setIsEditing(false)}
         >
-          <SegmentedControl
+          <SettingControl
             label="Appearance"
             options={APPEARANCE_OPTIONS}
             value={appearance}
@@ -44,4 +43,4 @@ export const AppearanceRow = memo(function AppearanceRow({
       )}
     </>
   );
-});
+}

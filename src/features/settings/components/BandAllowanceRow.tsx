@@ -1,18 +1,18 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import { NumberField } from "@/components/fields/NumberField";
 import { ValueSheet } from "@/components/fields/ValueSheet";
 import { Row } from "@/components/Row";
 import { bandAllowanceSchema } from "@/core/model/project";
 import { parseNumber } from "@/core/units/parseNumber";
+import { useSettingsStore } from "@/lib/settingsStore";
 import { saveSettings } from "../saveSettings";
 
 const DESCRIPTION = "Added to the total length";
 
-export const BandAllowanceRow = memo(function BandAllowanceRow({
-  allowancePct,
-}: {
-  allowancePct: number;
-}) {
+export function BandAllowanceRow() {
+  const allowancePct = useSettingsStore(
+    (settings) => settings.bandAllowancePct,
+  );
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
@@ -44,4 +44,4 @@ export const BandAllowanceRow = memo(function BandAllowanceRow({
       )}
     </>
   );
-});
+}

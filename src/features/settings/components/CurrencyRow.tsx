@@ -1,19 +1,19 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { TextField } from "@/components/fields/TextField";
 import { ValueSheet } from "@/components/fields/ValueSheet";
 import { Pill } from "@/components/Pill";
 import { Row } from "@/components/Row";
 import { currencySymbolSchema } from "@/core/model/settings";
+import { useSettingsStore } from "@/lib/settingsStore";
 import { saveSettings } from "../saveSettings";
 
 const COMMON_SYMBOLS = ["€", "$", "£", "¥", "₹", "₽", "₴", "zł", "kr", "CHF"];
 
-export const CurrencyRow = memo(function CurrencyRow({
-  currencySymbol,
-}: {
-  currencySymbol: string;
-}) {
+export function CurrencyRow() {
+  const currencySymbol = useSettingsStore(
+    (settings) => settings.currencySymbol,
+  );
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = () => setIsEditing(false);
   const saveSymbol = (symbol: string) =>
@@ -71,4 +71,4 @@ export const CurrencyRow = memo(function CurrencyRow({
       )}
     </>
   );
-});
+}
