@@ -60,7 +60,11 @@ export function AddSetForm({ details, initialMaterial }: AddSetFormProps) {
   }
 
   function handleAdd() {
-    const currentSet = createPartSet(parseCurrentText(), options, details);
+    const currentList = parseCurrentText();
+    const currentSet =
+      currentList === parsedList
+        ? partSet
+        : createPartSet(currentList, options, details);
     if (!canAddPartSet(currentSet)) return;
     addPartSet.mutate(currentSet, {
       onSuccess: () => {

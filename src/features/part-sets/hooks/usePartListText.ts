@@ -40,12 +40,15 @@ export function usePartListText(unit: ListUnit) {
 
   const completeList = useMemo(() => parsePartList(text, unit), [text, unit]);
   const parsedList = useMemo(
-    () => ({
-      ...completeList,
-      errors: completeList.errors.filter(
-        (error) => error.lineNumber !== typedLineNumber,
-      ),
-    }),
+    () =>
+      typedLineNumber === null
+        ? completeList
+        : {
+            ...completeList,
+            errors: completeList.errors.filter(
+              (error) => error.lineNumber !== typedLineNumber,
+            ),
+          },
     [completeList, typedLineNumber],
   );
 
