@@ -2,14 +2,14 @@ import Svg, { Path } from "react-native-svg";
 import { useTheme } from "@/lib/theme";
 import { DeferredDrawing } from "./FirstFrame";
 
-const SIZE = { width: 22, height: 18 };
+const ICON_SIZE = { width: 22, height: 18 };
 
 /** A small slab in the material's colour, for headings, rows and pills. */
 export function MaterialIcon({ color }: { color: string }) {
   const { gray } = useTheme().colors;
   return (
-    <DeferredDrawing {...SIZE}>
-      <Svg aria-hidden {...SIZE} style={{ flexShrink: 0 }}>
+    <DeferredDrawing {...ICON_SIZE}>
+      <Svg aria-hidden {...ICON_SIZE} style={{ flexShrink: 0 }}>
         <Path
           d="M1 7 11 1.5 21 7v4l-10 5.5L1 11Z"
           fill={color}

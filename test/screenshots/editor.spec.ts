@@ -8,30 +8,13 @@ import {
 } from "../e2e/editorCanvas";
 import { clickButton, fillField } from "../e2e/preview";
 import { captureScreen } from "./capture";
+import { pinchOpen } from "./pinch";
 
 test.use({ hasTouch: true });
 
 async function tapSheet(page: Page, xMm: number, yMm: number) {
   const { x, y } = await locateSheetPoint(page, xMm, yMm);
   await page.mouse.click(x, y);
-}
-
-async function pinchOpen(page: Page) {
-  const { x, y } = await locateCenter(getCanvas(page));
-  const session = await page.context().newCDPSession(page);
-  for (const [index, spread] of [20, 30, 40, 60, 80, 100, 120].entries()) {
-    await session.send("Input.dispatchTouchEvent", {
-      type: index === 0 ? "touchStart" : "touchMove",
-      touchPoints: [
-        { id: 0, x: x - spread, y },
-        { id: 1, x: x + spread, y },
-      ],
-    });
-  }
-  await session.send("Input.dispatchTouchEvent", {
-    type: "touchEnd",
-    touchPoints: [],
-  });
 }
 
 test("editor drag", async ({ page }) => {
@@ -58,7 +41,7 @@ test("editor zoom", async ({ page }) => {
   await captureScreen(page, "editor-snapping");
   await clickButton(page, "Done");
   await tapSheet(page, 1600, 1100);
-  await pinchOpen(page);
+  await pinchOpen(getCanvas(page));
   await captureScreen(page, "editor-zoom");
 });
 

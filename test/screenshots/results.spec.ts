@@ -6,6 +6,7 @@ import {
   waitUntilTouchable,
 } from "../e2e/preview";
 import { captureScreen } from "./capture";
+import { pinchOpen } from "./pinch";
 
 function getMap(page: Page) {
   return page.getByRole("img", { name: /^Cutting map/ });
@@ -67,24 +68,7 @@ async function pinchMap(page: Page) {
     map.style.setProperty("touch-action", "none"),
   );
   await getMap(page).scrollIntoViewIfNeeded();
-  const box = await getMap(page).boundingBox();
-  if (!box) throw new Error("The map has no bounding box");
-  const x = box.x + box.width / 2;
-  const y = box.y + box.height / 2;
-  const session = await page.context().newCDPSession(page);
-  for (const [index, distance] of [20, 30, 45, 70, 110].entries()) {
-    await session.send("Input.dispatchTouchEvent", {
-      type: index === 0 ? "touchStart" : "touchMove",
-      touchPoints: [
-        { id: 0, x: x - distance, y },
-        { id: 1, x: x + distance, y },
-      ],
-    });
-  }
-  await session.send("Input.dispatchTouchEvent", {
-    type: "touchEnd",
-    touchPoints: [],
-  });
+  await pinchOpen(getMap(page));
 }
 
 test("map zoom", async ({ page }) => {

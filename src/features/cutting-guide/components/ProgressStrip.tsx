@@ -14,7 +14,7 @@ function getSegmentClassName(segmentNumber: number, stepNumber: number) {
   );
 }
 
-const Segment = memo(function Segment({
+const ProgressSegment = memo(function ProgressSegment({
   className,
   ...style
 }: {
@@ -63,7 +63,7 @@ export function ProgressStrip(props: ProgressStripProps) {
       className="h-2 flex-row gap-[3px]"
     >
       {listSegments(props).map(({ firstNumber, style }) => (
-        <Segment
+        <ProgressSegment
           key={firstNumber}
           className={getSegmentClassName(firstNumber, props.stepNumber)}
           {...style}

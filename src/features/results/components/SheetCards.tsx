@@ -45,10 +45,10 @@ export const SheetCards = memo(function SheetCards({
       stacks={stacks}
       stackIndex={stackIndex}
       onStackIndexChange={onStackIndexChange}
-      renderPage={(stack) => (
+      renderPage={(stack, isCurrent) => (
         <SheetCard
           stack={stack}
-          isCurrent={stack === stacks[stackIndex]}
+          isCurrent={isCurrent}
           requirement={requirements.find(
             ({ stockItemId }) => stockItemId === stack.sheet.stockItemId,
           )}
@@ -56,7 +56,7 @@ export const SheetCards = memo(function SheetCards({
           {...cardActions}
         >
           <StackMap
-            isCurrent={stack === stacks[stackIndex]}
+            isCurrent={isCurrent}
             stack={stack}
             partsById={partsById}
             width={mapWidth}

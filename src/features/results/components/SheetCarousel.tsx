@@ -19,7 +19,7 @@ interface SheetCarouselProps {
   stacks: SheetStack[];
   stackIndex: number;
   onStackIndexChange(stackIndex: number): void;
-  renderPage(stack: SheetStack): ReactNode;
+  renderPage(stack: SheetStack, isCurrent: boolean): ReactNode;
 }
 
 /** Pages that swipe sideways; only the current one and its neighbours are mounted. */
@@ -78,7 +78,7 @@ export function SheetCarousel({
           style={{ width, paddingHorizontal: horizontal }}
         >
           <PageContent isCurrent={index === stackIndex}>
-            {renderPage(item)}
+            {renderPage(item, index === stackIndex)}
           </PageContent>
         </View>
       )}
